@@ -1,0 +1,2 @@
+export * from './photo-error';
+export * from './types';

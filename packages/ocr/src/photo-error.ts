@@ -1,0 +1,25 @@
+export const MAX_PHOTO_MEGAPIXELS = 64;
+export const MAX_PHOTO_MEGABYTES = 40;
+
+const MESSAGES = {
+  notAnImage: 'The file is not an image that can be read here. Use a JPEG, PNG or WebP photo.',
+  truncated: 'The image is incomplete or damaged. Take or copy the photo again.',
+  tooManyPixels: `The image has more than ${MAX_PHOTO_MEGAPIXELS} megapixels. Use a smaller copy.`,
+  tooManyBytes: `The file is larger than ${MAX_PHOTO_MEGABYTES} MB. Use a smaller copy.`,
+  readerUnavailable: 'The text reader has not been downloaded yet.',
+  readerFailed: 'The text reader failed on this photo.',
+  cancelled: 'Reading was cancelled.',
+};
+
+export type PhotoErrorCode = keyof typeof MESSAGES;
+
+/** The message is for the command line and logs; the app translates `code`. */
+export class PhotoError extends Error {
+  override readonly name = 'PhotoError';
+  readonly code: PhotoErrorCode;
+
+  constructor(code: PhotoErrorCode, options?: ErrorOptions) {
+    super(MESSAGES[code], options);
+    this.code = code;
+  }
+}
