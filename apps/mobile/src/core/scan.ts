@@ -1,0 +1,99 @@
+import type { Analysis, Mode, Verdict } from '@gluten/engine';
+import type { Box, PageReading, PhotoDoubt } from '@gluten/ocr';
+import type { RecordDoubt } from '@gluten/products';
+
+/** Why a barcode gave no record. */
+export const LOOKUP_PROBLEMS = [
+  /** The catalogue was asked, and does not have it. */
+  'notFound',
+  /** The device has no network. */
+  'offline',
+  /** The catalogue timed out, failed or sent something that was no record. */
+  'unreachable',
+  'busy',
+  /** This build has no catalogue address. */
+  'noServer',
+  /** A shop's price or weight label. */
+  'priceLabel',
+  /** A book or a magazine. */
+  'notFood',
+  /** A shop's own code, and the user said that the record is of another product. */
+  'otherProduct',
+] as const;
+export type LookupProblem = (typeof LOOKUP_PROBLEMS)[number];
+
+/** The app's reasons not to clear. With the engine's own, they are the values of `analysis.reason`. */
+export type ScanDoubt = PhotoDoubt | RecordDoubt | LookupProblem | 'oldLabel';
+
+/** Where the text comes from: "Product database", "Saved product", a pack, the app's samples, "Your photo", typed. */
+export type TextSource = 'remote' | 'cache' | 'pack' | 'bundled' | 'photo' | 'typed';
+
+/** A scan as screens show it. Its verdict is always that of the present mode, dictionary and date. */
+export interface Scan {
+  id: string;
+  /** ISO 8601, as are all dates here. */
+  createdAt: string;
+  updatedAt: string;
+  /** Orders History. Scanning a product again moves its row to the top, with its name, notes and star. */
+  scannedAt: string;
+  /** How the scan began. */
+  source: 'barcode' | 'photo' | 'manual';
+  /** As printed on the pack. */
+  barcode: string | null;
+  /** The user's name for it, or else the record's. */
+  productName: string | null;
+  brand: string | null;
+  userNotes: string | null;
+  starred: boolean;
+
+  /** The text that `analysis.matches` point into. */
+  ingredientText: string;
+  /** Null when there is neither a record nor a label; `analysis.reason` is then a `LookupProblem`. */
+  textSource: TextSource | null;
+  /** When the label was read or the record last changed. Null when that is not known. */
+  textDate: string | null;
+  /** The catalogue record, which also supplies the name and warnings beside the user's own label. */
+  record: RecordFacts | null;
+  /** The fields that `analysis.warnings` point into, by their `origin`. */
+  warningTexts: { allergens: string; traces: string; surroundingText: string };
+  /** Load the photos with `history.loadPhotos`. */
+  photoCount: number;
+
+  analysis: Analysis<ScanDoubt>;
+  mode: Mode;
+  dictionaryVersion: string;
+  /** Set while the verdict is worse than the one that the user last saw. `history.markSeen` clears it. */
+  worsenedFrom: Verdict | null;
+  /** Set when this product's ingredients differ from those known before. */
+  recipeChange: { previousText: string; noticedAt: string } | null;
+  /** Ask "Is this <productName>?" and call `barcodes.answerShopCode`. */
+  needsShopCodeAnswer: boolean;
+  /** The user's label gave no answer, so the record's alarm and text are shown in its place. */
+  labelSetAside: boolean;
+  /** False when the last write failed: say that it was not saved, and offer `history.retrySave`. */
+  saved: boolean;
+}
+
+export interface RecordFacts {
+  /** The credit that the data's licence asks for. */
+  attribution: string | null;
+  /** The title of the offline pack that it came from. */
+  packName: string | null;
+  fetchedAt: string;
+}
+
+export interface LabelPhoto {
+  id: string;
+  /** Upright and reduced, for `<Image>`. Scale the reading's coordinates by `reading.width`. */
+  uri: string;
+  reading: PageReading;
+  /** In the reading's coordinates. */
+  crop: Box | null;
+}
+
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 5_000;
+export const MAX_TEXT_LENGTH = 50_000;
+export const MAX_PHOTOS_PER_SCAN = 8;
+export const HISTORY_LIMIT = 1_000;
+export const UNDO_MILLISECONDS = 5_000;
