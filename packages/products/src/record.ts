@@ -1,0 +1,43 @@
+import type { Gtin } from './gtin';
+
+export interface ProductRecord {
+  barcode: Gtin;
+  /** Empty when the source has no name. */
+  productName: string;
+  brand: string | null;
+  /** Empty when the product is known by name only. */
+  ingredientText: string;
+  /** Declared allergens, as words or as tags such as `en:gluten`. Absent means that nothing is known. */
+  allergens?: string;
+  traces?: string;
+  /** ISO 639-1. */
+  language?: string;
+  /** ISO 8601: when the ingredient text was last known to be right. */
+  updatedAt?: string;
+  /** The credit to show with a record from a public export. The owner's own records have none. */
+  attribution?: string;
+}
+
+/** The most characters that a field holds. A longer ingredient text is refused, never shortened. */
+export const FIELD_LIMITS = { name: 500, ingredientText: 20_000, warning: 5_000 } as const;
+
+function timeOf(record: ProductRecord): number {
+  return record.updatedAt ? Date.parse(record.updatedAt) : -Infinity;
+}
+
+/**
+ * Joins two records of one product. The newer wins field by field, and `incoming` wins a tie; an undated record is
+ * older than any dated one. What the newer leaves out is kept, so an absent field never removes a warning.
+ */
+export function mergeRecords(known: ProductRecord, incoming: ProductRecord): ProductRecord {
+  const [older, newer] = timeOf(incoming) >= timeOf(known) ? [known, incoming] : [incoming, known];
+  // The date, language and credit describe the text: a fresh name must not make an old recipe look fresh.
+  const recipe = newer.ingredientText || !older.ingredientText ? newer : older;
+  return {
+    ...recipe,
+    productName: newer.productName || older.productName,
+    brand: newer.brand || older.brand,
+    allergens: newer.allergens || older.allergens,
+    traces: newer.traces || older.traces,
+  };
+}
