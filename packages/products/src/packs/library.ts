@@ -1,0 +1,55 @@
+import type { Gtin } from '../gtin';
+import { mergeRecords, type ProductRecord } from '../record';
+import { downloadPack } from './download';
+import { indexSchema, PACK_PATHS, summaryOf, type PackManifest } from './manifest';
+import { fetchPackDocument } from './remote';
+import { findInShard, rangeHolding } from './shard';
+import { Shelf } from './shelf';
+import type { PackLibrary, PackLibraryOptions } from './types';
+
+export function createPackLibrary(options: PackLibraryOptions): PackLibrary {
+  const shelf = new Shelf(options);
+  const lastChange = new Map<string, Promise<unknown>>();
+
+  /** Changes to one pack run in turn, or a delete could take shards from under a download. */
+  function inTurn<Result>(name: string, change: () => Promise<Result>): Promise<Result> {
+    const result = (lastChange.get(name) ?? Promise.resolve()).then(change, change);
+    lastChange.set(name, result);
+    return result;
+  }
+
+  async function findInPack(manifest: PackManifest, gtin: Gtin): Promise<ProductRecord | null> {
+    const shard = rangeHolding(manifest.shards, gtin);
+    const bytes = shard && (await shelf.readShard(manifest.name, shard));
+    return bytes ? findInShard(bytes, gtin) : null;
+  }
+
+  return {
+    async offers() {
+      const reply = await fetchPackDocument(options, PACK_PATHS.index, indexSchema);
+      if (reply.status === 'notFound') return { status: 'ok', packs: [] };
+      return reply.status === 'ok' ? { status: 'ok', packs: reply.document.packs } : reply;
+    },
+
+    async installed() {
+      return (await shelf.manifests()).map(summaryOf);
+    },
+
+    download(name, { signal, onProgress } = {}) {
+      const download = inTurn(name, () => downloadPack(name, { ...options, signal }, shelf, onProgress));
+      return download.catch(() => ({ status: 'storageFailed' }));
+    },
+
+    remove(name) {
+      return inTurn(name, () => shelf.remove(name));
+    },
+
+    async lookup(gtin) {
+      // A pack that cannot be read has nothing to say, and the other sources are still asked.
+      const manifests = await shelf.manifests().catch(() => []);
+      const found = await Promise.all(manifests.map((manifest) => findInPack(manifest, gtin).catch(() => null)));
+      const records = found.filter((record) => record !== null);
+      return records.length > 0 ? { status: 'found', record: records.reduce(mergeRecords) } : { status: 'notFound' };
+    },
+  };
+}
