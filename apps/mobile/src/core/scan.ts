@@ -1,29 +1,15 @@
 import type { Analysis, Mode, Verdict } from '@gluten/engine';
 import type { Box, PageReading, PhotoDoubt } from '@gluten/ocr';
-import type { RecordDoubt } from '@gluten/products';
-
-/** Why a barcode gave no record. */
-export const LOOKUP_PROBLEMS = [
-  /** The catalogue was asked, and does not have it. */
-  'notFound',
-  /** The device has no network. */
-  'offline',
-  /** The catalogue timed out, failed or sent something that was no record. */
-  'unreachable',
-  'busy',
-  /** This build has no catalogue address. */
-  'noServer',
-  /** A shop's price or weight label. */
-  'priceLabel',
-  /** A book or a magazine. */
-  'notFood',
-  /** A shop's own code, and the user said that the record is of another product. */
-  'otherProduct',
-] as const;
-export type LookupProblem = (typeof LOOKUP_PROBLEMS)[number];
+import type { ProductDoubt } from '@gluten/products';
 
 /** The app's reasons not to clear. With the engine's own, they are the values of `analysis.reason`. */
-export type ScanDoubt = PhotoDoubt | RecordDoubt | LookupProblem | 'oldLabel';
+export type ScanDoubt =
+  | PhotoDoubt
+  | ProductDoubt
+  /** The user's own label is over two years old. */
+  | 'oldLabel'
+  /** The user said that the record for this shop code is of another product. */
+  | 'otherProduct';
 
 /** Where the text comes from: "Product database", "Saved product", a pack, the app's samples, "Your photo", typed. */
 export type TextSource = 'remote' | 'cache' | 'pack' | 'bundled' | 'photo' | 'typed';
@@ -48,7 +34,7 @@ export interface Scan {
 
   /** The text that `analysis.matches` point into. */
   ingredientText: string;
-  /** Null when there is neither a record nor a label; `analysis.reason` is then a `LookupProblem`. */
+  /** Null when there is neither a record nor a label; `analysis.reason` then says why. */
   textSource: TextSource | null;
   /** When the label was read or the record last changed. Null when that is not known. */
   textDate: string | null;
@@ -77,9 +63,8 @@ export interface Scan {
 export interface RecordFacts {
   /** The credit that the data's licence asks for. */
   attribution: string | null;
-  /** The title of the offline pack that it came from. */
-  packName: string | null;
-  fetchedAt: string;
+  /** When the catalogue gave it, or its pack was built. Null for a sample product. */
+  fetchedAt: string | null;
 }
 
 export interface LabelPhoto {

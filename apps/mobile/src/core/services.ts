@@ -76,7 +76,7 @@ export interface BarcodeService {
   startCameraSession(): CameraSession;
   /** Looks the code up, in 6 s at most, and saves the scan. A string is what the user typed. */
   check(code: CameraRead | string, signal?: AbortSignal): Promise<BarcodeOutcome>;
-  /** Asks the catalogue again, for "Try again" after a `LookupProblem`. */
+  /** Asks the catalogue again, for "Try again" after it gave no answer. */
   lookUpAgain(scanId: string): Promise<void>;
   /** Gives the scan to show next, which is a new one when the user's own label was of another product. */
   answerShopCode(scanId: string, isThisProduct: boolean): Promise<Scan | null>;
@@ -212,14 +212,13 @@ export interface PackRow {
   productCount: number;
   bytes: number;
   builtAt: string;
-  attribution: string | null;
   /** `paused` is a download that can be resumed. */
   status: 'available' | 'downloading' | 'paused' | 'installed' | 'updateAvailable';
   /** A whole version is on the device and answers look-ups, whatever `status` says. */
   installed: boolean;
   /** From 0 to 1, while downloading or paused. */
   progress: number;
-  problem: 'connection' | 'damaged' | 'notSaved' | null;
+  problem: 'connection' | 'damaged' | 'newerFormat' | 'notSaved' | null;
 }
 
 export interface PacksState {
