@@ -1,0 +1,64 @@
+import { getLocales } from 'expo-localization';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { languageNames } from './messages/en/language-names';
+
+const KILOBYTE = 1000;
+const MEGABYTE = 1000 * KILOBYTE;
+
+interface Format {
+  /** "6 Jan 2027" */
+  date(iso: string): string;
+  /** "Today, 14:05", or the date. */
+  moment(iso: string): string;
+  /** "3.6 MB" */
+  fileSize(bytes: number): string;
+  /** "German" for `de`. Hermes has no Intl.DisplayNames. */
+  languageName(code: string): string;
+}
+
+function hasName(code: string): code is keyof typeof languageNames {
+  return code in languageNames;
+}
+
+function isSameDay(first: Date, second: Date): boolean {
+  return first.toDateString() === second.toDateString();
+}
+
+function createFormat(language: string, t: TFunction): Format {
+  // The device's region decides between, say, British and American dates.
+  const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
+  const dates = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' });
+  const times = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
+  const sizes = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+
+  return {
+    date: (iso) => dates.format(new Date(iso)),
+    moment(iso) {
+      const date = new Date(iso);
+      const today = new Date();
+      const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
+      if (isSameDay(date, today)) return t('common.todayAt', { time: times.format(date) });
+      if (isSameDay(date, yesterday)) return t('common.yesterdayAt', { time: times.format(date) });
+      return dates.format(date);
+    },
+    fileSize: (bytes) =>
+      bytes < MEGABYTE
+        ? t('common.kilobytes', { size: sizes.format(Math.ceil(bytes / KILOBYTE)) })
+        : t('common.megabytes', { size: sizes.format(bytes / MEGABYTE) }),
+    languageName: (code) => (hasName(code) ? t(`languageNames.${code}`) : code.toUpperCase()),
+  };
+}
+
+// Intl formatters are slow to make, and every row of History asks for them.
+const formats = new Map<string, Format>();
+
+export function useFormat(): Format {
+  const { t, i18n } = useTranslation();
+  return useMemo(() => {
+    const format = formats.get(i18n.language) ?? createFormat(i18n.language, t);
+    formats.set(i18n.language, format);
+    return format;
+  }, [i18n.language, t]);
+}

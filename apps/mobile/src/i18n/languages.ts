@@ -1,0 +1,13 @@
+import { messages as english } from './messages/en';
+import type { Catalog } from './translation';
+
+interface InterfaceLanguage {
+  /** In the language itself, so that it can be found from any other. */
+  name: string;
+  load: () => Promise<{ messages: Catalog }>;
+}
+
+/** To add a language, copy messages/en, translate it and add its line here. */
+export const INTERFACE_LANGUAGES: Record<string, InterfaceLanguage> = {
+  en: { name: 'English', load: async () => ({ messages: english }) },
+};

@@ -1,0 +1,18 @@
+export const common = {
+  appName: 'Gluten Scanner',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  delete: 'Delete',
+  done: 'Done',
+  tryAgain: 'Try again',
+  loading: 'Loading…',
+  todayAt: 'Today, {{time}}',
+  yesterdayAt: 'Yesterday, {{time}}',
+  kilobytes: '{{size}} kB',
+  megabytes: '{{size}} MB',
+  enlarge: 'Enlarge: {{name}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+} as const;

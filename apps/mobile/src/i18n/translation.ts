@@ -1,0 +1,23 @@
+import type { messages } from './messages/en';
+
+export type English = typeof messages;
+
+/** Plural forms that English lacks. A test checks that each language has the ones that it needs. */
+type ExtraPlurals<Messages> = {
+  [Key in keyof Messages as Key extends `${infer Base}_other` ? `${Base}_${'few' | 'many'}` : never]?: string;
+};
+
+type Translated<Messages> = {
+  [Key in keyof Messages]: Messages[Key] extends string ? string : Translated<Messages[Key]>;
+} & ExtraPlurals<Messages>;
+
+/** One message file in another language: `export const history: Translation<'history'> = { ... }`. */
+export type Translation<File extends keyof English> = Translated<English[File]>;
+
+export type Catalog = Translated<English>;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: English };
+  }
+}

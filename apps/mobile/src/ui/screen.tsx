@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/i18n';
+import { IconButton } from './button';
+import { Column } from './column';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { size, space } from './tokens';
+import { useKeyboardCover } from './use-keyboard-cover';
+
+interface ScreenProps {
+  title?: string;
+  /** Shows a back arrow beside the title. */
+  onBack?: () => void;
+  /** Sits at the end of the title's line. */
+  titleAction?: ReactNode;
+  /** Scrolls with the content, but reaches both edges of the window. */
+  banner?: ReactNode;
+  /** The colour behind the status bar, where the banner should reach the top edge. */
+  topColor?: string;
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** With `false` the children fill the screen, and bring their own list and `Column`. */
+  scroll?: boolean;
+  /** The tab bar already keeps clear of the home bar. */
+  inTabs?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, onBack, titleAction, banner, topColor, footer, scroll = true, inTabs = false, children } = props;
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardCover();
+  const bottomInset = inTabs || keyboard.open ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.ground }]}>
+      <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+        <View style={{ height: insets.top, backgroundColor: topColor }} />
+        {title !== undefined && <TitleBar title={title} onBack={onBack} action={titleAction} />}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.grow, { paddingBottom: space.xl + (footer ? 0 : bottomInset) }]}
+          >
+            {banner}
+            <Column style={styles.content}>{children}</Column>
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, { borderColor: theme.hairline, paddingBottom: space.md + bottomInset }]}>
+            <Column style={styles.actions}>{footer}</Column>
+          </View>
+        ) : null}
+        <View style={{ height: keyboard.browserCover }} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function TitleBar({ title, onBack, action }: { title: string; onBack?: () => void; action: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column style={[styles.titleBar, !onBack && styles.topLevel]}>
+      {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} style={styles.back} />}
+      <Text variant={onBack ? 'heading' : 'title'} level={1} style={styles.fill}>
+        {title}
+      </Text>
+      {action}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: space.xl, paddingTop: space.sm },
+  titleBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.row,
+    paddingVertical: space.sm,
+  },
+  topLevel: { paddingTop: space.margin },
+  back: { marginStart: -space.md },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: space.md },
+  actions: { gap: space.sm },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column } from './column';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { size, space } from './tokens';
+import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
+
+interface SnackbarProps {
+  /** Null hides it. It stays mounted, since browsers only announce changes to a region that they know. */
+  message: string | null;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Floats at the bottom of its parent. */
+export function Snackbar({ message, action }: SnackbarProps): ReactElement {
+  const theme = useTheme();
+  const text = { color: theme.ground };
+  useAnnouncement(message);
+  return (
+    <View role="status" style={styles.anchor}>
+      {message !== null && (
+        <Column>
+          <View style={[styles.bar, { backgroundColor: theme.ink }]}>
+            <Text style={[styles.message, text]}>{message}</Text>
+            {action && (
+              <Touchable onPress={action.onPress} feedback="fade" style={styles.action}>
+                <Text variant="action" style={[styles.actionLabel, text]}>
+                  {action.label}
+                </Text>
+              </Touchable>
+            )}
+          </View>
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', start: 0, end: 0, bottom: space.md, pointerEvents: 'box-none' },
+  bar: {
+    minHeight: size.mainButton,
+    borderRadius: size.radius,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  action: { minHeight: size.target, paddingHorizontal: space.lg, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

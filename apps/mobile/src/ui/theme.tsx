@@ -1,0 +1,20 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { darkPalette, lightPalette, type Palette } from './palettes';
+
+const PaletteContext = createContext(lightPalette);
+
+/** Follows the system's light or dark setting. */
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
+  return <PaletteContext value={palette}>{children}</PaletteContext>;
+}
+
+/** Gives its children the dark colours in either theme, for controls over a camera or a photo. */
+export function OnDark({ children }: { children: ReactNode }): ReactElement {
+  return <PaletteContext value={darkPalette}>{children}</PaletteContext>;
+}
+
+export function useTheme(): Palette {
+  return useContext(PaletteContext);
+}

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a phone's screen reader say the message. Browsers ignore this, and read an `alert` or `status` role. */
+export function useAnnouncement(message: string | null | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}

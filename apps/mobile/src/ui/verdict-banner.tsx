@@ -1,0 +1,90 @@
+import type { Verdict } from '@gluten/engine';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { Column } from './column';
+import { Text } from './text';
+import { useLargeText } from './text-scale';
+import { useTheme } from './theme';
+import { size, space } from './tokens';
+import { useAnnouncement } from './use-announcement';
+import { VerdictShape } from './verdict-shape';
+
+interface VerdictBannerProps {
+  verdict: Verdict;
+  /** Replaces the verdict's usual words, as when oats are the only reason. */
+  title?: string;
+  /** "Barley: Gerstenmalzextrakt" */
+  reason: string;
+  advice?: string;
+  /** Drawn above the verdict, but read after it. */
+  toolbar?: ReactNode;
+}
+
+export function VerdictBanner({ verdict, title, reason, advice, toolbar }: VerdictBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const { text, ground } = useTheme().verdict[verdict];
+  const stacked = useLargeText();
+  const words = title ?? t(`verdicts.${verdict}`);
+  const color = { color: text };
+  useAnnouncement(`${words}. ${reason}`);
+
+  return (
+    <View style={{ backgroundColor: ground }}>
+      <Column style={[styles.banner, Boolean(toolbar) && styles.underToolbar]}>
+        <View role="alert" testID="verdict" style={styles.words}>
+          <View style={[styles.headline, stacked && styles.stacked]}>
+            <VerdictShape verdict={verdict} size={56} onBanner />
+            <Text variant="verdict" level={1} style={[styles.title, color]}>
+              {words}
+            </Text>
+          </View>
+          <Text variant="heading" style={color}>
+            {reason}
+          </Text>
+          {advice ? <Text style={color}>{advice}</Text> : null}
+        </View>
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      </Column>
+    </View>
+  );
+}
+
+/** The same alarm at a smaller size, for a gluten word found while a photo is still being read. */
+export function VerdictStrip({ verdict, title, reason }: Omit<VerdictBannerProps, 'advice' | 'toolbar'>): ReactElement {
+  const { t } = useTranslation();
+  const { text, ground } = useTheme().verdict[verdict];
+  const words = title ?? t(`verdicts.${verdict}`);
+  useAnnouncement(`${words}. ${reason}`);
+  return (
+    <View role="alert" style={[styles.strip, { backgroundColor: ground }]}>
+      <VerdictShape verdict={verdict} onBanner />
+      <View style={styles.title}>
+        <Text variant="strong" style={{ color: text }}>
+          {words}
+        </Text>
+        <Text variant="detail" style={{ color: text }}>
+          {reason}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingVertical: space.xl },
+  underToolbar: { paddingTop: size.row },
+  words: { gap: space.xs },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: space.md },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  title: { flexShrink: 1 },
+  toolbar: {
+    position: 'absolute',
+    top: space.sm,
+    start: space.sm,
+    end: space.sm,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  strip: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, borderRadius: size.radius },
+});
