@@ -2,3 +2,4 @@ export { useTranslation } from 'react-i18next';
 export { useFormat } from './format';
 export { setInterfaceLanguage } from './instance';
 export { INTERFACE_LANGUAGES } from './languages';
+export { useWording } from './wording';

@@ -8,6 +8,12 @@ export const common = {
   done: 'Done',
   tryAgain: 'Try again',
   loading: 'Loading…',
+  unnamedProduct: 'Unnamed product',
+  changeNotSaved: 'That change could not be saved. Your storage may be full.',
+  dictionaryUnavailable: {
+    title: 'The dictionary could not be loaded',
+    message: 'Connect to the internet once, and try again.',
+  },
   todayAt: 'Today, {{time}}',
   yesterdayAt: 'Yesterday, {{time}}',
   kilobytes: '{{size}} kB',

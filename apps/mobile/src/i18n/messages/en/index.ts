@@ -1,10 +1,35 @@
 import '@formatjs/intl-pluralrules/locale-data/en';
+import { appFrame } from './app-frame';
 import { common } from './common';
+import { doubts } from './doubts';
+import { conceptNotes, concepts, findings, localCatches, rules } from './findings';
+import { history } from './history';
 import { languageNames } from './language-names';
+import { modes } from './modes';
+import { onboarding } from './onboarding';
+import { result } from './result';
+import { about, backup, packs, settings } from './settings';
+import { sources } from './sources';
 import { verdicts } from './verdicts';
 
 export const messages = {
+  about,
+  appFrame,
+  backup,
   common,
+  conceptNotes,
+  concepts,
+  doubts,
+  findings,
+  history,
   languageNames,
+  localCatches,
+  modes,
+  onboarding,
+  packs,
+  result,
+  rules,
+  settings,
+  sources,
   verdicts,
 };

@@ -1,0 +1,140 @@
+/** What a word on a label means. */
+export const concepts = {
+  wheat: 'Wheat',
+  spelt: 'Spelt',
+  ancientWheat: 'Ancient wheat',
+  barley: 'Barley',
+  rye: 'Rye',
+  hybridGrain: 'Wheat hybrid',
+  gluten: 'Gluten',
+  oats: 'Oats',
+  malt: 'Malt',
+  semolina: 'Semolina',
+  wheatProduct: 'Made from wheat',
+  brewersYeast: 'Brewer’s yeast',
+  bread: 'Bread',
+  pasta: 'Pasta',
+  bakery: 'Biscuit or pastry',
+  beer: 'Beer',
+  flour: 'Flour',
+  cereal: 'Cereal',
+  soySauce: 'Soy sauce',
+  beerYeast: 'Brewer’s or baker’s yeast',
+  starch: 'Starch',
+  glucoseSyrup: 'Glucose syrup',
+  dextrin: 'Dextrin',
+  yeastExtract: 'Yeast extract',
+  notForCoeliacs: 'Not for coeliacs',
+  veryLowGluten: 'Very low gluten',
+  glutenFree: 'Gluten-free claim',
+} as const;
+
+export const conceptNotes = {
+  wheat: 'Wheat has gluten in all its kinds, durum included.',
+  spelt: 'Spelt is a kind of wheat, and has gluten too.',
+  ancientWheat: 'Khorasan, einkorn, emmer and farro are old kinds of wheat. All have gluten.',
+  barley: 'Barley has gluten. It often comes as malt, malt extract or malt vinegar.',
+  rye: 'Rye has gluten.',
+  hybridGrain: 'Triticale and tritordeum are bred from wheat, and have gluten.',
+  gluten: 'Gluten is the protein of wheat, barley and rye.',
+  oats: 'Ordinary oats pick up wheat and barley in the field and the mill.',
+  malt: 'Malt is made from barley, unless another grain is named.',
+  semolina: 'Semolina is coarsely ground wheat, unless another grain is named.',
+  wheatProduct: 'Bulgur, couscous, freekeh and seitan are all made from wheat.',
+  brewersYeast: 'Yeast from brewing carries barley with it.',
+  bread: 'Bread and breadcrumbs are made from wheat or rye, unless the pack names another base.',
+  pasta: 'Pasta and noodles are made from wheat, unless the pack names another base.',
+  bakery: 'Biscuits, wafers, cakes and pastry are made from wheat, unless the pack names another base.',
+  beer: 'Beer is brewed from barley or wheat.',
+  flour: 'Flour with no grain named is usually wheat flour.',
+  cereal: 'Cereals, bran and sourdough with no grain named often come from wheat, barley or rye.',
+  soySauce: 'Soy sauce is usually brewed with wheat. Some tamari is not.',
+  beerYeast: 'These words can mean plain baker’s yeast, or yeast from brewing, which carries barley.',
+  starch: 'Starch is mostly made from maize or potato, and sometimes from wheat.',
+  glucoseSyrup: 'Glucose syrup can be made from wheat, but is refined until hardly any gluten is left.',
+  dextrin: 'Dextrin is mostly made from maize or potato, and sometimes from wheat.',
+  yeastExtract: 'Yeast extract is sometimes made from used brewer’s yeast, which carries barley.',
+  notForCoeliacs: 'The maker says that this is not suitable for people with coeliac disease.',
+  veryLowGluten: '“Very low gluten” allows up to 100 mg of gluten per kg, five times the gluten-free limit.',
+  glutenFree: 'The pack says that the food, or a part of it, is gluten-free.',
+} as const;
+
+/** `finding` is the line under the verdict. `action` must make sense there on its own. */
+export const rules = {
+  glutenIngredient: {
+    name: 'Gluten ingredient',
+    finding: '{{meaning}}',
+    why: 'A gluten ingredient counts in any amount, whatever else the pack claims.',
+    action: 'Do not eat this on a gluten-free diet.',
+  },
+  oats: {
+    name: 'Not labelled gluten-free',
+    finding: '{{meaning}}',
+    why: 'Oats count as gluten in Strict mode, and as a caution in Standard mode.',
+    action: 'With coeliac disease, avoid oats that are not labelled gluten-free.',
+  },
+  misread: {
+    name: 'Possibly misread',
+    finding: '{{meaning}}, possibly misread',
+    why: 'This word is very close to the name of a gluten grain. It may be misprinted or misread.',
+    action: 'Find this word on the pack and check its spelling.',
+  },
+  precaution: {
+    name: 'Warning on the pack',
+    finding: 'May contain: {{meaning}}',
+    why: 'The maker warns that there may be gluten in this food. The amount is not known.',
+    action: 'Avoid this if you have coeliac disease or react to traces.',
+  },
+  usuallyGluten: {
+    name: 'Often has gluten',
+    finding: '{{meaning}}',
+    why: 'The list does not say what this one is made from.',
+    action: 'Treat it as gluten, unless the pack says gluten-free or the maker confirms it.',
+  },
+  glutenFreeOats: {
+    name: 'Labelled gluten-free',
+    finding: 'Gluten-free oats',
+    why: 'Oats labelled gluten-free are kept apart from other grains. A few people still react to oats themselves.',
+    action: 'Most people with coeliac disease tolerate these. Follow your dietitian’s advice.',
+  },
+  exemptDerivative: {
+    name: 'Highly processed',
+    finding: '{{meaning}}, highly processed',
+    why: 'This comes from a gluten grain, but is refined or washed until hardly any gluten is left.',
+    action: 'Usually tolerated with coeliac disease. Take care if you have a wheat allergy.',
+  },
+  unsourcedDerivative: {
+    name: 'Source not given',
+    finding: '{{meaning}}, source not given',
+    why: 'The list does not say what this is made from. That is rarely a sign of gluten.',
+    action: 'Rarely a problem: EU and UK packs must name a gluten grain. Elsewhere, look for a gluten-free label.',
+  },
+  claim: {
+    name: 'The maker’s claim',
+    finding: '{{meaning}}',
+    why: 'The app cannot test a claim. It never lets one cancel a gluten ingredient.',
+    action: 'Check that the claim is about the whole food, and read the list too.',
+  },
+} as const;
+
+export const findings = {
+  withTerm: '{{finding}}: {{term}}',
+  declaredAllergen: 'Declared allergen: {{meaning}}',
+  elsewhereOnPack: 'Elsewhere on the pack: {{term}}',
+  elsewhereAction: 'This is printed outside the list that was read. Check the whole pack.',
+  freeFrom: 'Said to be without: {{meaning}}',
+  nothingFound: 'Always read the pack too',
+  nothingFoundAdvice: 'Recipes change, and makers do not have to warn of traces.',
+  nothingInOldList: 'No gluten ingredient was found in it.',
+} as const;
+
+/** Where the labelling rules of a country leave a gap. */
+export const localCatches = {
+  undeclaredBarley:
+    'In the US and Japan, barley and rye need not be declared as allergens. Read the whole list, not just the allergen line.',
+  starch: 'In the US, plain “starch” means maize, except in meat and poultry products, where it can be wheat.',
+  claim: 'In the EU, the UK and the US, “gluten-free” allows up to 20 mg of gluten per kg.',
+  oats: 'In Australia and New Zealand, no food with oats may be called gluten-free.',
+  beer: 'Barley beer with the gluten removed may be called gluten-free in the UK, but not in the US.',
+  brazil: 'In Brazil, packs also print “contém glúten” when there may only be traces.',
+} as const;
