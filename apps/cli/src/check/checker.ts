@@ -1,0 +1,74 @@
+import { createEngine, type Analysis, type Evidence, type Mode } from '@gluten/engine';
+import { lexicon } from '@gluten/lexicon';
+import type { PhotoDoubt } from '@gluten/ocr';
+import type { Gtin, GtinCandidates, ProductDoubt, ProductRecord, ProductSource } from '@gluten/products';
+import { BARCODE_PROBLEMS } from '@gluten/catalogue/barcode-problems';
+import { parseBarcode } from '@gluten/products/gtin';
+import { shortened } from '../terminal/text';
+import type { Input } from './input';
+import type { Photos } from './photos';
+
+export type Doubt = PhotoDoubt | ProductDoubt;
+
+export interface Outcome {
+  text: string;
+  analysis: Analysis<Doubt>;
+  /** Set for a barcode. */
+  product?: { gtin: Gtin; record: ProductRecord | null };
+}
+
+/** With fewer food words and no heading, a photo shows some other part of the pack. */
+const FEWEST_FOOD_WORDS = 3;
+
+/** Checks inputs one after another. What only photos or barcodes need is loaded when the first one comes. */
+export class Checker {
+  private readonly engine = createEngine(lexicon);
+  private photos: Photos | undefined;
+
+  /** With no catalogue, barcodes are looked up among the sample products. */
+  constructor(
+    private readonly mode: Mode,
+    private catalogue: ProductSource | null,
+  ) {}
+
+  async check({ kind, value }: Input): Promise<Outcome> {
+    if (kind === 'text') return this.judge({ text: value });
+    if (kind === 'photo') return this.checkPhoto(value);
+
+    const barcode = parseBarcode(value);
+    if (!barcode.valid) throw new Error(`Invalid barcode "${shortened(value)}": ${BARCODE_PROBLEMS[barcode.problem]}.`);
+    return this.checkBarcode(barcode.gtins);
+  }
+
+  async close(): Promise<void> {
+    await this.photos?.close();
+  }
+
+  private judge(evidence: Evidence<Doubt>): Outcome {
+    return { text: evidence.text, analysis: this.engine.analyse(evidence, this.mode) };
+  }
+
+  private async checkBarcode(gtins: GtinCandidates): Promise<Outcome> {
+    const { LocalProductSource, lookupCandidates, productEvidence } = await import('@gluten/products');
+    this.catalogue ??= new LocalProductSource((await import('@gluten/catalogue/samples')).SAMPLE_PRODUCTS);
+    const { catalogue } = this;
+
+    const lookup = await lookupCandidates(gtins, (gtin) => catalogue.lookup(gtin));
+    const record = lookup.status === 'found' ? lookup.record : null;
+    const gtin = record?.barcode ?? gtins[0];
+    return { ...this.judge(productEvidence(gtin, lookup, { now: new Date() })), product: { gtin, record } };
+  }
+
+  private async checkPhoto(path: string): Promise<Outcome> {
+    this.photos ??= new (await import('./photos')).Photos(this.engine);
+    const label = this.judge(await this.photos.readLabel(path));
+    if (label.analysis.verdict !== 'unknown') return label;
+
+    // What the pack itself lists always comes before the catalogue.
+    const { headings, foodWords } = this.engine.profile(label.text);
+    if (headings.length > 0 || foodWords.length >= FEWEST_FOOD_WORDS) return label;
+
+    const gtin = await this.photos.readBarcode(path);
+    return gtin ? this.checkBarcode([gtin]) : label;
+  }
+}

@@ -1,0 +1,76 @@
+import { isUtf8 } from 'node:buffer';
+import { once } from 'node:events';
+import type { Writable } from 'node:stream';
+import { messageOf } from '../terminal/failure';
+import { byteLines } from './byte-lines';
+import type { Checker, Outcome } from './checker';
+import { INPUT_KINDS, MAX_INPUT_MEGABYTES, type Input } from './input';
+
+type Row = Record<string, unknown>;
+
+function parseRow(line: string): Row {
+  let row: unknown;
+  try {
+    row = JSON.parse(line);
+  } catch {
+    throw new Error('The line is not valid JSON.');
+  }
+  if (typeof row !== 'object' || row === null || Array.isArray(row)) throw new Error('The line is not a JSON object.');
+  return row as Row;
+}
+
+function idOf({ id = null }: Row): unknown {
+  if (typeof id === 'object' && id !== null) throw new Error('"id" must be a string or a number.');
+  return id;
+}
+
+function inputOf(row: Row): Input {
+  const [kind, another] = INPUT_KINDS.filter((name) => row[name] !== undefined && row[name] !== null);
+  if (!kind || another) throw new Error('Give exactly one of "text", "photo" and "barcode".');
+
+  const value = row[kind];
+  if (kind === 'barcode' && typeof value === 'number') return { kind, value: String(value) };
+  if (typeof value !== 'string') throw new Error(`"${kind}" must be a string.`);
+  return { kind, value };
+}
+
+function replyOf({ text, analysis, product }: Outcome): Row {
+  const { verdict, reason, language } = analysis;
+  const matches = analysis.matches.map(({ term, start, end, ruleId, severity }) => ({
+    term,
+    start,
+    end,
+    ruleId,
+    severity,
+  }));
+  const productName = product && (product.record?.productName || null);
+  return { verdict, reason, language, text, matches, productName };
+}
+
+/** Null for an empty line. */
+async function answer(checker: Checker, line: Buffer | null): Promise<string | null> {
+  let id: unknown = null;
+  try {
+    if (!line) throw new Error(`The line is longer than ${MAX_INPUT_MEGABYTES} MB.`);
+    const json = line.toString().trim();
+    if (json === '') return null;
+
+    const row = parseRow(json);
+    id = idOf(row);
+    // "blé" in another encoding would no longer be wheat.
+    if (!isUtf8(line)) throw new Error('The line is not UTF-8.');
+    return JSON.stringify({ id, ...replyOf(await checker.check(inputOf(row))) });
+  } catch (error) {
+    return JSON.stringify({ id, error: messageOf(error) });
+  }
+}
+
+/** Answers each line as soon as it has come, so a program can ask and wait. */
+export async function checkJsonLines(checker: Checker, input: AsyncIterable<Buffer>, output: Writable): Promise<void> {
+  for await (const lines of byteLines(input, MAX_INPUT_MEGABYTES * 2 ** 20)) {
+    for (const line of lines) {
+      const reply = await answer(checker, line);
+      if (reply !== null && !output.write(`${reply}\n`)) await once(output, 'drain');
+    }
+  }
+}

@@ -1,0 +1,112 @@
+import { MODES } from '@gluten/engine';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { version } from '../../../package.json';
+import type { CheckOptions } from './commands/check';
+import type { ImportOptions } from './commands/import';
+import type { PackOptions } from './commands/pack';
+import type { ServeOptions } from './commands/serve';
+import { oneLine } from './terminal/text';
+
+const DEFAULT_PORT = 8080;
+const MAX_PORT = 65_535;
+const OPEN_FOOD_FACTS_EXPORT = 'https://static.openfoodfacts.org/data/openfoodfacts-products.jsonl.gz';
+
+function examples(...lines: string[]): string {
+  return ['\nExamples:', ...lines.map((line) => `  gluten-scanner ${line}`)].join('\n');
+}
+
+function parsePort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > MAX_PORT) throw new InvalidArgumentError(`Use 0 to ${MAX_PORT}.`);
+  return Number(text);
+}
+
+/** An unset shell variable must not quietly mean the sample products, or every network interface. */
+function nonEmpty(text: string): string {
+  if (text.trim() === '') throw new InvalidArgumentError('It is empty.');
+  return text;
+}
+
+function addCheck(program: Command): void {
+  program
+    .command('check')
+    .description('check a text, a photo file or a barcode, and print the verdict and its reasons')
+    .argument('[input...]', 'an ingredient list, the path of a photo, a barcode, or - for a text on standard input')
+    .addOption(new Option('--mode <mode>', 'strict counts oats as gluten').choices(MODES).default('strict'))
+    .option('--db <file>', 'the catalogue to look barcodes up in (default: the sample products)', nonEmpty)
+    .option('--jsonl', 'read one JSON object a line (id, and text, photo or barcode), and write one a line')
+    .addHelpText(
+      'after',
+      examples(
+        'check "Zutaten: Reis, Zucker, Gerstenmalzextrakt"',
+        'check --mode standard label.jpg',
+        'check --db catalogue.db 012345678905',
+        'check --jsonl < rows.jsonl > verdicts.jsonl',
+      ),
+    )
+    .action(async (words: string[], options: CheckOptions) => (await import('./commands/check')).check(words, options));
+}
+
+function addServe(program: Command): void {
+  program
+    .command('serve')
+    .description('serve the web app at / and the catalogue at /products/<barcode>')
+    .option('--port <number>', 'the port; 0 picks a free one', parsePort, DEFAULT_PORT)
+    .option('--host <address>', 'the address to listen on', nonEmpty, '127.0.0.1')
+    .option('--db <file>', 'the catalogue (default: the sample products)', nonEmpty)
+    .addHelpText('after', examples('serve', 'serve --db catalogue.db --host 0.0.0.0 --port 3000'))
+    .action(async (options: ServeOptions) => (await import('./commands/serve')).serve(options));
+}
+
+function addImport(program: Command): void {
+  program
+    .command('import')
+    .description('add products to a catalogue')
+    .argument('<source...>', 'files or URLs, gzipped or not: Open Food Facts, USDA, or your own CSV or JSON')
+    .requiredOption('--db <file>', 'the catalogue; it is created if need be', nonEmpty)
+    .option('--as-of <date>', 'the date of the rows that have none, as YYYY-MM-DD')
+    .option('--encoding <name>', 'for text that is not UTF-8, such as windows-1252')
+    .addHelpText(
+      'after',
+      examples(
+        'import products.csv --db catalogue.db',
+        'import old-export.jsonl.gz --db catalogue.db --as-of 2019-06-01',
+        `import ${OPEN_FOOD_FACTS_EXPORT} --db catalogue.db`,
+      ),
+    )
+    .action(async (sources: string[], options: ImportOptions) =>
+      (await import('./commands/import')).importProducts(sources, options),
+    );
+}
+
+function addPack(program: Command): void {
+  program
+    .command('pack')
+    .description('build an offline pack, which serve then offers')
+    .requiredOption('--db <file>', 'the catalogue', nonEmpty)
+    .requiredOption('--name <name>', 'letters, digits and dashes; a pack of the same name is replaced')
+    .option('--country <country>', 'only products sold there, such as FR or France', nonEmpty)
+    .option('--language <language>', 'only products labelled in it, such as fr', nonEmpty)
+    .addHelpText(
+      'after',
+      examples(
+        'pack --db catalogue.db --name france --country FR',
+        'pack --db catalogue.db --name german --language de',
+      ),
+    )
+    .action(async (options: PackOptions) => (await import('./commands/pack')).pack(options));
+}
+
+export function createProgram(): Command {
+  const program = new Command('gluten-scanner')
+    .description(
+      'Looks for gluten in ingredient lists, label photos and barcodes. A verdict is guidance: read the pack.',
+    )
+    .version(version)
+    .configureOutput({ outputError: (message, write) => write(`${oneLine(message)}\n`) })
+    .addHelpText(
+      'after',
+      examples('check "rice, may contain traces of wheat"', 'check label.jpg', 'check 012345678905', 'serve'),
+    );
+  for (const add of [addCheck, addServe, addImport, addPack]) add(program);
+  return program;
+}

@@ -1,0 +1,81 @@
+import { extname } from 'node:path';
+import { PACK_FORMAT, PACK_PATHS, type PackIndex } from '@gluten/products/packs';
+import { Hono } from 'hono';
+import { jsonReply, PUBLIC_HEADERS } from './api-reply';
+import { answerProduct, type ProductFinder } from './product-route';
+import { staticFiles } from './static-files';
+
+export interface AppOptions {
+  products: ProductFinder;
+  packsFolder: string;
+  /** The exported web app. */
+  webFolder: string;
+  /** Told of a fault in the server. It is given nothing of the request, so no barcode reaches a log. */
+  onError(error: Error): void;
+}
+
+const ALLOWED_METHODS = 'GET, HEAD, OPTIONS';
+const NO_PACKS: PackIndex = { format: PACK_FORMAT, packs: [] };
+const ANY_GTIN = '00000000000000';
+
+const PREFLIGHT_HEADERS = {
+  ...PUBLIC_HEADERS,
+  'access-control-allow-methods': ALLOWED_METHODS,
+  'access-control-allow-headers': '*',
+  'access-control-max-age': '86400',
+};
+
+/** The page states the rest of its content policy itself, so that it holds on any host. */
+const WEB_HEADERS = {
+  // Together these two let text recognition use threads.
+  'cross-origin-opener-policy': 'same-origin',
+  'cross-origin-embedder-policy': 'require-corp',
+  'content-security-policy': "frame-ancestors 'none'",
+  'permissions-policy': 'camera=(self), microphone=(), geolocation=()',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+};
+
+function notFound(): Response {
+  return jsonReply(404, { error: 'Not found.' });
+}
+
+/** The whole server, as a function from request to response. */
+export function createApp({ products, packsFolder, webFolder, onError }: AppOptions): Hono {
+  const app = new Hono();
+  const packFiles = staticFiles({
+    folder: packsFolder,
+    fileFor: (path) => path.slice('/packs'.length),
+    isImmutable: (path) => path.endsWith('.bin'),
+    headers: PUBLIC_HEADERS,
+  });
+  const webFiles = staticFiles({
+    folder: webFolder,
+    // A path with no extension is one of the app's screens.
+    fileFor: (path) => (extname(path) ? path : '/index.html'),
+    isImmutable: (path) => /^\/(?:_expo\/static|assets)\//.test(path) && extname(path) !== '',
+    headers: WEB_HEADERS,
+  });
+
+  app.get('/products/:barcode', (context) => answerProduct(context, products));
+  app.get('/products/*', notFound);
+  app.get('/health', () => {
+    // Throws, and so answers 500, when the database cannot be read.
+    products.find(ANY_GTIN);
+    return jsonReply(200, { status: 'ok' });
+  });
+  app.get('/packs/*', packFiles);
+  app.get(`/packs/${PACK_PATHS.index}`, () => jsonReply(200, NO_PACKS));
+  app.get('*', webFiles);
+  app.options('*', () => new Response(null, { status: 204, headers: PREFLIGHT_HEADERS }));
+
+  app.notFound(({ req }) => {
+    if (req.method === 'GET' || req.method === 'HEAD') return notFound();
+    return jsonReply(405, { error: 'The catalogue is read-only.' }, { allow: ALLOWED_METHODS });
+  });
+  app.onError((error) => {
+    onError(error);
+    return jsonReply(500, { error: 'The server failed.' });
+  });
+  return app;
+}
