@@ -1,2 +1,4 @@
 export * from './concepts';
 export * from './types';
+export { createEngine } from './engine';
+export type { Lexicon } from './lexicon/format';

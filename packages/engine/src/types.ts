@@ -1,5 +1,8 @@
 import type { Concept } from './concepts';
 
+/** Longer text is refused: the longest real label is about a tenth of this. */
+export const MAX_TEXT_LENGTH = 50_000;
+
 export const MODES = ['strict', 'standard'] as const;
 export type Mode = (typeof MODES)[number];
 
@@ -41,15 +44,7 @@ export type AlarmReason =
 
 /** Why the text itself is not enough to clear a product. */
 export type TextDoubt =
-  | 'noText'
-  | 'tooShort'
-  | 'tooLong'
-  | 'notAList'
-  | 'menu'
-  | 'nutritionTable'
-  | 'cutOff'
-  | 'garbled'
-  | 'unknownLanguage';
+  'noText' | 'tooShort' | 'tooLong' | 'notAList' | 'menu' | 'nutritionTable' | 'cutOff' | 'garbled' | 'unknownLanguage';
 
 export interface Match extends Span {
   term: string;

@@ -1,0 +1,135 @@
+import { FREE_FROM, MAY_CONTAIN, PUNCTUATION, Role } from '../lexicon/roles';
+import { Gap } from '../text/fold';
+import type { Label } from '../words/read-words';
+import { isGrain, rolesAt, widen, type Token } from '../words/token';
+import { endsItem, isPlainFood, isPreparation, LONGEST_STATEMENT, opensStatement, skip, wordStart } from './positions';
+
+const FILLER = Role.Linker | Role.Qualifier;
+/** "not certified as suitable for a gluten-free diet" */
+const NEGATION_REACH = 7;
+/** A nutrition table's line: "gluten 0 g", "gluten < 20 ppm". */
+const MEASURED = /^[\s:(]{0,4}(?:0(?:[.,]0+)?\s?m?g\b|[<≤]?\s?(\d{1,3})(?:[.,]\d+)?\s?(?:ppm|mg\s?\/\s?kg))/i;
+const GLUTEN_FREE_PPM = 20;
+
+/** The tokens that a claim denies. */
+type Denied = Token[];
+
+/** "sans farine de blé", "no wheat flour": a name of several tokens. Returns the index after it. */
+function endOfName(tokens: Token[], first: number): number {
+  const head = tokens[first];
+  let end = first + 1;
+  while (tokens[end]?.isAttached) end++;
+  if (!head?.mention) return end;
+  const next = skip(tokens, end, 1, Role.Linker);
+  const second = tokens[next];
+  if (!second?.mention) return end;
+  const isPair = isGrain(head.mention.kind)
+    ? head.mention.concept !== 'gluten' && isPreparation(second) && next === end
+    : isGrain(second.mention.kind) && (next > end || head.mention.concept === 'cereal');
+  return isPair ? next + 1 : end;
+}
+
+/** "Free from wheat, gluten and dairy." Mid-list, "sin gluten, avena" denies only the gluten. */
+function deniedAfter(tokens: Token[], cue: number): Denied {
+  const hasColon = (rolesAt(tokens, cue + 1) & Role.Colon) !== 0 && cue + 1 < tokens.length;
+  const isStatement = opensStatement(tokens, cue);
+  if (hasColon && !isStatement) return [];
+  let index = skip(tokens, cue + (hasColon ? 2 : 1), 1, FILLER);
+  if (endsItem(tokens, index)) return [];
+  let end = endOfName(tokens, index);
+  const certain = tokens.slice(index, end);
+  const run = certain.slice();
+  let isEnumeration = hasColon;
+
+  while (end - cue < LONGEST_STATEMENT) {
+    const separator = skip(tokens, end, 1, Role.Comma | Role.Joiner);
+    if (separator === end) break;
+    const isJoined = (rolesAt(tokens, separator - 1) & Role.Joiner) !== 0;
+    index = skip(tokens, separator, 1, FILLER);
+    if (endsItem(tokens, index)) break;
+    if (rolesAt(tokens, index) & FREE_FROM) return isStatement && isEnumeration ? run : certain;
+    end = endOfName(tokens, index);
+    const name = tokens.slice(index, end);
+    const isBareGluten = name.length === 1 && name[0]?.mention?.concept === 'gluten' && endsItem(tokens, end);
+    if (isJoined && isBareGluten && run.length === certain.length) certain.push(...name);
+    if (name.some(isPreparation) || (!isJoined && !isEnumeration && name.some(isPlainFood))) return certain;
+    run.push(...name);
+    isEnumeration ||= isJoined;
+  }
+  const endsCleanly = (rolesAt(tokens, end) & (Role.Stop | Role.Close | Role.Heading)) !== 0;
+  return isStatement && isEnumeration && endsCleanly ? run : certain;
+}
+
+/** "gluten-free", "gluten- und laktosefrei", "Wheat, gluten and dairy free." */
+function deniedBefore({ text, tokens }: Label, cue: number): Denied {
+  const isDash = text.letters[tokens[cue - 1]?.start ?? -1] === '-';
+  let index = cue - (isDash ? 2 : 1);
+  const nearest = tokens[index];
+  if (!nearest || nearest.roles & PUNCTUATION) return [];
+  const certain = [nearest];
+  const run = [nearest];
+  let isJoined = false;
+  // In "Weizenglutenfrei" the whole word is denied, but glued words may hide a lost comma.
+  index = nearest.mention ? index : wordStart(tokens, index);
+
+  while (cue - index < LONGEST_STATEMENT) {
+    const before = skip(tokens, index - 1, -1, Role.Comma | Role.Joiner);
+    const name = tokens[before];
+    if (before === index - 1 || !name || name.roles & (PUNCTUATION | Role.Heading)) break;
+    isJoined ||= (rolesAt(tokens, index - 1) & Role.Joiner) !== 0;
+    const isSuspended = text.gaps[name.end] === Gap.Hyphen || text.letters[name.end] === '-';
+    const isBareGluten = name.mention?.concept === 'gluten' && (rolesAt(tokens, before + 1) & Role.Joiner) !== 0;
+    const standsAlone = !name.isAttached && !(rolesAt(tokens, before - 1) & (Role.Term | Role.Contains));
+    if (isJoined && standsAlone && run.length === certain.length && (isSuspended || isBareGluten)) certain.push(name);
+    else if (isPlainFood(name) || isPreparation(name)) return certain;
+    run.push(name);
+    index = before;
+  }
+  const startsCleanly =
+    opensStatement(tokens, index) && !(rolesAt(tokens, index - 1) & (Role.Contains | Role.Colon | MAY_CONTAIN));
+  const endsCleanly = (rolesAt(tokens, cue + 1) & (Role.Stop | Role.Close | Role.Heading | Role.Prose)) !== 0;
+  return isJoined && startsCleanly && endsCleanly ? run : certain;
+}
+
+function isNegated(tokens: Token[], first: number, last: number): boolean {
+  for (let at = first - 1; at >= first - NEGATION_REACH; at--) {
+    const token = tokens[at];
+    if (!token || token.roles & (PUNCTUATION | Role.Term | Role.Allergen | FREE_FROM) || isPlainFood(token)) break;
+    if (token.roles & Role.Negation) return true;
+  }
+  // Languages that put the verb last negate after the claim: "glutensiz değildir".
+  return (rolesAt(tokens, last + 1) & Role.Negation) !== 0 && (rolesAt(tokens, last + 2) & Role.Stop) !== 0;
+}
+
+function applyMeasurement({ text }: Label, token: Token): void {
+  const end = text.ends[token.end - 1] ?? 0;
+  const measured = MEASURED.exec(text.source.slice(end, end + 24).normalize('NFKC'));
+  if (!measured || !token.mention) return;
+  token.mention.status = Number(measured[1] ?? 0) <= GLUTEN_FREE_PPM ? 'absent' : 'trace';
+}
+
+/** Marks what the label says it is free from. A negated claim is a warning. */
+export function applyClaims(label: Label): void {
+  const { tokens } = label;
+  tokens.forEach((token, index) => {
+    if (token.mention?.kind === 'claim') token.mention.status = isNegated(tokens, index, index) ? 'trace' : 'absent';
+    else if (
+      token.mention?.concept === 'gluten' &&
+      rolesAt(tokens, index + 1) & (Role.Number | Role.Colon | Role.Open)
+    ) {
+      if (token.mention.status === 'present' && !tokens[index - 1]?.mention) applyMeasurement(label, token);
+    }
+    if (!(token.roles & FREE_FROM)) return;
+
+    const after = token.roles & Role.FreeFromBefore ? deniedAfter(tokens, index) : [];
+    const looksBack =
+      token.roles & Role.FreeFromAfter && !after.some(({ roles }) => roles & (Role.Term | Role.Allergen));
+    const denied = looksBack ? deniedBefore(label, index) : after;
+    const negated = isNegated(tokens, looksBack ? index - 1 : index, looksBack ? index : index + 1);
+    for (const { mention } of denied) {
+      if (!mention || mention.kind === 'warning' || mention.kind === 'claim') continue;
+      mention.status = negated ? 'trace' : isGrain(mention.kind) ? 'absent' : 'harmless';
+      widen(mention, token);
+    }
+  });
+}

@@ -1,0 +1,68 @@
+import { KEY_END, LINE_END, unpackEntry } from './format';
+import { meaningOf, narrow, type Meaning } from './meaning';
+
+/**
+ * A trie over a table of sorted lines. A node is the range of lines that share a prefix, found by binary search the
+ * first time that a text leads there. So nothing is built at start-up, and memory follows the languages in use.
+ */
+export interface TrieNode {
+  table: string;
+  from: number;
+  to: number;
+  depth: number;
+  /** Null records that a letter leads nowhere. */
+  children: Map<number, TrieNode | null>;
+  /** What the prefix means where a word ends with it. */
+  closed: Meaning | null;
+  /** What it means where the word runs on. */
+  open: Meaning | null;
+  spaces: number;
+}
+
+function createNode(table: string, from: number, to: number, depth: number): TrieNode {
+  const node: TrieNode = { table, from, to, depth, children: new Map(), closed: null, open: null, spaces: 0 };
+  if (table[from + depth] === KEY_END) {
+    const { senses, spaces } = unpackEntry(table.slice(from + depth + 1, table.indexOf(LINE_END, from)));
+    node.closed = meaningOf(senses);
+    node.open = narrow(node.closed, (sense) => sense.openEnd);
+    node.spaces = spaces;
+  }
+  return node;
+}
+
+export function createTrie(table: string): TrieNode {
+  return createNode(table, 0, table.length, 0);
+}
+
+/** The start of the first line in the range whose letter at the node's depth is `code` or later. */
+function firstLineFrom({ table, to, depth }: TrieNode, from: number, code: number): number {
+  let low = from;
+  let high = to;
+  while (low < high) {
+    const next = table.indexOf(LINE_END, (low + high) >> 1) + 1;
+    const line = next < high ? next : low;
+    if (table.charCodeAt(line + depth) >= code) high = line;
+    else low = table.indexOf(LINE_END, line) + 1;
+  }
+  return low;
+}
+
+/** Call this when `node.children` has no answer for the letter yet. */
+export function growChild(node: TrieNode, code: number): TrieNode | null {
+  const from = firstLineFrom(node, node.from, code);
+  const exists = from < node.to && node.table.charCodeAt(from + node.depth) === code;
+  const child = exists ? createNode(node.table, from, firstLineFrom(node, from, code + 1), node.depth + 1) : null;
+  node.children.set(code, child);
+  return child;
+}
+
+/** The node that `letters` lead to, or null when no pattern starts with them. */
+export function descend(root: TrieNode, letters: string): TrieNode | null {
+  let node: TrieNode | null = root;
+  for (let at = 0; node && at < letters.length; at++) {
+    const code = letters.charCodeAt(at);
+    const child: TrieNode | null | undefined = node.children.get(code);
+    node = child === undefined ? growChild(node, code) : child;
+  }
+  return node;
+}

@@ -1,0 +1,94 @@
+/** What a character does once case, width and accents are gone. */
+export const Kind = {
+  Letter: 0,
+  /** A letter of a script that has no spaces between words. */
+  Unspaced: 1,
+  Digit: 2,
+  Punctuation: 3,
+  Space: 4,
+  LineBreak: 5,
+  Hyphen: 6,
+  /** Underscores of `_markup_`, soft hyphens and zero-width characters. */
+  Invisible: 7,
+  /** An accent that follows its letter. */
+  Mark: 8,
+} as const;
+export type Kind = (typeof Kind)[keyof typeof Kind];
+
+export interface FoldedCharacter {
+  kind: Kind;
+  /** Several letters for ß and ligatures; one of `, . : ( ) &` for punctuation. */
+  text: string;
+}
+
+/** Stands for a letter that was lost in a wrong encoding or misread as punctuation. */
+export const LOST_LETTER = '\ufffd';
+
+// Accents of Latin, Greek and Cyrillic, and Hebrew and Arabic vowel points. Thai, kana and Hangul keep their marks.
+const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670]/g;
+const UNSPACED = /^[\u0e00-\u0eff\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff]/;
+const LETTERS = /^[\p{L}\p{M}\ufffd]+$/u;
+
+/** Letters that Unicode does not decompose, and variants that writers mix. */
+const LETTER_FOLDS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ς: 'σ',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+  ة: 'ه',
+};
+
+const PUNCTUATION: [characters: string, text: string][] = [
+  [',;،؛、・·•●▪■|', ','],
+  ['.!?。؟', '.'],
+  [':=', ':'],
+  ['([{【〔〈《', '('],
+  [')]}】〕〉》', ')'],
+  ['&+/', '&'],
+];
+
+/** Katakana becomes hiragana, and Arabic-Indic digits become ours. */
+function foldLetter(letter: string): string {
+  const code = letter.charCodeAt(0);
+  if (code >= 0x30a1 && code <= 0x30f6) return String.fromCharCode(code - 0x60);
+  if (code >= 0x660 && code <= 0x669) return String(code - 0x660);
+  return LETTER_FOLDS[letter] ?? letter;
+}
+
+function classify(character: string): FoldedCharacter {
+  if ('\n\r\u2028\u2029'.includes(character)) return { kind: Kind.LineBreak, text: '' };
+  if ('_\u00ad\u200b\u200c\u200d\u200e\u200f\u2060\ufeff'.includes(character))
+    return { kind: Kind.Invisible, text: '' };
+  // These would decompose into letters and run into the word before them.
+  if ('™ºª℠'.includes(character)) return { kind: Kind.Space, text: '' };
+
+  const text = Array.from(character.normalize('NFKD').toLowerCase().replace(MARKS, ''), foldLetter).join('');
+  if (text === '') return { kind: Kind.Mark, text };
+  if ('-‐‒–—−־'.includes(text)) return { kind: Kind.Hyphen, text: '' };
+  if (text === '...') return { kind: Kind.Punctuation, text: '.' };
+  const punctuation = PUNCTUATION.find(([characters]) => characters.includes(text));
+  if (punctuation) return { kind: Kind.Punctuation, text: punctuation[1] };
+  if (/^\d+$/.test(text)) return { kind: Kind.Digit, text };
+  if (UNSPACED.test(text)) return { kind: Kind.Unspaced, text };
+  return LETTERS.test(text) ? { kind: Kind.Letter, text } : { kind: Kind.Space, text: '' };
+}
+
+const known = new Map<number, FoldedCharacter>();
+
+export function foldCharacter(code: number): FoldedCharacter {
+  let folded = known.get(code);
+  if (!folded) known.set(code, (folded = classify(String.fromCharCode(code))));
+  return folded;
+}
+
+export function isUnspaced(code: number): boolean {
+  return code >= 0xe00 && foldCharacter(code).kind === Kind.Unspaced;
+}

@@ -1,0 +1,157 @@
+import type { Span } from '../types';
+import { foldCharacter, Kind, LOST_LETTER } from './characters';
+import { findRepairs } from './repairs';
+
+/** What stood between two folded characters. Anything but `None` is a word edge. */
+export const Gap = {
+  None: 0,
+  /** A word may end here or run on: markup, a hyphenated line break, a digit beside a letter. */
+  Soft: 1,
+  Hyphen: 2,
+  Space: 3,
+  LineBreak: 4,
+} as const;
+export type Gap = (typeof Gap)[keyof typeof Gap];
+
+/**
+ * Text with its spaces taken out and kept beside it as gaps, so that one pattern finds "farine de blé",
+ * "farinedeble" and "fari ne de blé".
+ */
+export interface FoldedText {
+  source: string;
+  /** Letters, digits, and punctuation as one of `, . : ( ) & -`. */
+  letters: string;
+  codes: number[];
+  /** The gap before each character, and one after the last. */
+  gaps: Gap[];
+  /** Where each character starts and ends in the source. */
+  starts: number[];
+  ends: number[];
+}
+
+const COMMA = 0x2c;
+const DASH = 0x2d;
+const STOP = 0x2e;
+const LOST = LOST_LETTER.charCodeAt(0);
+const HYPHENATED_BREAK = /^[ _]{0,3}\r?\n\s{0,20}/;
+
+function kindAt(source: string, index: number): Kind {
+  return index < source.length ? foldCharacter(source.charCodeAt(index)).kind : Kind.Space;
+}
+
+/** With no commas at all, each line of a list is an ingredient: "rice⏎flour" is two of them. */
+function isOneItemPerLine(source: string): boolean {
+  return !/[,;،、，；]/.test(source.replace(/\d,\d/g, '')) && source.trim().split('\n').length > 2;
+}
+
+export function fold(source: string): FoldedText {
+  const codes: number[] = [];
+  const gaps: Gap[] = [];
+  const starts: number[] = [];
+  const ends: number[] = [];
+  const repairs = findRepairs(source);
+  const linesAreItems = source.includes('\n') && isOneItemPerLine(source);
+  let repairIndex = 0;
+  let nextRepair = repairs[0]?.start ?? -1;
+  let gap: Gap = Gap.Space;
+  let lastKind: Kind = Kind.Punctuation;
+  let size = 0;
+
+  for (let start = 0, end = 1; start < source.length; start = end++) {
+    let code = source.charCodeAt(start);
+    const repair = start === nextRepair ? repairs[repairIndex] : undefined;
+    if (repair) {
+      code = repair.replacement.charCodeAt(0);
+      end = repair.end;
+      nextRepair = repairs[++repairIndex]?.start ?? -1;
+    }
+
+    let kind: Kind = Kind.Letter;
+    let more = '';
+    if (code >= 0x41 && code <= 0x5a) code += 0x20;
+    else if (code === 0x20) {
+      if (gap < Gap.Space) gap = Gap.Space;
+      continue;
+    } else if (code < 0x61 || code > 0x7a) {
+      const folded = foldCharacter(code);
+      const inWord: boolean = gap === Gap.None && lastKind === Kind.Letter;
+      const sourceCode = code;
+      kind = folded.kind;
+      code = folded.text.charCodeAt(0);
+      more = folded.text.slice(1);
+
+      if (kind === Kind.Punctuation) {
+        const nextKind = kindAt(source, end);
+        const isDecimalPoint = (code === COMMA || code === STOP) && lastKind === Kind.Digit && nextKind === Kind.Digit;
+        if (isDecimalPoint && gap === Gap.None) continue;
+        if (inWord && nextKind === Kind.Letter && '!?|'.includes(String.fromCharCode(sourceCode))) {
+          [kind, code] = [Kind.Letter, LOST];
+        }
+      } else if (kind === Kind.Hyphen) {
+        const lineBreak = inWord && HYPHENATED_BREAK.exec(source.slice(end, end + 25));
+        if (lineBreak) {
+          end += lineBreak[0].length;
+          while (nextRepair !== -1 && nextRepair < end) nextRepair = repairs[++repairIndex]?.start ?? -1;
+          gap = Gap.Soft;
+          continue;
+        }
+        const nextKind = kindAt(source, end);
+        if (gap < Gap.Space && (nextKind === Kind.Letter || nextKind === Kind.Digit || nextKind === Kind.Invisible)) {
+          gap = Gap.Hyphen;
+          continue;
+        }
+        if (gap < Gap.Space && nextKind === Kind.Space && lastKind === Kind.Letter) {
+          // "tar- webloem" and "Weizen- und Reismehl": the hyphen binds the word to what follows.
+          gap = Gap.Hyphen;
+          end++;
+          while (nextRepair !== -1 && nextRepair < end) nextRepair = repairs[++repairIndex]?.start ?? -1;
+          continue;
+        }
+        if (gap < Gap.Space && lastKind === Kind.Letter) {
+          gap = Gap.Hyphen;
+          continue;
+        }
+        [kind, code] = [Kind.Punctuation, DASH];
+      } else if (kind === Kind.LineBreak && linesAreItems && lastKind !== Kind.Punctuation) {
+        [kind, code, gap] = [Kind.Punctuation, COMMA, Gap.LineBreak];
+      } else if (kind === Kind.Mark) {
+        if (size > 0 && gap === Gap.None) ends[size - 1] = end;
+        continue;
+      } else if (kind >= Kind.Space) {
+        const width = kind === Kind.Space ? Gap.Space : kind === Kind.LineBreak ? Gap.LineBreak : Gap.Soft;
+        if (width > gap) gap = width;
+        continue;
+      }
+    }
+
+    if (kind !== lastKind || kind === Kind.Punctuation) {
+      if (gap === Gap.None) gap = Gap.Soft;
+    } else if (kind === Kind.Unspaced && gap === Gap.LineBreak) gap = Gap.Soft;
+    for (let index = 0; ; index++) {
+      codes[size] = code;
+      gaps[size] = gap;
+      starts[size] = start;
+      ends[size++] = end;
+      gap = Gap.None;
+      if (index === more.length) break;
+      code = more.charCodeAt(index);
+    }
+    lastKind = kind;
+  }
+  gaps[size] = gap === Gap.None ? Gap.Space : gap;
+  return { source, letters: stringOf(codes), codes, gaps, starts, ends };
+}
+
+function stringOf(codes: number[]): string {
+  const argumentLimit = 8192;
+  let letters = '';
+  for (let at = 0; at < codes.length; at += argumentLimit) {
+    letters += String.fromCharCode.apply(null, codes.slice(at, at + argumentLimit));
+  }
+  return letters;
+}
+
+/** The source range of a range of folded characters. */
+export function sourceSpan(text: FoldedText, { start, end }: Span): Span {
+  return { start: text.starts[start] ?? 0, end: text.ends[end - 1] ?? 0 };
+}

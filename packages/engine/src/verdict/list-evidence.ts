@@ -1,0 +1,145 @@
+import type { ParsedLabel } from '../grammar/parse-label';
+import type { Sentence } from '../grammar/sentences';
+import { EDIBLE, PUNCTUATION, Role } from '../lexicon/roles';
+import { isUnspaced } from '../text/characters';
+import type { TextDoubt } from '../types';
+import { countVotes, leadingLanguage } from '../words/language-votes';
+import type { Token } from '../words/token';
+import { startsLate, stopsShort } from './cut-off';
+
+const SHORTEST_TEXT = 15;
+/** The share of a list's letters that must be in known words. */
+const LEGIBLE = 0.62;
+/** More is asked where the words may be a product's name, or where the main ingredient is the unknown one. */
+const FULLY_LEGIBLE = 0.8;
+/** Below this, the text is in another language and not merely damaged. */
+const RECOGNISABLE = 0.35;
+const PRICE = /[€$£¥₺₽]\s?\d|\d\s?(?:[€$£¥₺₽円元]|(?:kr|zł|kč|eur|chf|lei|ft)(?![a-z]))|\d[.,](?:\d\d|-)[ \t]*$/gim;
+
+interface Section {
+  doubt: TextDoubt | null;
+  language: number | null;
+  hasHeading: boolean;
+}
+
+/** Each heading starts a section: on a multilingual pack, one for each language. */
+function splitSections(sentences: Sentence[]): Sentence[][] {
+  const sections: Sentence[][] = [];
+  for (const sentence of sentences) {
+    const current = sections[sections.length - 1];
+    if (current && !sentence.hasHeading) current.push(sentence);
+    else sections.push([sentence]);
+  }
+  return sections;
+}
+
+/** The sentences that hold the list, with unreadable ones before and between them: those may be part of it. */
+function listIn(section: Sentence[]): Sentence[] {
+  const table = section.findIndex(({ kind }) => kind === 'nutrition');
+  const beforeTable = table < 0 ? section : section.slice(0, table);
+  const last = beforeTable.findLastIndex(({ kind }) => kind === 'list');
+  return beforeTable.filter(
+    (sentence, index) => sentence.kind === 'list' || (isUnreadable(sentence) && (index < last || sentence.commas >= 3)),
+  );
+}
+
+function isUnreadable({ tokens }: Sentence): boolean {
+  const unknown = tokens.filter(({ roles }) => roles & Role.Unknown).length;
+  return unknown > 2 * tokens.filter(({ languages }) => languages.length > 0).length;
+}
+
+/** Words count as known only in the languages that the text is really in, or any text would be known by chance. */
+function knownShare(label: ParsedLabel, tokens: Token[], votes: number[]): number {
+  const inUse = Math.min(Math.max(...votes) * 0.5, 25);
+  let known = 0;
+  let all = 0;
+  for (const { start, end, roles, languages } of tokens) {
+    if (roles & (PUNCTUATION | Role.Number | Role.Heading)) continue;
+    const letters = end - start;
+    if (letters <= 2 && !(roles & EDIBLE) && !isUnspaced(label.text.codes[start] as number)) continue;
+    all += letters;
+    if (languages.some((at) => at === label.dictionary.sharedLanguage || (votes[at] as number) >= inUse))
+      known += letters;
+  }
+  return all === 0 ? 0 : known / all;
+}
+
+function hasUnknownFirstItem(tokens: Token[]): boolean {
+  const end = tokens.findIndex(({ roles }) => roles & Role.Comma);
+  return !tokens.slice(0, end < 0 ? undefined : end).some(({ roles }) => roles & EDIBLE);
+}
+
+function looksLikeMenu({ text }: ParsedLabel, tokens: Token[]): boolean {
+  const count = (role: number): number => tokens.filter(({ roles }) => roles & role).length;
+  const prices = text.source.match(PRICE)?.length ?? 0;
+  const namesDishes = count(Role.Dish) > 0 && count(Role.Dish) * 3 > count(Role.Comma);
+  return prices >= 2 || (prices > 0 && count(Role.Comma) < 3) || count(Role.Menu) + prices >= 2 || namesDishes;
+}
+
+function whyNoList(label: ParsedLabel, section: Sentence[], tokens: Token[], votes: number[]): TextDoubt {
+  if (section.some(({ kind }) => kind === 'nutrition')) return 'nutritionTable';
+  if (tokens.every(({ roles }) => roles & (Role.Heading | PUNCTUATION)))
+    return section[0]?.hasHeading ? 'cutOff' : 'notAList';
+  const hasWords = tokens.some(({ start, end, roles }) => roles & Role.Unknown && end - start > 2);
+  return hasWords && knownShare(label, tokens, votes) < RECOGNISABLE ? whyIllegible(tokens) : 'notAList';
+}
+
+/** A foreign list still has whole words between its commas. Damage leaves scraps. */
+function whyIllegible(tokens: Token[]): TextDoubt {
+  const words = tokens.filter(({ roles }) => !(roles & PUNCTUATION));
+  const scraps = words.filter(({ start, end, isAttached }) => end - start <= 2 && !isAttached).length;
+  return scraps > words.length * 0.4 ? 'garbled' : 'unknownLanguage';
+}
+
+function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], votes: number[]): TextDoubt | null {
+  const hasHeading = section[0]?.hasHeading ?? false;
+  if (!hasHeading && looksLikeMenu(label, tokens)) return 'menu';
+  const list = listIn(section);
+  const first = list.find(({ kind }) => kind === 'list');
+  if (!first) return whyNoList(label, section, tokens, votes);
+
+  const listTokens = list.flatMap((sentence) => sentence.tokens);
+  const foods = list.reduce((sum, sentence) => sum + sentence.foods, 0);
+  const hasItems = listTokens.some(({ roles }) => roles & Role.Comma) || foods >= 5;
+  const share = knownShare(label, listTokens, votes);
+  if (share < RECOGNISABLE) return whyIllegible(listTokens);
+  if (!hasHeading && (!hasItems || foods < 3)) {
+    // A food or two amid other text is a product's name or a stray line.
+    if (section.some(({ kind }) => kind === 'nutrition')) return 'nutritionTable';
+    if (section[0] !== first || share < FULLY_LEGIBLE) return 'notAList';
+  }
+  if (share < (hasUnknownFirstItem(first.tokens) ? FULLY_LEGIBLE : LEGIBLE)) return 'garbled';
+  const last = section.findLast(({ tokens: words }) => words.some(({ roles }) => !(roles & Role.Stop))) ?? first;
+  return startsLate(label, first) || stopsShort(label, last) ? 'cutOff' : null;
+}
+
+function judgeSection(label: ParsedLabel, section: Sentence[]): Section {
+  const tokens = section.flatMap((sentence) => sentence.tokens);
+  const votes = countVotes(label.dictionary, tokens);
+  return {
+    doubt: doubtAbout(label, section, tokens, votes),
+    language: leadingLanguage(label.dictionary, votes),
+    hasHeading: section[0]?.hasHeading ?? false,
+  };
+}
+
+/** Null when the text holds a whole, legible ingredient list in a known language. Only then can it clear a product. */
+export function findTextDoubt(label: ParsedLabel): TextDoubt | null {
+  const { source, codes } = label.text;
+  if (source.trim() === '') return 'noText';
+  const sections = splitSections(label.sentences).map((section) => judgeSection(label, section));
+  const headed = sections.filter(({ hasHeading }) => hasHeading);
+  // Before a heading stands the product's name, which is no list however many foods it names.
+  const lead = sections[0];
+  const leadIsList = lead && !lead.hasHeading && (label.sentences[0]?.commas ?? 0) >= 2;
+  const candidates = headed.length === 0 ? sections : leadIsList ? [lead, ...headed] : headed;
+
+  // One language's whole list is enough, but every part of that language's list must be whole.
+  const isDamaged = ({ doubt }: Section): boolean => doubt === 'cutOff' || doubt === 'garbled';
+  const damagedLanguages = new Set(headed.filter(isDamaged).map(({ language }) => language));
+  const isWhole = candidates.some(({ doubt, language }) => doubt === null && !damagedLanguages.has(language));
+  const isDense = codes.some(isUnspaced);
+  if (source.trim().normalize('NFC').length < SHORTEST_TEXT && !(isDense && isWhole && codes.length >= 6))
+    return 'tooShort';
+  return isWhole ? null : ((candidates.find(isDamaged) ?? candidates.find(({ doubt }) => doubt))?.doubt ?? 'notAList');
+}

@@ -1,0 +1,59 @@
+import type { Meaning } from '../lexicon/meaning';
+import { growChild, type TrieNode } from '../lexicon/trie';
+import { Gap, type FoldedText } from '../text/fold';
+import type { Span } from '../types';
+
+/** A pattern found in the folded text. */
+export interface Hit extends Span {
+  meaning: Meaning;
+  /** The widest gap inside it that the pattern does not have. */
+  split: Gap;
+}
+
+/**
+ * Follows a trie from one position, shortest hit first. A pattern that needs a word edge where there is none goes to
+ * `pieces`, if that is given.
+ */
+export function collectHits(root: TrieNode, text: FoldedText, start: number, hits: Hit[], pieces?: Hit[]): void {
+  const { codes, gaps } = text;
+  let node = root;
+  let crossed = 0;
+  for (let end = start + 1; end <= codes.length; end++) {
+    const code = codes[end - 1] as number;
+    let child = node.children.get(code);
+    if (child === undefined) child = growChild(node, code);
+    if (child === null) return;
+    node = child;
+
+    const gap = gaps[end] as Gap;
+    if (node.closed !== null) {
+      const split = crossed & ~node.spaces ? widestGap(text, start, end, node.spaces) : Gap.None;
+      const meaning = gap === Gap.None ? node.open : node.closed;
+      if (meaning !== null) hits.push({ start, end, meaning, split });
+      if (pieces && meaning !== node.closed && !split) pieces.push({ start, end, meaning: node.closed, split });
+    }
+    if (gap > Gap.Soft) crossed |= spaceBit(end - start);
+  }
+}
+
+/** Positions past the 30th letter share one bit: no pattern that long matches by chance. */
+export function spaceBit(position: number): number {
+  return 1 << Math.min(position, 30);
+}
+
+function widestGap({ gaps }: FoldedText, start: number, end: number, expected: number): Gap {
+  let widest: Gap = Gap.None;
+  for (let at = start + 1; at < end; at++) {
+    const gap = gaps[at] as Gap;
+    if (gap > widest && !(expected & spaceBit(at - start))) widest = gap;
+  }
+  return widest;
+}
+
+export function covers(outer: Span, inner: Span): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
+export function lengthOf({ start, end }: Span): number {
+  return end - start;
+}

@@ -1,0 +1,71 @@
+import { Role } from '../lexicon/roles';
+import { isUnspaced } from '../text/characters';
+import { Gap, type FoldedText } from '../text/fold';
+import type { Span } from '../types';
+import { lengthOf, type Hit } from './hits';
+
+/** How strongly the words around a place speak for each language. */
+export interface LanguageSupport {
+  of(language: number): number;
+  best: number;
+}
+
+export interface LanguageMap {
+  near(span: Span): LanguageSupport;
+}
+
+const REACH_IN_WORDS = 12;
+
+/** A short term may be another language's ordinary word, and a scrap of a word proves little. */
+function isWitness(text: FoldedText, hit: Hit): boolean {
+  if (hit.split >= Gap.Space) return false;
+  const length = lengthOf(hit);
+  if (length >= 5 || isUnspaced(text.codes[hit.start] as number)) return true;
+  return text.gaps[hit.start] !== Gap.None && text.gaps[hit.end] !== Gap.None && hit.meaning.roles !== Role.Term;
+}
+
+function firstEndingAfter(witnesses: Hit[], position: number): number {
+  let low = 0;
+  let high = witnesses.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((witnesses[middle] as Hit).end > position) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** Language is weighed place by place, because most packs change language several times. */
+export function mapLanguages(text: FoldedText, hits: Hit[], sharedLanguage: number): LanguageMap {
+  const witnesses: Hit[] = [];
+  let reached = 0;
+  for (const hit of hits) {
+    if (hit.start < reached || !isWitness(text, hit)) continue;
+    witnesses.push(hit);
+    reached = hit.end;
+  }
+
+  function near(span: Span): LanguageSupport {
+    const scores = new Map<number, number>();
+    let best = 0;
+    const centre = firstEndingAfter(witnesses, span.start);
+    const last = Math.min(witnesses.length - 1, centre + REACH_IN_WORDS);
+    for (let index = Math.max(0, centre - REACH_IN_WORDS); index <= last; index++) {
+      const witness = witnesses[index] as Hit;
+      if (witness.end > span.start && witness.start < span.end) continue;
+      const weight = (lengthOf(witness) > 2 ? 4 : 2) / (4 + Math.abs(index - centre));
+      for (const language of witness.meaning.languages) {
+        const score = (scores.get(language) ?? 0) + weight;
+        scores.set(language, score);
+        if (score > best && language !== sharedLanguage) best = score;
+      }
+    }
+    return { best, of: (language) => (language === sharedLanguage ? best : (scores.get(language) ?? 0)) };
+  }
+  return { near };
+}
+
+/** The language is one of those in use here, or there is too little text to tell. */
+export function isPlausible(support: LanguageSupport, language: number): boolean {
+  return support.best < 0.7 || support.of(language) >= support.best * 0.45;
+}

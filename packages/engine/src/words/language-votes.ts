@@ -1,0 +1,31 @@
+import type { Dictionary } from '../lexicon/dictionary';
+import type { Span } from '../types';
+import type { Label } from './read-words';
+
+export interface Voter extends Span {
+  languages: readonly number[];
+}
+
+/** Letters of known words for each language, by index. */
+export function countVotes(dictionary: Dictionary, voters: readonly Voter[]): number[] {
+  const votes = new Array<number>(dictionary.languages.length).fill(0);
+  for (const { start, end, languages } of voters) {
+    for (let at = 0; at < languages.length; at++) (votes[languages[at] as number] as number) += end - start;
+  }
+  votes[dictionary.sharedLanguage] = 0;
+  return votes;
+}
+
+/** The language with the most votes. A hint wins a tie. */
+export function leadingLanguage(dictionary: Dictionary, votes: number[], hints: readonly string[] = []): number | null {
+  const most = Math.max(...votes);
+  if (most === 0) return null;
+  const hinted = hints.map((hint) => dictionary.languages.findIndex(({ code }) => code === hint));
+  return hinted.find((language) => votes[language] === most) ?? votes.indexOf(most);
+}
+
+/** The ISO 639-1 code of the label's main language. */
+export function detectLanguage({ dictionary, tokens }: Label, hints?: readonly string[]): string | null {
+  const language = leadingLanguage(dictionary, countVotes(dictionary, tokens), hints);
+  return language === null ? null : (dictionary.languages[language]?.code ?? null);
+}

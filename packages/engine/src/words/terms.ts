@@ -1,0 +1,136 @@
+import { CONCEPT_KINDS, type Concept } from '../concepts';
+import type { Sense } from '../lexicon/format';
+import { CUE, Role } from '../lexicon/roles';
+import { isUnspaced } from '../text/characters';
+import { Gap, type FoldedText } from '../text/fold';
+import type { Status } from '../types';
+import { covers, lengthOf, type Hit } from './hits';
+import { isPlausible, type LanguageMap, type LanguageSupport } from './language-support';
+import { createTerm, isGrain, type Term } from './token';
+
+type TermSense = Sense & { concept: Concept };
+
+/** No pattern is longer, so hits that start further apart cannot overlap. */
+const LONGEST_PATTERN = 80;
+
+function overlapping(hits: Hit[], index: number): Hit[] {
+  const hit = hits[index] as Hit;
+  let first = index;
+  while (first > 0 && (hits[first - 1] as Hit).start > hit.start - LONGEST_PATTERN) first--;
+  const found: Hit[] = [];
+  for (let at = first; at < hits.length && (hits[at] as Hit).start <= hit.end; at++) {
+    if (at !== index && (hits[at] as Hit).end >= hit.start) found.push(hits[at] as Hit);
+  }
+  return found;
+}
+
+function isWholeWord({ gaps }: FoldedText, { start, end }: Hit): boolean {
+  return gaps[start] !== Gap.None && gaps[end] !== Gap.None;
+}
+
+/** "buck wheat" and "vegeta ble" are one word each, but "50 g oats" has no goat in it. */
+function canCancel(text: FoldedText, outer: Hit, inner: Hit): boolean {
+  if (!covers(outer, inner)) return false;
+  return outer.split < Gap.Space || (isWholeWord(text, outer) && lengthOf(outer) - lengthOf(inner) >= 4);
+}
+
+/** Two known words in a row are not a word that was split: "zwei Zentner". */
+function isSplitOfKnownWords(text: FoldedText, hit: Hit, language: number, neighbours: Hit[]): boolean {
+  let reached = hit.start;
+  for (const word of neighbours) {
+    const isKnown = !word.split && isWholeWord(text, word) && word.meaning.languages.includes(language);
+    if (isKnown && word.start <= reached && word.end > reached) reached = word.end;
+  }
+  return reached >= hit.end;
+}
+
+/** A longer look-alike always cancels. Another language's ordinary word does when more words speak for that language. */
+function isCancelled(
+  text: FoldedText,
+  hit: Hit,
+  sense: TermSense,
+  neighbours: Hit[],
+  support: LanguageSupport,
+): boolean {
+  const termLanguages = hit.meaning.senses.filter(({ concept }) => concept).map(({ language }) => language);
+  return [hit, ...neighbours].some((outer) => {
+    if (outer !== hit && !canCancel(text, outer, hit)) return false;
+    const isLonger = lengthOf(outer) > lengthOf(hit);
+    return outer.meaning.senses.some(({ role, language }) => {
+      if (role === Role.Term) return false;
+      if (isLonger && (role === Role.Lookalike || role & CUE)) return true;
+      if (isLonger && outer.split && language === sense.language) return true;
+      return !termLanguages.includes(language) && support.of(language) > support.of(sense.language);
+    });
+  });
+}
+
+/** How far to believe a term, given how well it fits the word and the language around it. Null: not at all. */
+function credit(
+  text: FoldedText,
+  hit: Hit,
+  sense: TermSense,
+  neighbours: Hit[],
+  support: LanguageSupport,
+): Status | null {
+  const length = lengthOf(hit);
+  const kind = CONCEPT_KINDS[sense.concept];
+  const fitsLanguage = isPlausible(support, sense.language);
+  if (isUnspaced(text.codes[hit.start] as number)) return hit.split && length < 2 ? null : 'present';
+
+  if (hit.split) {
+    if (!fitsLanguage || isSplitOfKnownWords(text, hit, sense.language, neighbours)) return null;
+    const startsWord = text.gaps[hit.start] !== Gap.None;
+    if (startsWord && length >= 5) return 'present';
+    if (!isGrain(kind) && kind !== 'grainProduct') return null;
+    if (hit.split === Gap.Hyphen && startsWord) return 'present';
+    return isWholeWord(text, hit) || length >= 6 || (startsWord && length >= 4) ? 'misread' : null;
+  }
+  if (fitsLanguage) return 'present';
+  if (!isWholeWord(text, hit)) return length >= (isGrain(kind) ? 5 : 7) ? 'present' : null;
+  if (length >= 5) return 'present';
+  if (!isGrain(kind) && kind !== 'grainProduct') return null;
+  return standsAlone(text, hit) ? 'present' : length === 4 ? 'misread' : null;
+}
+
+function standsAlone({ letters }: FoldedText, { start, end }: Hit): boolean {
+  return /^[,.:()&\d]*$/.test(letters.charAt(start - 1) + letters.charAt(end));
+}
+
+/** A longer term replaces one inside it, except that only a claim or a warning may hide a grain. */
+function replaces(outer: Term, inner: Term): boolean {
+  const { kind } = outer.mention;
+  return !isGrain(inner.mention.kind) || kind === 'grain' || kind === 'claim' || kind === 'warning';
+}
+
+/** Decides which term hits stand. They come back in order and do not overlap. */
+export function resolveTerms(text: FoldedText, hits: Hit[], languages: LanguageMap): Term[] {
+  const terms: Term[] = [];
+  for (let index = 0; index < hits.length; index++) {
+    const hit = hits[index] as Hit;
+    if (!(hit.meaning.roles & Role.Term)) continue;
+    const support = languages.near(hit);
+    const neighbours = overlapping(hits, index);
+    const sense = hit.meaning.senses
+      .filter((candidate): candidate is TermSense => candidate.concept !== null)
+      .reduce((best, next) => (support.of(next.language) > support.of(best.language) ? next : best));
+    const status = credit(text, hit, sense, neighbours, support);
+    if (status && !isCancelled(text, hit, sense, neighbours, support)) {
+      addTerm(terms, createTerm(hit, sense.concept, sense.language, status));
+    }
+  }
+  return terms;
+}
+
+function addTerm(terms: Term[], term: Term): void {
+  const previous = terms[terms.length - 1];
+  if (!previous || previous.end <= term.start) terms.push(term);
+  else if (term.end > previous.end) terms.push({ ...term, start: previous.end });
+  else if (!replaces(previous, term)) {
+    // "oatcakes": the food keeps its meaning, and so does the grain inside it.
+    terms.pop();
+    if (previous.start < term.start) terms.push({ ...previous, end: term.start }, term);
+    else if (term.end < previous.end) terms.push(term, { ...previous, start: term.end });
+    else terms.push(term);
+  }
+}

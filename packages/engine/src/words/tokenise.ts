@@ -1,0 +1,104 @@
+import { narrow, withoutRoles, type Meaning } from '../lexicon/meaning';
+import { CUE, EDIBLE, PLAIN_SOURCE, Role } from '../lexicon/roles';
+import { isUnspaced } from '../text/characters';
+import { Gap, type FoldedText } from '../text/fold';
+import { lengthOf, type Hit } from './hits';
+import type { LanguageMap } from './language-support';
+import type { Term, Token } from './token';
+
+const PUNCTUATION_ROLES: Record<string, number> = {
+  ',': Role.Comma,
+  '-': Role.Comma,
+  '.': Role.Stop,
+  ':': Role.Colon,
+  '(': Role.Open,
+  ')': Role.Close,
+  '&': Role.Joiner,
+};
+const NO_LANGUAGES: readonly number[] = [];
+const LONGEST_ENDING = 3;
+
+/** A cue gives way where another language reads the word differently and has more support: Finnish "ei", German "Ei". */
+function settleCue(hit: Hit, languages: LanguageMap): Meaning | null {
+  const { meaning } = hit;
+  if (meaning.languages.length === 1) return meaning;
+  const support = languages.near(hit);
+  return narrow(meaning, (cue) => {
+    if (!(cue.role & CUE)) return true;
+    const agrees = (language: number): boolean =>
+      meaning.senses.some((sense) => sense.language === language && sense.role === cue.role);
+    return !meaning.senses.some(({ language, role }) => {
+      const lead = support.of(language) - support.of(cue.language);
+      return (role & EDIBLE ? lead >= 0 : lead > 0) && !agrees(language);
+    });
+  });
+}
+
+/** Lays terms, cues and words end to end over the text. Terms go first, then cues, then the longest other word. */
+export function tokenise(text: FoldedText, hits: Hit[], terms: Term[], languages: LanguageMap): Token[] {
+  const { codes, gaps } = text;
+  const startingAt: (Token | undefined)[] = new Array<Token | undefined>(codes.length);
+  const taken = new Uint8Array(codes.length);
+
+  function place(start: number, end: number, roles: number, spokenIn: readonly number[]): Token | null {
+    for (let at = start; at < end; at++) if (taken[at]) return null;
+    taken.fill(1, start, end);
+    const token = { start, end, roles, languages: spokenIn, isAttached: gaps[start] === Gap.None, mention: null };
+    return (startingAt[start] = token);
+  }
+
+  for (const { start, end, mention } of terms) {
+    const token = place(start, end, Role.Term, [mention.language]);
+    if (token) token.mention = mention;
+  }
+  for (const hit of hits) {
+    if (!(hit.meaning.roles & (CUE | Role.Lookalike)) || hit.split >= Gap.Space || taken[hit.start]) continue;
+    const meaning = hit.meaning.roles & CUE ? settleCue(hit, languages) : hit.meaning;
+    if (meaning && meaning.roles & (CUE | Role.Lookalike)) {
+      place(hit.start, hit.end, meaning.roles & ~Role.Term, meaning.languages);
+    }
+  }
+  let latest: Token | undefined;
+  for (const hit of hits) {
+    latest = startingAt[hit.start] ?? latest;
+    if (taken[hit.start]) {
+      // "sweet corn" is still corn.
+      if (latest?.end === hit.end && !latest.mention && !hit.split) {
+        latest.roles |= hit.meaning.roles & (PLAIN_SOURCE | Role.Allergen | Role.Refined);
+      }
+      continue;
+    }
+    if (hit.split >= Gap.Space && (lengthOf(hit) < 7 || gaps[hit.start] === Gap.None || gaps[hit.end] === Gap.None))
+      continue;
+    const meaning = withoutRoles(hit.meaning, Role.Term | CUE);
+    if (meaning) latest = place(hit.start, hit.end, meaning.roles, meaning.languages) ?? latest;
+  }
+  return fillGaps(text, startingAt);
+}
+
+/** What is left is punctuation, a number, the ending of the word before, or unknown. */
+function fillGaps({ codes, gaps, letters }: FoldedText, startingAt: (Token | undefined)[]): Token[] {
+  const tokens: Token[] = [];
+  let previous: Token | undefined;
+  for (let start = 0; start < codes.length;) {
+    let token = startingAt[start];
+    if (!token) {
+      let end = start + 1;
+      while (gaps[end] === Gap.None && !startingAt[end]) end++;
+      const code = codes[start] as number;
+      const isAttached = gaps[start] === Gap.None;
+      if (previous && isAttached && end - start <= LONGEST_ENDING && !isUnspaced(code)) {
+        previous.end = start = end;
+        continue;
+      }
+      const isDigit = code >= 0x30 && code <= 0x39;
+      const roles = isDigit ? Role.Number : (PUNCTUATION_ROLES[letters.charAt(start)] ?? Role.Unknown);
+      token = { start, end, roles, languages: NO_LANGUAGES, isAttached, mention: null };
+    }
+    // In a script without spaces, being attached says nothing.
+    if (token.isAttached && isUnspaced(codes[start] as number)) token.isAttached = false;
+    tokens.push((previous = token));
+    start = token.end;
+  }
+  return tokens;
+}

@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { CONCEPT_KINDS, type Concept, type Lexicon } from '@gluten/engine';
+import { isUnspaced, packTable, Role, type Entry, type LexiconLanguage } from '@gluten/engine/compile';
+import type { LanguageFile } from './language-file';
+import { keyOf, patternsOf, withLostAccents, type Pattern } from './patterns';
+
+/** Losing one of these to a wrong encoding would not change a finding. */
+const ORDINARY = Role.Food | Role.Prose | Role.Dish;
+
+function isWorthMisreading({ concept, spelling }: Pattern): boolean {
+  if (!concept || spelling.includes(' ') || isUnspaced(keyOf(spelling).key.charCodeAt(0))) return false;
+  return CONCEPT_KINDS[concept] === 'grain' || concept === 'oats' || concept === 'malt';
+}
+
+function grainStemsOf(patterns: Pattern[]): LexiconLanguage['grainStems'] {
+  const stems = patterns
+    .filter(isWorthMisreading)
+    .map(({ spelling, concept, openStart, openEnd }): [string, Concept] => [
+      `${openStart ? '*' : ''}${keyOf(spelling).key}${openEnd ? '*' : ''}`,
+      concept as Concept,
+    ]);
+  return [...new Map(stems)];
+}
+
+export function compileLexicon(files: LanguageFile[]): Lexicon {
+  const words = new Map<string, Entry>();
+  const fragments = new Map<string, Entry>();
+  const languages = files.map((file, language): LexiconLanguage => {
+    const patterns = patternsOf(file);
+    for (const { spelling, role, concept, openStart, openEnd } of patterns) {
+      const table = openStart ? fragments : words;
+      for (const variant of role & ORDINARY ? [spelling] : [spelling, ...withLostAccents(spelling)]) {
+        const { key, spaces } = keyOf(variant);
+        const entry = table.get(key) ?? { senses: [], spaces: 0 };
+        entry.senses.push({ language, role, concept, openEnd });
+        entry.spaces |= spaces;
+        table.set(key, entry);
+      }
+    }
+    return { code: file.code, sourceSide: file.sourceSide, grainStems: grainStemsOf(patterns) };
+  });
+  const content = { languages, words: packTable(words), fragments: packTable(fragments) };
+  return { version: createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 12), ...content };
+}
