@@ -1,0 +1,40 @@
+import type { AppContext } from '../app-context';
+import type { ScanKeeper } from '../history/scan-keeper';
+import type { BackupService, ExportOutcome, OnProgress, RestoreOutcome } from '../services';
+
+type Transfer = typeof import('./transfer');
+
+/** Few launches need this code, so it stays out of the first script. */
+const loadTransfer = (): Promise<Transfer> => import('./transfer');
+
+export function createBackupService(context: AppContext, keeper: ScanKeeper): BackupService {
+  async function send(task: (transfer: Transfer) => Promise<void>): Promise<ExportOutcome> {
+    try {
+      await task(await loadTransfer());
+      return 'done';
+    } catch {
+      return 'failed';
+    }
+  }
+
+  async function restore(onProgress?: OnProgress): Promise<RestoreOutcome> {
+    try {
+      // Before anything else is awaited: a browser opens its picker only during the tap.
+      const file = await context.device.files.pick();
+      if (!file) return { status: 'cancelled' };
+      try {
+        return await (await loadTransfer()).restoreBackup(context, keeper, file, onProgress);
+      } finally {
+        file.close();
+      }
+    } catch {
+      return { status: 'refused', cause: 'notSaved' };
+    }
+  }
+
+  return {
+    create: (onProgress) => send(({ sendBackup }) => sendBackup(context, keeper, onProgress)),
+    exportCsv: (wording) => send(({ sendCsv }) => sendCsv(context, keeper, wording)),
+    restore,
+  };
+}

@@ -1,0 +1,135 @@
+import { isOutdated, type Gtin } from '@gluten/products';
+import { createStore } from 'zustand/vanilla';
+
+import type { AppContext } from '../app-context';
+import type { Scan } from '../scan';
+import type { HistoryState, Store } from '../services';
+import { startSlices } from '../slices';
+import { present, type Conditions } from './judge';
+import { searchText } from './search';
+import type { StoredScan } from './stored-scan';
+
+/** Each publication redraws History, so a long check makes few. */
+const PUBLISH_EVERY_MILLISECONDS = 250;
+const FIRST_SCREENFUL = 20;
+
+interface Row {
+  stored: StoredScan;
+  saved: boolean;
+  /** Null until the scan has been judged under the present conditions. */
+  shown: Scan | null;
+  judgedAt: Date | null;
+}
+
+/** The scans in memory, with their verdicts. It publishes none that is out of date. */
+export class ScanList {
+  private readonly state = createStore<HistoryState>(() => ({
+    scans: [],
+    total: 0,
+    status: 'checking',
+    undoable: 0,
+    notice: null,
+  }));
+  readonly store: Store<HistoryState> = this.state;
+  private readonly rows = new Map<string, Row>();
+  private checkNumber = 0;
+
+  constructor(private readonly context: AppContext) {}
+
+  get(id: string): StoredScan | undefined {
+    return this.rows.get(id)?.stored;
+  }
+
+  isSaved(id: string): boolean {
+    return this.rows.get(id)?.saved ?? false;
+  }
+
+  newestFirst(): StoredScan[] {
+    return this.sortedRows().map((row) => row.stored);
+  }
+
+  latestWith(gtin: Gtin): StoredScan | undefined {
+    return this.newestFirst().find((scan) => scan.code?.gtin === gtin);
+  }
+
+  /** Adds or replaces a scan, to be judged by the next `check`. */
+  set(stored: StoredScan, saved: boolean): void {
+    this.rows.set(stored.id, { stored, saved, shown: null, judgedAt: null });
+  }
+
+  /** Adds or replaces a scan, and judges it at once. */
+  show(stored: StoredScan, saved: boolean, conditions: Conditions): Scan {
+    const shown = { ...present(stored, conditions), saved };
+    searchText(shown);
+    this.rows.set(stored.id, { stored, saved, shown, judgedAt: conditions.now });
+    return shown;
+  }
+
+  delete(id: string): void {
+    this.rows.delete(id);
+  }
+
+  publish(changes: Partial<HistoryState> = {}): void {
+    const scans = this.sortedRows().flatMap((row) => row.shown ?? []);
+    const unfinished = this.state.getState().status === 'unavailable' ? 'unavailable' : 'checking';
+    const status = scans.length === this.rows.size ? 'ready' : unfinished;
+    this.state.setState({ scans, total: this.rows.size, status, ...changes });
+  }
+
+  /** Withdraws every verdict that the mode or the date has overtaken, then judges those scans, newest first. */
+  async check(): Promise<void> {
+    const checkNumber = ++this.checkNumber;
+    const pending = this.withdrawOutdated();
+    this.publish({ status: pending.length > 0 ? 'checking' : 'ready' });
+    if (pending.length === 0) return;
+
+    const engine = await this.context.loadEngine().catch(() => null);
+    if (!engine) return this.publish({ status: 'unavailable' });
+
+    const pause = startSlices();
+    let publishedAt = performance.now();
+    for (const [index, row] of pending.entries()) {
+      await pause();
+      if (checkNumber !== this.checkNumber) return;
+      if (this.rows.get(row.stored.id) === row) this.show(row.stored, row.saved, this.context.conditions(engine));
+      if (index === FIRST_SCREENFUL || performance.now() - publishedAt > PUBLISH_EVERY_MILLISECONDS) {
+        this.publish();
+        publishedAt = performance.now();
+      }
+    }
+    this.publish();
+  }
+
+  /** Resolves with every scan once all are judged, or with null when the dictionary cannot be loaded. */
+  whenChecked(): Promise<Scan[] | null> {
+    return new Promise((resolve) => {
+      const unsubscribe = this.state.subscribe(({ status, scans }) => {
+        if (status === 'checking') return;
+        unsubscribe();
+        resolve(status === 'ready' ? scans : null);
+      });
+      void this.check();
+    });
+  }
+
+  private withdrawOutdated(): Row[] {
+    const { mode } = this.context.settings.store.getState();
+    const now = this.context.device.now();
+    const pending = this.sortedRows().filter((row) => row.shown?.mode !== mode || hasAged(row, now));
+    for (const row of pending) row.shown = null;
+    return pending;
+  }
+
+  private sortedRows(): Row[] {
+    // Reversed first, so that of two scans made in one millisecond the later comes first.
+    return [...this.rows.values()].reverse().sort(({ stored: a }, { stored: b }) => {
+      if (a.scannedAt === b.scannedAt) return 0;
+      return a.scannedAt > b.scannedAt ? -1 : 1;
+    });
+  }
+}
+
+function hasAged({ shown, judgedAt }: Row, now: Date): boolean {
+  if (!shown?.textDate || !judgedAt) return false;
+  return isOutdated(shown.textDate, now) !== isOutdated(shown.textDate, judgedAt);
+}

@@ -1,0 +1,197 @@
+import type { Engine } from '@gluten/engine';
+import { PHOTO_DOUBTS, PhotoError } from '@gluten/ocr';
+import { createStore } from 'zustand/vanilla';
+
+import type { AppContext } from '../app-context';
+import { labelEvidence } from '../history/evidence';
+import type { ScanKeeper } from '../history/scan-keeper';
+import { createQueue } from '../queue';
+import { MAX_PHOTOS_PER_SCAN } from '../scan';
+import type { DraftService, DraftState, ScanOutcome } from '../services';
+import {
+  draftOfScan,
+  EMPTY_DRAFT,
+  photosToStore,
+  savedFrom,
+  withAddedPhoto,
+  withLabel,
+  withPhotos,
+  type Draft,
+  type DraftPhoto,
+} from './draft';
+import { readPhoto } from './read-photo';
+import { labelPhoto } from './stored-photo';
+
+/** A phone has a separate reader for each of these. */
+const LANGUAGES_WITH_OWN_READER = ['zh', 'ja', 'ko'];
+
+const EMPTY_STATE: DraftState = {
+  target: null,
+  photos: [],
+  reading: null,
+  photoProblem: null,
+  text: '',
+  edited: false,
+  language: null,
+  photoDoubts: [],
+  confirmedComplete: false,
+  analysis: null,
+};
+
+export function createDraftService(context: AppContext, keeper: ScanKeeper): DraftService {
+  const store = createStore(() => EMPTY_STATE);
+  /** Photos are read in the order given, and saving waits behind them. */
+  const queue = createQueue();
+  let draft = EMPTY_DRAFT;
+  /** Saving a draft that has not changed since it came from its scan writes nothing new. */
+  let unchanged: Draft | null = null;
+  let engine: Engine | null = null;
+  let readings = new AbortController();
+  let draftNumber = 0;
+
+  async function loadEngine(): Promise<Engine | null> {
+    if (engine) return engine;
+    engine = await context.loadEngine().catch(() => null);
+    if (engine) publish(draft);
+    return engine;
+  }
+
+  function publish(next: Draft): void {
+    draft = next;
+    const { photos, text, edited, language, confirmedComplete } = draft;
+    const photoDoubts = PHOTO_DOUBTS.filter((doubt) => draft.doubts.includes(doubt));
+    store.setState({ photos, text, edited, language, confirmedComplete, photoDoubts, analysis: analyse() });
+  }
+
+  function analyse(): DraftState['analysis'] {
+    if (!engine) return null;
+    const { mode, now } = context.conditions(engine);
+    const scan = withLabel(keeper.list.get(draft.scanId ?? '') ?? keeper.newScan('manual'), draft, now);
+    return engine.analyse(labelEvidence(scan, scan.label, now), mode);
+  }
+
+  function cancelReading(): void {
+    readings.abort();
+    readings = new AbortController();
+    store.setState({ reading: null });
+  }
+
+  function start(scanId?: string): void {
+    draftNumber++;
+    cancelReading();
+    const target = keeper.list.store.getState().scans.find((scan) => scan.id === scanId) ?? null;
+    store.setState({ target, photoProblem: null });
+    publish({ ...EMPTY_DRAFT, scanId: scanId ?? null });
+    void loadEngine();
+  }
+
+  async function edit(scanId: string): Promise<boolean> {
+    start(scanId);
+    const startedAs = draftNumber;
+    const [loaded, found] = await Promise.all([loadEngine(), keeper.read(scanId).catch(() => null)]);
+    if (!loaded || !found || startedAs !== draftNumber) return false;
+
+    const photos = found.photos.map((photo, position) => ({
+      ...labelPhoto(scanId, photo, position),
+      jpeg: photo.jpeg,
+      originalUri: null,
+    }));
+    unchanged = draftOfScan(found.scan, photos, loaded, context.device.now());
+    publish(unchanged);
+    return true;
+  }
+
+  /** Reads one photo in its turn and hands it to `use`, unless it is cancelled or fails. */
+  function read(uri: string, use: (photo: DraftPhoto, engine: Engine) => void): Promise<void> {
+    const { signal } = readings;
+    const report = (state: Partial<DraftState>): void => {
+      if (!signal.aborted) store.setState(state);
+    };
+    report({ photoProblem: null, reading: { uri, stage: 'loadingReader', fraction: 0, earlyAlarm: null } });
+    return queue(async () => {
+      if (signal.aborted) return;
+      try {
+        const onProgress = (reading: DraftState['reading']): void => report({ reading });
+        const photo = await readPhoto(context, uri, { languageHint: draft.language, signal, onProgress });
+        const loaded = await loadEngine();
+        if (!loaded) throw new PhotoError('readerUnavailable');
+        if (!signal.aborted) use(photo, loaded);
+      } catch (error) {
+        const code = error instanceof PhotoError ? error.code : 'readerFailed';
+        if (code !== 'cancelled') report({ photoProblem: code });
+      } finally {
+        report({ reading: null });
+      }
+    });
+  }
+
+  async function addPhoto(uri: string): Promise<void> {
+    const isFull = (): boolean => draft.photos.length >= MAX_PHOTOS_PER_SCAN;
+    const refuse = (): void => store.setState({ photoProblem: 'tooManyPhotos' });
+    if (isFull()) return refuse();
+    await read(uri, (photo, loaded) => (isFull() ? refuse() : publish(withAddedPhoto(draft, photo, loaded))));
+  }
+
+  function changePhotos(change: (photos: DraftPhoto[]) => DraftPhoto[]): void {
+    if (engine) publish(withPhotos(draft, change(draft.photos), engine));
+  }
+
+  function changePhoto(id: string, changes: Partial<DraftPhoto>): void {
+    changePhotos((photos) => photos.map((photo) => (photo.id === id ? { ...photo, ...changes } : photo)));
+  }
+
+  function setLanguage(language: string | null): void {
+    const needsOtherReader = language !== draft.language && LANGUAGES_WITH_OWN_READER.includes(language ?? '');
+    publish({ ...draft, language });
+    if (!needsOtherReader || draft.edited) return;
+    for (const { id, originalUri } of draft.photos) {
+      if (!originalUri) continue;
+      void read(originalUri, ({ reading }) => {
+        if (!draft.edited) changePhoto(id, { reading });
+      });
+    }
+  }
+
+  function save(): Promise<ScanOutcome> {
+    const startedAs = draftNumber;
+    let saving = draft;
+    return queue(async () => {
+      const loaded = await loadEngine();
+      if (!loaded) return { status: 'unavailable' };
+      if (startedAs === draftNumber) saving = draft;
+
+      const scan = await keeper.save(loaded, (conditions) => {
+        const existing = keeper.list.get(saving.scanId ?? '');
+        if (existing && saving === unchanged) return { scan: existing };
+        const before = existing ?? keeper.newScan(saving.photos.length > 0 ? 'photo' : 'manual');
+        return { scan: savedFrom(saving, before, conditions), photos: photosToStore(saving) };
+      });
+      // Going back and saving again changes this scan, and makes no second one.
+      if (startedAs === draftNumber) {
+        const wasUntouched = draft === saving;
+        draft = { ...draft, scanId: scan.id };
+        if (wasUntouched) unchanged = draft;
+      }
+      return { status: 'done', scan };
+    });
+  }
+
+  context.settings.store.subscribe(() => publish(draft));
+
+  return {
+    store,
+    start,
+    edit,
+    addPhoto,
+    cancelReading,
+    removePhoto: (id) => changePhotos((photos) => photos.filter((photo) => photo.id !== id)),
+    setCrop: (id, crop) => changePhoto(id, { crop }),
+    setText(text) {
+      publish({ ...draft, text, edited: true });
+      void loadEngine();
+    },
+    setLanguage,
+    setConfirmedComplete: (confirmedComplete) => publish({ ...draft, confirmedComplete }),
+    save,
+  };
+}

@@ -1,0 +1,34 @@
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+
+import type { Device } from '@/core/ports';
+
+import { readCatalogueUrl } from './catalogue-url';
+import { files } from './files';
+import { playHaptic } from './haptics';
+import { watchNetwork } from './network';
+import { reducePhoto } from './reduce-photo';
+import { requestPersistentStorage } from './storage-access';
+import { textRecogniser } from './text-recognition';
+
+export function createDevice(): Device {
+  return {
+    now: () => new Date(),
+    newId: randomUUID,
+    sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>),
+    catalogueUrl: readCatalogueUrl(),
+    watchNetwork,
+    watchForeground,
+    textRecogniser,
+    reducePhoto,
+    files,
+    playHaptic,
+    requestPersistentStorage,
+  };
+}
+
+function watchForeground(listener: () => void): void {
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+}

@@ -1,0 +1,9 @@
+/** A phone runs one copy of the app, and never evicts its database. */
+
+export async function claimStorage(): Promise<boolean> {
+  return true;
+}
+
+export async function waitForStorage(): Promise<void> {}
+
+export function requestPersistentStorage(): void {}
