@@ -1,0 +1,76 @@
+// expo-camera's own web view takes 640 x 480 stills, mirrors a camera that names no facing, and decodes on the main
+// thread. This one uses the same decoder, in a worker.
+import {
+  type CSSProperties,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import type { CameraRead } from '@/core';
+import type { CameraProps } from './types';
+import { watchForBarcodes } from './web/barcode-watcher';
+import { hasTorch, openBackCamera, setTorch, stopStream, takeStill } from './web/stream';
+
+const VIDEO_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
+
+export function Camera({ ref, torch, onRead, onReady, onFailure }: CameraProps): ReactElement {
+  const video = useRef<HTMLVideoElement>(null);
+  const [stream, setStream] = useState<MediaStream | null>(null);
+  const reportRead = useEffectEvent((read: CameraRead) => onRead?.(read));
+  const reportFailure = useEffectEvent(onFailure);
+
+  useEffect(() => {
+    let isMounted = true;
+    const opening = openBackCamera().then((opened) => {
+      if (isMounted && video.current) {
+        video.current.srcObject = opened;
+        opened.getVideoTracks()[0]?.addEventListener('ended', () => reportFailure());
+        setStream(opened);
+      }
+      return opened;
+    });
+    opening.catch(() => isMounted && reportFailure());
+    return () => {
+      isMounted = false;
+      // The stream may arrive after the screen was left, and must be stopped then too.
+      opening.then(stopStream, () => undefined);
+    };
+  }, []);
+
+  useEffect(() => {
+    if (stream) void setTorch(stream, torch);
+  }, [stream, torch]);
+
+  const isScanning = onRead !== undefined;
+  useEffect(() => {
+    if (!isScanning || !video.current) return undefined;
+    return watchForBarcodes(
+      video.current,
+      (read) => reportRead(read),
+      () => reportFailure(),
+    );
+  }, [isScanning]);
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      if (!stream || !video.current) throw new Error('The camera is closed.');
+      return URL.createObjectURL(await takeStill(stream, video.current));
+    },
+  }));
+
+  return (
+    <video
+      ref={video}
+      style={VIDEO_STYLE}
+      autoPlay
+      muted
+      playsInline
+      disablePictureInPicture
+      aria-hidden
+      onPlaying={() => onReady({ hasTorch: stream !== null && hasTorch(stream) })}
+    />
+  );
+}

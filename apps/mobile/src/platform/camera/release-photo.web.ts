@@ -1,0 +1,3 @@
+export function releasePhoto(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
