@@ -8,6 +8,8 @@ import { languageNames } from './language-names';
 import { modes } from './modes';
 import { onboarding } from './onboarding';
 import { result } from './result';
+import { review } from './review';
+import { scan } from './scan';
 import { about, backup, packs, settings } from './settings';
 import { sources } from './sources';
 import { verdicts } from './verdicts';
@@ -28,7 +30,9 @@ export const messages = {
   onboarding,
   packs,
   result,
+  review,
   rules,
+  scan,
   settings,
   sources,
   verdicts,

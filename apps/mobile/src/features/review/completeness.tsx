@@ -1,0 +1,56 @@
+import type { TextDoubt } from '@gluten/engine';
+import type { ReactElement } from 'react';
+import type { ScanDoubt } from '@/core';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services';
+import { CheckboxRow, Notice } from '@/ui';
+import { useDraft } from './use-draft';
+import { useSettled } from './use-settled';
+
+/** A list that is being typed is cut off at every comma. */
+const TYPING_PAUSE_MS = 1_200;
+
+/** These are about what the text is. Nobody's word that it is complete can answer them. */
+const UNANSWERABLE: readonly (TextDoubt | ScanDoubt)[] = [
+  'noText',
+  'tooShort',
+  'tooLong',
+  'notAList',
+  'menu',
+  'nutritionTable',
+  'garbled',
+  'unknownLanguage',
+  'unconfirmedShopCode',
+];
+
+/** Why the text cannot be cleared as it stands, and the user's chance to vouch for it. */
+export function Completeness(): ReactElement {
+  const { t } = useTranslation();
+  const { draft } = useServices();
+  const isConfirmed = useDraft((state) => state.confirmedComplete);
+  const hasPhotos = useDraft((state) => state.photos.length > 0);
+  const isEdited = useDraft((state) => state.edited);
+  // Gluten that has been found stays found, whatever else is missing.
+  const liveDoubt = useDraft(({ analysis, text, reading }) =>
+    text.trim() && !reading && analysis?.verdict !== 'contains' ? analysis?.doubt : null,
+  );
+  const settledDoubt = useSettled(liveDoubt, TYPING_PAUSE_MS);
+  const doubt = isEdited && liveDoubt && !hasPhotos ? settledDoubt : liveDoubt;
+  const isAnswerable = doubt ? !UNANSWERABLE.includes(doubt) : false;
+
+  return (
+    <>
+      {doubt && (hasPhotos || isAnswerable) && (
+        <Notice icon="alert" title={t(`doubts.${doubt}.reason`)} message={t(`doubts.${doubt}.advice`)} />
+      )}
+      {(isAnswerable || isConfirmed) && (
+        <CheckboxRow
+          title={t('review.confirm.title')}
+          detail={t('review.confirm.detail')}
+          checked={isConfirmed}
+          onPress={() => draft.setConfirmedComplete(!isConfirmed)}
+        />
+      )}
+    </>
+  );
+}

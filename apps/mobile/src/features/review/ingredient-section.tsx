@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services';
+import { Section, space } from '@/ui';
+import { Completeness } from './completeness';
+import { HighlightingEditor } from './highlighting-editor';
+import { LanguageChip } from './language-chip';
+import { useDraft } from './use-draft';
+
+export function IngredientSection(): ReactElement {
+  const { t } = useTranslation();
+  const comesFromPhoto = useDraft(({ photos, text }) => photos.length > 0 && text !== '');
+  return (
+    <Section title={t('review.ingredients')} aside={<LanguageChip />}>
+      <View style={styles.content}>
+        <DraftText hint={comesFromPhoto ? t('review.checkText') : undefined} />
+        <Completeness />
+      </View>
+    </Section>
+  );
+}
+
+/** The only part of the screen that is drawn again for every keystroke. */
+function DraftText({ hint }: { hint: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { draft } = useServices();
+  const text = useDraft((state) => state.text);
+  const matches = useDraft((state) => state.analysis?.matches);
+  const isBlank = useDraft((state) => !state.text && !state.reading && !state.photos.length && !state.photoProblem);
+  return (
+    <HighlightingEditor
+      label={t('review.ingredients')}
+      placeholder={t('review.placeholder')}
+      hint={hint}
+      text={text}
+      matches={matches ?? []}
+      onChangeText={draft.setText}
+      autoFocus={isBlank}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.md } });

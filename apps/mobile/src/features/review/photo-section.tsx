@@ -1,0 +1,121 @@
+import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXELS } from '@gluten/ocr';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type LabelPhoto, MAX_PHOTOS_PER_SCAN } from '@/core';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services';
+import { Button, Chip, Dialog, Notice, space, ZoomablePhoto } from '@/ui';
+import { CropEditor } from './crop-editor';
+import { PHOTO_HEIGHT, ReadingProgress } from './reading-progress';
+import { useDraft } from './use-draft';
+import { usePhotoMarks } from './use-photo-marks';
+
+const LIMITS = { megapixels: MAX_PHOTO_MEGAPIXELS, megabytes: MAX_PHOTO_MEGABYTES };
+
+/** The draft's photos, the one that is being read, and the ways to change them. */
+export function PhotoSection(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { draft } = useServices();
+  const photos = useDraft((state) => state.photos);
+  const problem = useDraft((state) => state.photoProblem);
+  const isReading = useDraft((state) => state.reading !== null);
+  const foundNoText = useDraft((state) => state.photos.length > 0 && !state.edited && state.text === '');
+  const marks = usePhotoMarks();
+  const [cropping, setCropping] = useState<LabelPhoto | null>(null);
+  const [heldChange, setHeldChange] = useState<{ run: () => void } | null>(null);
+
+  /** These changes rebuild the text from the photos, so they ask first when that would undo the user's typing. */
+  function changePhotos(run: () => void): void {
+    const { edited, text } = draft.store.getState();
+    if (edited && text.trim()) setHeldChange({ run });
+    else run();
+  }
+
+  const retake = (): void => changePhotos(() => router.push({ pathname: '/add-photo', params: { retake: '1' } }));
+  const addLabel = photos.length > 0 ? t('review.photos.add') : t('review.photos.addFirst');
+
+  return (
+    <View style={styles.section}>
+      {photos.map((photo, index) => {
+        const number = index + 1;
+        return (
+          <View key={photo.id} style={styles.photo}>
+            <ZoomablePhoto
+              uri={photo.uri}
+              label={t('review.photos.name', { number })}
+              width={photo.reading.width}
+              height={photo.reading.height}
+              crop={photo.crop}
+              marks={marks.filter((mark) => mark.photoId === photo.id)}
+              maxHeight={PHOTO_HEIGHT}
+            />
+            <View style={styles.actions}>
+              <Chip
+                icon="crop"
+                label={t('review.photos.crop')}
+                spokenLabel={t('review.photos.cropNamed', { number })}
+                onPress={() => changePhotos(() => setCropping(photo))}
+              />
+              {photos.length === 1 ? (
+                <Chip icon="refresh" label={t('review.photos.retake')} onPress={retake} />
+              ) : (
+                <Chip
+                  icon="trash"
+                  label={t('review.photos.remove')}
+                  spokenLabel={t('review.photos.removeNamed', { number })}
+                  onPress={() => changePhotos(() => draft.removePhoto(photo.id))}
+                />
+              )}
+              {number === photos.length && number < MAX_PHOTOS_PER_SCAN && !isReading && (
+                <Chip icon="plus" label={addLabel} onPress={() => router.push('/add-photo')} />
+              )}
+            </View>
+          </View>
+        );
+      })}
+      <ReadingProgress />
+      {problem && (
+        <Notice
+          urgent
+          title={t(`review.photoProblems.${problem}.title`)}
+          message={t(`review.photoProblems.${problem}.message`, LIMITS)}
+        />
+      )}
+      {foundNoText && !isReading && <Notice urgent title={t('review.noText')} />}
+      {photos.length === 0 && !isReading && (
+        <Button icon="camera" variant="secondary" label={addLabel} onPress={() => router.push('/add-photo')} />
+      )}
+
+      {cropping && (
+        <CropEditor
+          photo={cropping}
+          onCancel={() => setCropping(null)}
+          onDone={(crop) => {
+            draft.setCrop(cropping.id, crop);
+            setCropping(null);
+          }}
+        />
+      )}
+      <Dialog
+        visible={heldChange !== null}
+        title={t('review.replaceEdits.title')}
+        message={t('review.replaceEdits.message')}
+        confirmLabel={t('review.replaceEdits.confirm')}
+        cancelLabel={t('review.discard.keep')}
+        onConfirm={() => {
+          setHeldChange(null);
+          heldChange?.run();
+        }}
+        onCancel={() => setHeldChange(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.md },
+  photo: { gap: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -1,0 +1,80 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services';
+import { Button, Dialog, EmptyState, Loading, Notice, Screen, Text } from '@/ui';
+import { Alarm } from './alarm';
+import { IngredientSection } from './ingredient-section';
+import { PhotoSection } from './photo-section';
+import { useAnalyse } from './use-analyse';
+import { useDraft } from './use-draft';
+import { useLeaveQuestion } from './use-leave-question';
+import { useOriginalsRelease } from './use-originals-release';
+
+/** Shows the present draft or, given `scanId`, starts one from that scan. */
+export function ReviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { draft } = useServices();
+  const { scanId } = useLocalSearchParams<{ scanId?: string }>();
+  const [status, setStatus] = useState<'loading' | 'ready' | 'gone'>(scanId ? 'loading' : 'ready');
+  useOriginalsRelease();
+
+  useEffect(() => {
+    if (scanId) void draft.edit(scanId).then((found) => setStatus(found ? 'ready' : 'gone'));
+  }, [draft, scanId]);
+
+  const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+  if (status === 'ready') return <DraftEditor onBack={goBack} />;
+  return (
+    <Screen title={t('review.title')} onBack={goBack}>
+      {status === 'loading' ? (
+        <Loading label={t('common.loading')} />
+      ) : (
+        <EmptyState icon="history" title={t('result.gone.title')} message={t('result.gone.message')} />
+      )}
+    </Screen>
+  );
+}
+
+function DraftEditor({ onBack }: { onBack: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const targetName = useDraft(({ target }) => target?.productName || target?.barcode);
+  const hasInput = useDraft(({ text, reading }) => text.trim() !== '' || reading !== null);
+  const leave = useLeaveQuestion();
+  const { saving, analyse } = useAnalyse((id) =>
+    leave.withoutAsking(() => router.dismissTo({ pathname: '/result/[id]', params: { id, fresh: '1' } })),
+  );
+
+  const footer = (
+    <>
+      {saving === 'unavailable' && (
+        <Notice
+          urgent
+          title={t('common.dictionaryUnavailable.title')}
+          message={t('common.dictionaryUnavailable.message')}
+        />
+      )}
+      <Alarm />
+      <Button label={t('review.analyse')} onPress={analyse} disabled={!hasInput} busy={saving === 'busy'} />
+    </>
+  );
+
+  return (
+    <Screen title={t('review.title')} onBack={onBack} footer={footer}>
+      {targetName ? <Text variant="strong">{t('review.labelFor', { name: targetName })}</Text> : null}
+      <PhotoSection />
+      <IngredientSection />
+      <Dialog
+        visible={leave.isAsking}
+        title={t('review.discard.title')}
+        message={t('review.discard.message')}
+        confirmLabel={t('review.discard.confirm')}
+        cancelLabel={t('review.discard.keep')}
+        onConfirm={leave.confirm}
+        onCancel={leave.stay}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+import { useWarningBeforeUnload } from '@/platform/web-shell';
+import { useServices } from '@/services';
+import { useDraft } from './use-draft';
+
+interface LeaveQuestion {
+  isAsking: boolean;
+  confirm: () => void;
+  stay: () => void;
+  /** For leaving once the text has been saved. */
+  withoutAsking: (leave: () => void) => void;
+}
+
+/** Holds back every way of leaving while there is typed text that has not been saved. */
+export function useLeaveQuestion(): LeaveQuestion {
+  const navigation = useNavigation();
+  const { draft } = useServices();
+  const [textAtStart] = useState(() => draft.store.getState().text);
+  const hasUnsavedText = useDraft(({ edited, text }) => edited && text.trim() !== '' && text !== textAtStart);
+  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const isSaved = useRef(false);
+
+  useWarningBeforeUnload(hasUnsavedText);
+  usePreventRemove(hasUnsavedText, ({ data: { action } }) => {
+    if (isSaved.current) navigation.dispatch(action);
+    else setHeldAction(action);
+  });
+
+  return {
+    isAsking: heldAction !== null,
+    confirm() {
+      setHeldAction(null);
+      if (heldAction) navigation.dispatch(heldAction);
+    },
+    stay: () => setHeldAction(null),
+    withoutAsking(leave) {
+      isSaved.current = true;
+      leave();
+    },
+  };
+}
