@@ -1,0 +1,65 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const INK = '#14181C';
+const APP_ID = 'org.glutenscanner.app';
+const CAMERA_PURPOSE = 'The camera reads barcodes and ingredient lists. Photos stay on this device.';
+const PHOTOS_PURPOSE = 'Choose a photo of an ingredient list to check it for gluten. It stays on this device.';
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+/**
+ * Reads CATALOGUE_URL. Unset, the web app asks the host that served it and phones have no server.
+ * `none` gives the empty string: no server on any platform.
+ */
+function readCatalogueUrl(setting: string | undefined): string | undefined {
+  if (!setting) return undefined;
+  if (setting === 'none') return '';
+
+  const refuse = (rule: string): Error => new Error(`CATALOGUE_URL "${setting}" ${rule}.`);
+  if (!URL.canParse(setting)) throw refuse('must be an address such as https://catalogue.example.org, or "none"');
+  const url = new URL(setting);
+  const isLocal = url.protocol === 'http:' && LOOPBACK_HOSTS.includes(url.hostname);
+  if (url.protocol !== 'https:' && !isLocal) throw refuse('must use https, unless the host is localhost');
+  if (url.username || url.password || url.search || url.hash) throw refuse('must hold no password, query or fragment');
+  return url.origin + url.pathname.replace(/\/+$/, '');
+}
+
+const config: ExpoConfig = {
+  name: 'Gluten Scanner',
+  slug: 'gluten-scanner',
+  scheme: 'gluten-scanner',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: INK,
+    },
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-camera', { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      { photosPermission: PHOTOS_PURPOSE, cameraPermission: CAMERA_PURPOSE, microphonePermission: false },
+    ],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: INK }],
+    'expo-localization',
+    'expo-sqlite',
+  ],
+  extra: { catalogueUrl: readCatalogueUrl(process.env.CATALOGUE_URL) },
+};
+
+export default config;

@@ -1,0 +1,9 @@
+export interface OfflineReadiness {
+  /**
+   * `paused`: the download failed and will be tried again.
+   * `unsupported`: this browser keeps no offline copy, as on plain HTTP or in some private windows.
+   */
+  state: 'ready' | 'preparing' | 'paused' | 'unsupported';
+  /** From 0 to 1. */
+  progress: number;
+}

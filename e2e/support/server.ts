@@ -1,0 +1,45 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+import { COMMAND } from '../../scripts/paths';
+
+export interface Server {
+  url: string;
+  stop(): Promise<void>;
+}
+
+export interface ServerOptions {
+  /** Without one, it serves the sample products. */
+  database?: string;
+  port?: number;
+}
+
+export async function runCommand(...args: string[]): Promise<string> {
+  return (await promisify(execFile)(process.execPath, [COMMAND, ...args])).stdout;
+}
+
+/** Adds records, under the catalogue's field names, as an owner would. */
+export async function importProducts(database: string, products: readonly object[]): Promise<void> {
+  const source = `${database}.json`;
+  await writeFile(source, JSON.stringify(products));
+  await runCommand('import', source, '--db', database);
+}
+
+/** Starts the real `gluten-scanner serve` on a free loopback port. */
+export async function startServer({ database, port = 0 }: ServerOptions = {}): Promise<Server> {
+  const args = ['serve', '--port', String(port), ...(database ? ['--db', database] : [])];
+  const child = spawn(process.execPath, [COMMAND, ...args], { stdio: ['ignore', 'pipe', 'inherit'] });
+  const exited = once(child, 'exit');
+  const stop = async (): Promise<void> => {
+    child.kill();
+    await exited;
+  };
+
+  for await (const line of createInterface({ input: child.stdout })) {
+    const url = /http:\/\/127\.0\.0\.1:\d+/.exec(line)?.[0];
+    if (url) return { url, stop };
+  }
+  throw new Error('gluten-scanner serve ended without printing its address.');
+}
