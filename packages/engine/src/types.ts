@@ -98,6 +98,8 @@ export interface TextProfile {
   language: string | null;
   /** "Ingredients" and its translations. */
   headings: Span[];
+  /** "Contains", "may contain" and the like. */
+  allergenCues: Span[];
   foodWords: Span[];
   /** Words of three letters or more that no language file knows. */
   unknownWords: Span[];

@@ -2,17 +2,17 @@ name: English
 sourceSide: before
 terms:
   wheat: '*wheat*, durum*'
-  spelt: spelt, spelt flour, dinkel
+  spelt: spelt, dinkel
   ancientWheat: '*kamut*, khorasan, einkorn, emmer, farro'
   barley: '*barley*, bere meal, beremeal'
   rye: rye, ryes, ryemeal, pumpernickel
   hybridGrain: triticale, tritordeum
   gluten: '*gluten*, gliadin'
-  oats: oat, oats, oatmeal, oatbran, oatmilk, oatflakes, oatcake{|s}, wholeoat{|s}, porridge oats
+  oats: oat, oats, oatmeal, oatbran, oatmilk, oatflakes, oatcake{|s}, wholeoat{|s}, porridge
   malt: malt, malts, malted, malting, malty
   semolina: semolina, farina, semola
   wheatProduct: >-
-    bulg{u|a}r, bulghur, burghul, cous cous, seitan, freekeh, frikeh, graham{|s}, atta, maida, sooji, suji, rava, matz{o|a|ah|oh},
+    bulg{u|a}r, bulghur, burghul, couscous, cous cous, seitan, freekeh, frikeh, graham{|s}, atta, maida, sooji, suji, rava, matz{o|a|ah|oh},
     fregola, orzo
   brewersYeast: brewer{s|'s|} yeast, brewing yeast, beer yeast, spent grain{|s}
   bread: >-
@@ -30,6 +30,7 @@ terms:
   flour: flour, flours, wholemeal, whole meal
   cereal: >-
     cereal{|s}, bran, sourdough, sour dough, multigrain, mixed grains, whole grains, granola, muesli,
+    tortilla{|s}, crust, cone{|s}, wrapper{|s},
     hydroly{s|z}ed {vegetable|plant} protein{|s}
   soySauce: soy{|a} sauce{|s}, soy{|a} bean sauce, shoyu, teriyaki, hoisin
   starch: '*starch, *starches'
@@ -39,16 +40,17 @@ terms:
   notForCoeliacs: >-
     {not suitable|unsuitable|not safe|not recommended} for {|people with |those with |persons with }{c|co}eliac{|s}
   veryLowGluten: very low gluten, low gluten, gluten reduced, reduced gluten, gluten removed, crafted to remove gluten
-  glutenFree: glutenless
+  glutenFree: >-
+    glutenless, non gluten, suitable for {|people with |those with |persons with }{|a }gluten {intoleran*|allerg*|sensitiv*}
 lookalikes: >-
   *buckwheat*, wheatear, cornflour, ginger {beer|ale}, root beer, birch beer, rice cake{|s}, corn cake{|s}, rice paper,
   {cake|cookie|biscuit|brownie|waffle|cookie dough|cake batter|beer|bread} flavo{|u}r{|s|ing|ings|ed}, st john's bread,
   glass noodle{|s}, cellophane noodle{|s}, {konjac|shirataki|kelp} noodle{|s}, spaghetti squash, {press|seed|yeast} cake,
   {chocolate|milk|cocoa|cheese} crumb{|s}, {chocolate|cocoa} wafer{s}, {chocolate|sugar} vermicelli, wafer thin,
   {pasta|spaghetti|pancake} {sauce|syrup|seasoning}, free range, free run, free flow{|ing}, free roaming, free running,
-  glutinous, glutamate, glutamine, glutamic, gluconate, lutein, barely, parley, burley, barkey, malic, dunkel, sugar beet,
+  glutinous, glutamate, glutamine, glutamic, gluconate, lutein, trace {mineral|element}{|s}, smelt, spent, parley, burley, barkey, malic, dunkel, sugar beet,
   maltodextrin{|s|e}, malto dextrin{|s|e}, maltitol, maltose, maltol, isomalt{|ulose}, cyclodextrin, single malt,
-  malt whisk{y|ey}
+  malt whisk{y|ey}, melting, mated, bailey{|s}, flour {treatment|processing} agent{|s}, flour improver{|s}, pine cone{|s}
 staples: >-
   rice, corn, maize, *buckwheat, millet, quinoa, sorghum, teff, amaranth, tapioca, cassava, manioc, lentil{|s},
   chickpea{|s}, chick pea{|s}, garbanzo{|s}, gram, mung, mung bean{|s}, konjac, sago, arrowroot, polenta, masa, fonio,
@@ -69,7 +71,7 @@ allergens: >-
 joiners: and, or
 linkers: of, from, derived from, made from, made of, based on
 qualifiers: >-
-  modified, unmodified, native, organic, food, edible, whole, wholegrain, whole grain, grain, pregelatini{s|z}ed, gelatini{s|z}ed,
+  modified, unmodified, native, organic, food, edible, whole, pregelatini{s|z}ed, gelatini{s|z}ed,
   waxy, white, brown, yellow, red, green, sweet, dried, dehydrated, toasted, roasted, defatted, enriched, fortified, fine, gmo,
   non gmo, ground, stone ground, milled, precooked, sprouted, soluble, resistant, hydroly{s|z}ed, root, solids, powder, certified,
   pure, any, other, added, all, also, the, fermented, distilled, raw, blanched, nixtamali{s|z}ed, etc, incl, based, gum
@@ -89,12 +91,12 @@ cues:
       cannot be {excluded|ruled out}, cross contact, cross contamination
   freeFrom:
     before: >-
-      no, nor, non, without, free from, free of, zero, contain{|s} no, {does|do} not contain, doesn't contain, not made with
+      no, nor, no added, without, {does|do} not {process|handle|use}, free from, free of, zero, contain{|s} no, {does|do} not contain, doesn't contain, not made with
     after: free
-  negation: not, isn't, aren't, never, cannot be considered, no longer
+  negation: not, {cannot|can't|can not} guarantee, isn't, aren't, never, cannot be considered, no longer
   serving: >-
     serve, served, serving suggestion{|s}, {ideal|perfect|great|delicious|good|excellent|tasty|lovely} {with|on|for|in|over|as},
-    enjoy, try, spread on, pour over, stir {into|through}, toss with, add to, goes well, pair{|s} with, use {in|on|as|for}, recipe{|s},
+    enjoy, try, spread on, pour over, stir {into|through}, toss with, add to, goes well, pair{|s} with, use {in|on|as|for},
     directions, instructions, dip with, sprinkle {on|over}
   nutrition: >-
     nutrition, nutritional {information|values|value|facts}, typical values, energy, kcal, kj, calories, carbohydrate{|s},
@@ -174,8 +176,19 @@ foods: >-
   tuna, turbinado, turkey, turmeric, turnip{|s}, unbleached, uncured, unpasteuri{s|z}ed, unrefined, unsalted, unsweetened, vanilla, vanillin,
   veal, vegan, vegetable{|s}, vegetarian, venison, vine, vinegar, virgin, vitamin{|s}, wasabi, watercress, watermelon, wax, whey, whipped,
   whipping, whites, wild, wine, wing{|s}, wood, worcestershire, xanthan, xylitol, yeast, yog{|h}urt, yolk{|s}, zest, zinc, zucchini,
-  less than, or less, following, minimum, min, contains less than, to preserve, to protect, to maintain, to prevent, to retain, for colo{|u}r,
-  variable, varying, proportion{|s}, with, in, for, as, source
+  wholegrain, grain{|s}, acetylated, acidifying, adipic, adobo, albacore, algin, alum, amylase, ancho, arborio, azodicarbonamide, baobab, benzyl, bok choy,
+  bonito, bromate, bromelain, brominated, candies, carotenal, carotenoid{|s}, champagne, chardonnay, chlorella, chromium, cysteine,
+  daikon, diacetyl, dimethylpolysiloxane, dye{|s}, electrolyte{|s}, ergocalciferol, erythorbic, filbert{|s}, floret{|s}, gallate, garam,
+  glucoside, glyceryl, groats, guacamole, guajillo, hexametaphosphate, hominy, hydrolysate, improver, inhibitor, kalamata, kimchi, kirsch,
+  koji, kombu, maca, manuka, maraschino, mashed, mate, melted, mirepoix, mocha, neotame, nigari, nonpareils, oligofructose, pancetta,
+  papain, parmigiano, pepitas, poblano, prebiotic{|s}, propionic, propyl, protease, quinine, radicchio, reggiano, retinyl, rosin,
+  selenite, shoots, silicoaluminate, sprinkles, sriracha, tequila, tocopheryl, tragacanth, transglutaminase, tumeric, vinaigrette, yerba
+fillers: >-
+  less than, or less, following, minimum, min, max, contains less than, to preserve, to protect, to maintain, to prevent, to retain,
+  to promote, variable, varying, proportion{|s}, with, in, for, as, non, source, percent, part, partly, derivative{|s}, additive{|s}, identical,
+  nature, moisture, containing, includes, retention, mo{|u}ld, content, nutrient{|s}, treated, treatment, processing, aid, sustainable,
+  hydrated, diluted, solution, premium, selected, grown, raised, reared, tested, caught, cut, halved, filled, stuffed, type, style, total,
+  hard, tartness, firmness, sticking, prevents, adds, amount, himalayan, american, mexican, spanish, belgian, thai, california, modena
 prose: >-
   about, above, address, adults, advice, after, allergic, allergies, allergy, although, always, and then, are, at, available, avoid, away, back,
   bag, be, been, before, below, best, boil, bold, bottle, bottom, bowl, box, bring, but, by, call, can, cap, care, carton, check, children, chilled,
@@ -186,7 +199,7 @@ prose: >-
   label, laxative, lid, limited, listed, llc, lot, love, ltd, made, make, manufactured, may, microwave, minute{|s}, month{|s}, more, most, much,
   need, net, new, not, now, number, occur, off, on, once, one, only, open{|ed|ing}, origin, our, out, oven, over, own, pack{|s|ed|et|age|aged|aging},
   pan, people, per, place, please, portion, preheat, produce{|d}, product{|s}, protective, atmosphere, purchase, quality, questions, ready,
-  recyclable, recycle{|d}, refrigerate{|d}, refrigerator, reheat, remain, remove, reserved, rights, room, safety, satisfied, seal{|ed}, see,
+  recipe{|s}, recyclable, recycle{|d}, refrigerate{|d}, refrigerator, reheat, remain, remove, reserved, rights, room, safety, satisfied, seal{|ed}, see,
   servings, shake, should, side, simmer, small, so, some, stir, storage, store{|d}, suitable, sunlight, taste, temperature, than, thank, that,
   their, then, there, these, they, this, through, time, to, today, top, trademark, two, under, until, up, us, usa, use{|d}, very, visit, warning,
   was, we, website, week{|s}, weight, well, were, what, when, where, which, while, will, within, www, year{|s}, you, your, vegetarians, vegans

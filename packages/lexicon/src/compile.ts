@@ -5,11 +5,16 @@ import type { LanguageFile } from './language-file';
 import { keyOf, patternsOf, withLostAccents, type Pattern } from './patterns';
 
 /** Losing one of these to a wrong encoding would not change a finding. */
-const ORDINARY = Role.Food | Role.Prose | Role.Dish;
+const ORDINARY = Role.Food | Role.Filler | Role.Prose | Role.Dish;
+
+/** "chapelure" and "spaghetti" are unmistakable with a letter wrong. "cracker" is not. */
+const SHORTEST_MISREAD_FOOD = 9;
 
 function isWorthMisreading({ concept, spelling }: Pattern): boolean {
   if (!concept || spelling.includes(' ') || isUnspaced(keyOf(spelling).key.charCodeAt(0))) return false;
-  return CONCEPT_KINDS[concept] === 'grain' || concept === 'oats' || concept === 'malt';
+  const kind = CONCEPT_KINDS[concept];
+  const isLongFoodName = kind === 'food' && spelling.length >= SHORTEST_MISREAD_FOOD;
+  return kind === 'grain' || kind === 'oats' || kind === 'grainProduct' || concept === 'flour' || isLongFoodName;
 }
 
 function grainStemsOf(patterns: Pattern[]): LexiconLanguage['grainStems'] {

@@ -45,6 +45,7 @@ const languageFile = v.strictObject({
   ),
   dishes: patterns,
   foods: patterns,
+  fillers: patterns,
   prose: patterns,
 });
 

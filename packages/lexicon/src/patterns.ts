@@ -45,6 +45,7 @@ export function patternsOf(file: LanguageFile): Pattern[] {
     [file.qualifiers, Role.Qualifier],
     [file.dishes, Role.Dish],
     [file.foods, Role.Food],
+    [file.fillers, Role.Filler],
     [file.prose, Role.Prose],
     [cues.heading, Role.Heading],
     [cues.contains, Role.Contains],

@@ -2,9 +2,17 @@ import { FREE_FROM, MAY_CONTAIN, PUNCTUATION, Role } from '../lexicon/roles';
 import { Gap } from '../text/fold';
 import type { Label } from '../words/read-words';
 import { isGrain, rolesAt, widen, type Token } from '../words/token';
-import { endsItem, isPlainFood, isPreparation, LONGEST_STATEMENT, opensStatement, skip, wordStart } from './positions';
+import {
+  endsItem,
+  isPlainFood,
+  isPreparation,
+  LONGEST_STATEMENT,
+  opensStatement,
+  skip,
+  skipUntil,
+  wordStart,
+} from './positions';
 
-const FILLER = Role.Linker | Role.Qualifier;
 /** "not certified as suitable for a gluten-free diet" */
 const NEGATION_REACH = 7;
 /** A nutrition table's line: "gluten 0 g", "gluten < 20 ppm". */
@@ -29,15 +37,33 @@ function endOfName(tokens: Token[], first: number): number {
   return isPair ? next + 1 : end;
 }
 
+/** "Non-GMO wheat" is wheat, so a claim looks past a qualifier only for gluten itself: "no added gluten". */
+function startOfName(tokens: Token[], from: number): number {
+  const pastQualifiers = skip(tokens, from, 1, Role.Linker | Role.Qualifier);
+  return tokens[pastQualifiers]?.mention?.concept === 'gluten' ? pastQualifiers : skip(tokens, from, 1, Role.Linker);
+}
+
+/** "Free from artificial colours, preservatives and gluten.": whatever stands between, the closing name is denied. */
+function closingGluten(tokens: Token[], cue: number): Denied {
+  const last = skipUntil(
+    tokens,
+    cue + 1,
+    1,
+    Role.Term | Role.Stop | Role.Heading | Role.Contains | Role.Open | MAY_CONTAIN,
+  );
+  const closes = rolesAt(tokens, last - 1) & Role.Joiner && rolesAt(tokens, last + 1) & Role.Stop;
+  return closes && tokens[last]?.mention?.concept === 'gluten' ? tokens.slice(last, last + 1) : [];
+}
+
 /** "Free from wheat, gluten and dairy." Mid-list, "sin gluten, avena" denies only the gluten. */
 function deniedAfter(tokens: Token[], cue: number): Denied {
   const hasColon = (rolesAt(tokens, cue + 1) & Role.Colon) !== 0 && cue + 1 < tokens.length;
   const isStatement = opensStatement(tokens, cue);
   if (hasColon && !isStatement) return [];
-  let index = skip(tokens, cue + (hasColon ? 2 : 1), 1, FILLER);
+  let index = startOfName(tokens, cue + (hasColon ? 2 : 1));
   if (endsItem(tokens, index)) return [];
   let end = endOfName(tokens, index);
-  const certain = tokens.slice(index, end);
+  const certain = tokens.slice(index, end).concat(isStatement ? closingGluten(tokens, cue) : []);
   const run = certain.slice();
   let isEnumeration = hasColon;
 
@@ -45,7 +71,7 @@ function deniedAfter(tokens: Token[], cue: number): Denied {
     const separator = skip(tokens, end, 1, Role.Comma | Role.Joiner);
     if (separator === end) break;
     const isJoined = (rolesAt(tokens, separator - 1) & Role.Joiner) !== 0;
-    index = skip(tokens, separator, 1, FILLER);
+    index = startOfName(tokens, separator);
     if (endsItem(tokens, index)) break;
     if (rolesAt(tokens, index) & FREE_FROM) return isStatement && isEnumeration ? run : certain;
     end = endOfName(tokens, index);

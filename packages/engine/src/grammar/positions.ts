@@ -14,11 +14,19 @@ export function skip(tokens: Token[], from: number, direction: Direction, roles:
   return index;
 }
 
+/** The first index from `from` on whose token has one of the roles. */
+export function skipUntil(tokens: Token[], from: number, direction: Direction, roles: number): number {
+  let index = from;
+  while (tokens[index] && !(rolesAt(tokens, index) & roles) && Math.abs(index - from) < LONGEST_STATEMENT)
+    index += direction;
+  return index;
+}
+
 /** A food that no allergen statement would name, which shows that this is the list itself. */
 export function isPlainFood({ roles }: Token): boolean {
   return (
     (roles & EDIBLE) !== 0 &&
-    !(roles & (Role.Term | Role.Allergen | Role.Prose | Role.Qualifier | Role.Linker | Role.Joiner))
+    !(roles & (Role.Term | Role.Allergen | Role.Prose | Role.Filler | Role.Qualifier | Role.Linker | Role.Joiner))
   );
 }
 

@@ -1,6 +1,6 @@
 import { FREE_FROM, MAY_CONTAIN, Role } from '../lexicon/roles';
 import type { Label } from '../words/read-words';
-import { rolesAt, widen, type Token } from '../words/token';
+import { isAsserted, rolesAt, widen, type Token } from '../words/token';
 import { isPlainFood, isPreparation, LONGEST_STATEMENT, opensStatement, skip, type Direction } from './positions';
 
 const NAME = Role.Term | Role.Allergen;
@@ -21,9 +21,14 @@ function isAbbreviationStop(tokens: Token[], index: number): boolean {
 
 /** "cereals that contain gluten" names an allergen, and starts no new statement. */
 function describesCereals(tokens: Token[], contains: number): boolean {
-  const before = skip(tokens, contains - 1, -1, Role.Prose | Role.Linker | Role.Qualifier | Role.Comma | Role.Unknown);
+  const before = skip(
+    tokens,
+    contains - 1,
+    -1,
+    Role.Prose | Role.Filler | Role.Linker | Role.Qualifier | Role.Comma | Role.Unknown,
+  );
   if (tokens[before]?.mention?.concept === 'cereal') return true;
-  const isRelative = rolesAt(tokens, contains - 1) & (Role.Prose | Role.Linker) && contains - before <= 3;
+  const isRelative = rolesAt(tokens, contains - 1) & (Role.Prose | Role.Filler | Role.Linker) && contains - before <= 3;
   return Boolean(isRelative) && tokens[contains + 1]?.mention?.concept === 'gluten';
 }
 
@@ -76,6 +81,8 @@ function namesIn(item: Token[]): Token[] {
 function warnedAfter(tokens: Token[], cue: number): Token[] {
   const { items } = reachOf(tokens, cue, 1);
   const [first = [], ...rest] = items;
+  // "trace minerals, wheat": within a list, a cue that names no allergen first is about something else.
+  if (isIngredient(first) && !opensStatement(tokens, cue)) return first;
   const ingredients = rest.filter(isIngredient).length;
   const hasPreparation = rest.some((item) => item.some(isPreparation));
   const allowed = opensStatement(tokens, cue) ? (hasPreparation ? 0 : 2) : hasPreparation ? -1 : 1;
@@ -110,7 +117,7 @@ export function applyPrecautions({ tokens }: Label): Set<Token> {
     for (const token of warned) {
       inStatement.add(token);
       const { mention } = token;
-      if (!mention || (mention.status !== 'present' && mention.status !== 'misread')) continue;
+      if (!mention || !isAsserted(mention)) continue;
       mention.status = 'trace';
       widen(mention, cue);
     }

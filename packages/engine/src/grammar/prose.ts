@@ -1,12 +1,12 @@
 import { Role } from '../lexicon/roles';
-import { isGrain, type Token } from '../words/token';
+import { isAsserted, isGrain, type Token } from '../words/token';
 import type { Sentence } from './sentences';
 
 /** A serving suggestion that follows the list with no full stop reaches this many tokens. */
 const SUGGESTION_REACH = 8;
 
 function excuse({ mention }: Token): void {
-  if (mention?.status !== 'present' || isGrain(mention.kind) || mention.kind === 'warning') return;
+  if (!mention || !isAsserted(mention) || isGrain(mention.kind) || mention.kind === 'warning') return;
   if (mention.concept !== 'malt') mention.status = 'harmless';
 }
 

@@ -12,7 +12,7 @@ export interface Sentence {
 }
 
 const WORDY = Role.Prose | Role.Serving | Role.Negation | Role.Menu;
-const GRAMMATICAL = Role.Linker | Role.Joiner | Role.Qualifier;
+const GRAMMATICAL = Role.Linker | Role.Joiner | Role.Qualifier | Role.Filler;
 
 function describe(tokens: Token[], warned: Set<Token>): Sentence {
   const hasHeading = ((tokens[0]?.roles ?? 0) & Role.Heading) !== 0;
@@ -36,7 +36,7 @@ function describe(tokens: Token[], warned: Set<Token>): Sentence {
   const isTable = (tokens[0]?.roles ?? 0) & Role.Nutrition && nutrients > 1;
   const isList =
     foods > 0 &&
-    (hasHeading ||
+    ((hasHeading && (foods >= 3 || foods * 2 > prose)) ||
       (foods > prose && !isSuggestion) ||
       (foods >= 4 && commas >= 3 && (!isSuggestion || foods > 2 * prose)));
   return { tokens, hasHeading, kind: isTable ? 'nutrition' : isList ? 'list' : 'other', foods, commas };

@@ -1,5 +1,6 @@
 import type { SourceSide } from '../lexicon/format';
 import { PLAIN_SOURCE, PUNCTUATION, Role } from '../lexicon/roles';
+import { Gap } from '../text/fold';
 import type { Label } from '../words/read-words';
 import { isGrain, rolesAt, widen, type Mention, type Token } from '../words/token';
 import { wordStart } from './positions';
@@ -29,13 +30,13 @@ function sourceBefore(tokens: Token[], head: number, side: SourceSide): number {
 }
 
 /** With nothing to link them, a source after its head may be the next ingredient after a lost comma. */
-function sourceAfter(tokens: Token[], head: number, side: SourceSide, needsLink: boolean): number {
+function sourceAfter({ text, tokens }: Label, head: number, side: SourceSide, needsLink: boolean): number {
   let isLinked = false;
   for (let index = head + 1; index < tokens.length && index <= head + SOURCE_REACH; index++) {
     const token = tokens[index] as Token;
     if (isSource(token)) {
       const isNatural = side === 'either' || (side === 'after' && !needsLink);
-      return isLinked || isNatural ? index : -1;
+      return isLinked || isNatural || text.gaps[token.start] === Gap.Hyphen ? index : -1;
     }
     if (token.roles & (Role.Linker | Role.Open | Role.Colon)) isLinked = true;
     else if (!(token.roles & (Role.Qualifier | Role.Number | Role.Refined)) && !isPartOfHead(token) && !isCode(token))
@@ -66,13 +67,14 @@ function furtherSources(tokens: Token[], head: number, first: number): Token[] {
   return sources;
 }
 
-function sourcesOf({ dictionary, tokens }: Label, head: number): Token[] {
+function sourcesOf(label: Label, head: number): Token[] {
+  const { dictionary, tokens } = label;
   const token = tokens[head] as Token;
   const side = dictionary.languages[token.mention?.language ?? token.languages[0] ?? 0]?.sourceSide ?? 'before';
   const needsLink = token.mention?.concept === 'gluten' || token.mention?.concept === 'malt';
   const before = tokens[sourceBefore(tokens, head, side)];
   if (before && side !== 'either') return [before];
-  const after = sourceAfter(tokens, head, side, needsLink);
+  const after = sourceAfter(label, head, side, needsLink);
   if (after >= 0) return [tokens[after] as Token, ...furtherSources(tokens, head, after)];
   return before ? [before] : [];
 }

@@ -1,6 +1,6 @@
 import { MAY_CONTAIN, PLAIN_SOURCE, Role } from '../lexicon/roles';
 import type { Label } from '../words/read-words';
-import { isGrain, rolesAt, type Mention, type Token } from '../words/token';
+import { isAsserted, isGrain, rolesAt, type Mention, type Token } from '../words/token';
 import { LONGEST_STATEMENT } from './positions';
 
 /** "biscuit pieces with cocoa 12% (" */
@@ -44,7 +44,10 @@ function isSpelledOut(food: Mention, subList: Token[]): boolean {
     ({ concept, status }) =>
       status === 'harmless' && (concept === 'flour' || concept === 'starch' || concept === 'semolina'),
   );
-  return hasSourcedBase || subList.some(({ roles }) => roles & Role.Staple);
+  // "corn syrup" is no base.
+  const isBareStaple = ({ roles }: Token, index: number): boolean =>
+    (roles & Role.Staple) !== 0 && (food.concept === 'cereal' || !(rolesAt(subList, index + 1) & Role.Food));
+  return hasSourcedBase || subList.some(isBareStaple);
 }
 
 /** "modified maize starch (E1422)": the number only repeats the name before it. */
@@ -62,7 +65,7 @@ function repeatsName({ dictionary, tokens }: Label, index: number, mention: Ment
 /** A food with a list of its own is judged by that list: "pasta (maize flour, water)". */
 export function applySubLists(label: Label): void {
   label.tokens.forEach(({ mention }, index) => {
-    if (mention?.status !== 'present' || isGrain(mention.kind) || mention.kind === 'warning') return;
+    if (!mention || !isAsserted(mention) || isGrain(mention.kind) || mention.kind === 'warning') return;
     if (mention.concept === 'malt' || mention.concept === 'brewersYeast') return;
     if (repeatsName(label, index, mention) || isSpelledOut(mention, subListOf(label.tokens, index))) {
       mention.status = 'harmless';

@@ -17,6 +17,8 @@ export const Role = {
   Linker: 1 << 9,
   Qualifier: 1 << 10,
   Prose: 1 << 11,
+  /** At home in a list, but no food: "with", "less than". */
+  Filler: 1 << 30,
 
   Heading: 1 << 12,
   Contains: 1 << 13,

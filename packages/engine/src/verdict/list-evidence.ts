@@ -14,6 +14,7 @@ const LEGIBLE = 0.62;
 const FULLY_LEGIBLE = 0.8;
 /** Below this, the text is in another language and not merely damaged. */
 const RECOGNISABLE = 0.35;
+const MASS_UNIT = /^(?:m|mc|μ)?g$|^м?г$/;
 const PRICE = /[€$£¥₺₽]\s?\d|\d\s?(?:[€$£¥₺₽円元]|(?:kr|zł|kč|eur|chf|lei|ft)(?![a-z]))|\d[.,](?:\d\d|-)[ \t]*$/gim;
 
 interface Section {
@@ -39,7 +40,9 @@ function listIn(section: Sentence[]): Sentence[] {
   const beforeTable = table < 0 ? section : section.slice(0, table);
   const last = beforeTable.findLastIndex(({ kind }) => kind === 'list');
   return beforeTable.filter(
-    (sentence, index) => sentence.kind === 'list' || (isUnreadable(sentence) && (index < last || sentence.commas >= 3)),
+    (sentence, index) =>
+      sentence.kind === 'list' ||
+      (isUnreadable(sentence) && (index < last || (index === last + 1 && sentence.commas >= 3))),
   );
 }
 
@@ -71,9 +74,18 @@ function hasUnknownFirstItem(tokens: Token[]): boolean {
 
 function looksLikeMenu({ text }: ParsedLabel, tokens: Token[]): boolean {
   const count = (role: number): number => tokens.filter(({ roles }) => roles & role).length;
-  const prices = text.source.match(PRICE)?.length ?? 0;
+  const prices = text.source.normalize('NFKC').match(PRICE)?.length ?? 0;
   const namesDishes = count(Role.Dish) > 0 && count(Role.Dish) * 3 > count(Role.Comma);
   return prices >= 2 || (prices > 0 && count(Role.Comma) < 3) || count(Role.Menu) + prices >= 2 || namesDishes;
+}
+
+/** "Fat 3 g, sugars 12 g, salt 0.4 g" is a nutrition table that lost its title. */
+function listsAmounts({ text }: ParsedLabel, tokens: Token[]): boolean {
+  const amounts = tokens.filter(
+    ({ roles, end }, index) =>
+      roles & Role.Number && MASS_UNIT.test(text.letters.slice(end, tokens[index + 1]?.end ?? end)),
+  ).length;
+  return amounts >= 3 && amounts * 2 > tokens.filter(({ roles }) => roles & EDIBLE).length;
 }
 
 function whyNoList(label: ParsedLabel, section: Sentence[], tokens: Token[], votes: number[]): TextDoubt {
@@ -94,6 +106,7 @@ function whyIllegible(tokens: Token[]): TextDoubt {
 function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], votes: number[]): TextDoubt | null {
   const hasHeading = section[0]?.hasHeading ?? false;
   if (!hasHeading && looksLikeMenu(label, tokens)) return 'menu';
+  if (!hasHeading && listsAmounts(label, tokens)) return 'nutritionTable';
   const list = listIn(section);
   const first = list.find(({ kind }) => kind === 'list');
   if (!first) return whyNoList(label, section, tokens, votes);
@@ -106,7 +119,8 @@ function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], vo
   if (!hasHeading && (!hasItems || foods < 3)) {
     // A food or two amid other text is a product's name or a stray line.
     if (section.some(({ kind }) => kind === 'nutrition')) return 'nutritionTable';
-    if (section[0] !== first || share < FULLY_LEGIBLE) return 'notAList';
+    const hasProse = first.tokens.some(({ roles }) => roles === Role.Prose || roles & Role.Serving);
+    if (section[0] !== first || hasProse || share < FULLY_LEGIBLE) return 'notAList';
   }
   if (share < (hasUnknownFirstItem(first.tokens) ? FULLY_LEGIBLE : LEGIBLE)) return 'garbled';
   const last = section.findLast(({ tokens: words }) => words.some(({ roles }) => !(roles & Role.Stop))) ?? first;

@@ -1,11 +1,11 @@
-import type { Concept } from '../concepts';
+import { CONCEPT_KINDS, type Concept } from '../concepts';
 import type { Dictionary } from '../lexicon/dictionary';
 import type { LexiconLanguage } from '../lexicon/format';
 import { LOST_LETTER } from '../text/characters';
 import { Gap, type FoldedText } from '../text/fold';
 import type { Span } from '../types';
 import { lengthOf, type Hit } from './hits';
-import { createTerm, type Term } from './token';
+import { createTerm, isGrain, type Term } from './token';
 
 /** Shorter grain words have too many one-edit neighbours among foods: malt and salt, farro and ferro. */
 const SHORTEST_FOR_ANY_EDIT = 6;
@@ -43,6 +43,11 @@ interface Probes {
   halves: [half: string, offset: number, stem: GrainStem][];
 }
 
+/** These also match at one edit, but only as a whole word that keeps its first and last letters: "wheet", "trgo". */
+function isFiveLetterGrain({ letters, concept }: GrainStem): boolean {
+  return letters.length === SHORTEST_FOR_ANY_EDIT - 1 && isGrain(CONCEPT_KINDS[concept]);
+}
+
 const probesByLanguage = new WeakMap<LexiconLanguage, Probes>();
 
 function probesFor(language: LexiconLanguage): Probes {
@@ -61,14 +66,15 @@ function probesFor(language: LexiconLanguage): Probes {
       }
     }
     const middle = letters.length >> 1;
-    if (anyEdit) probes.halves.push([letters.slice(0, middle), 0, stem], [letters.slice(middle), middle, stem]);
+    if (anyEdit || isFiveLetterGrain(stem))
+      probes.halves.push([letters.slice(0, middle), 0, stem], [letters.slice(middle), middle, stem]);
   }
   probesByLanguage.set(language, probes);
   return probes;
 }
 
 /** One letter changed, added or lost, or two neighbours swapped. */
-export function isOneEditApart(a: string, b: string): boolean {
+function isOneEditApart(a: string, b: string): boolean {
   let head = 0;
   while (head < a.length && a[head] === b[head]) head++;
   const [restA, restB] = [a.slice(head), b.slice(head)];
@@ -107,6 +113,8 @@ function findIn(
       const start = offset === 0 ? at : at - offset - change;
       const end = start + stem.letters.length + change;
       if (start < 0 || end > letters.length || !isOneEditApart(letters.slice(start, end), stem.letters)) continue;
+      const keepsItsEnds = letters[0] === stem.letters[0] && letters.endsWith(stem.letters.slice(-1));
+      if (isFiveLetterGrain(stem) && !(end - start === letters.length && keepsItsEnds)) continue;
       const span = { start: word.start + start, end: word.start + end };
       if (fits(span, stem)) return [span, stem];
     }

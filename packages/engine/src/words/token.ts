@@ -34,6 +34,11 @@ export function isGrain(kind: ConceptKind | undefined): boolean {
   return kind === 'grain' || kind === 'oats';
 }
 
+/** Nothing on the label has softened it yet. */
+export function isAsserted({ status }: Mention): boolean {
+  return status === 'present' || status === 'misread';
+}
+
 /** Past either end of the text there is a full stop. */
 export function rolesAt(tokens: Token[], index: number): number {
   return tokens[index]?.roles ?? Role.Stop;

@@ -1,0 +1,12 @@
+- { text: 'Ingredients: water, tomatoes, thickener (E1422), salt.', verdict: caution, marks: [E1422] }
+- { text: 'Ingredients: water, tomatoes, modified maize starch (E 1422), salt.', verdict: noGluten }
+- { text: 'Ingredients: water, sugar, Hordeum vulgare extract, lemon.', verdict: contains, marks: [Hordeum] }
+- { text: 'Viungo: unga wa ngano, sukari, mafuta ya mawese, chumvi.', verdict: unknown, reason: unknownLanguage }
+- { text: 'Viambato: unga wa ngano, maji, hamira, sukari, vanilla, E471.', verdict: unknown }
+- { text: 'Osagaiak: gari irina, ura, legamia, gatza, oliba olioa.', verdict: unknown }
+- { text: 'Cynhwysion: blawd gwenith, siwgr, menyn, wyau, halen.', verdict: unknown }
+- { text: 'सामग्री: गेहूं का आटा, चीनी, तेल, नमक', verdict: unknown, reason: unknownLanguage }
+- { text: 'შემადგენლობა: ხორბლის ფქვილი, შაქარი, მარილი', verdict: unknown, reason: unknownLanguage }
+- { text: 'x7 ,, lk q0 ;; vv t1 zz , rn 8 qj , wq', verdict: unknown }
+- { text: '', verdict: unknown, reason: noText }
+- { text: '12 345 678 901 234 567', verdict: unknown }

@@ -1,0 +1,9 @@
+import { createEngine } from '@gluten/engine';
+import { lexicon } from '../src';
+import { runExample, type Example } from '../src/run-example';
+
+declare const INPUT: Example[];
+declare function print(text: string): void;
+
+const engine = createEngine(lexicon);
+print(JSON.stringify({ ran: INPUT.length, wrong: INPUT.flatMap((example) => runExample(engine, example) ?? []) }));
