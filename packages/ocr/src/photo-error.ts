@@ -23,3 +23,10 @@ export class PhotoError extends Error {
     this.code = code;
   }
 }
+
+/** For `catch`: gives another library's failure one of our codes. */
+export function refuseAs(code: PhotoErrorCode): (cause: unknown) => never {
+  return (cause) => {
+    throw new PhotoError(code, { cause });
+  };
+}

@@ -21,6 +21,8 @@ export type QuarterTurns = 0 | 1 | 2 | 3;
 /** A range of its line's text, and where that is printed. */
 export interface Word extends Span {
   quad: Quad;
+  /** Of its least certain letter, from 0 to 1, where the reader gives one. */
+  confidence?: number;
 }
 
 export interface Line {
@@ -37,10 +39,12 @@ export interface PageReading extends Size {
   version: 1;
   /** Clockwise turns that make the text upright. Coordinates are not turned. */
   quarterTurns: QuarterTurns;
-  /** In no particular order. */
+  /** In the order in which they were read. */
   lines: Line[];
   /** Patches washed out by a reflection. Empty when the reader cannot see pixels. */
   glare: Box[];
+  /** Where the edge of the photo cuts through a stroke of print. Absent when the reader cannot see pixels. */
+  edgeInk?: Point[];
 }
 
 export interface LabelPage {
@@ -63,6 +67,8 @@ export const PHOTO_DOUBTS = [
   'unsupportedScript',
   /** Several photos do not overlap, so a part between them may be missing: add one that bridges them. */
   'photosDoNotJoin',
+  /** The photo shows no ingredient list, only other print such as the front of the pack. */
+  'notAList',
 ] as const;
 export type PhotoDoubt = (typeof PHOTO_DOUBTS)[number];
 

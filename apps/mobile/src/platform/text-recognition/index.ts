@@ -1,0 +1,67 @@
+import {
+  checkPhotoFile,
+  checkPhotoLength,
+  PhotoError,
+  refuseAs,
+  unlessAborted,
+  type PageReading,
+  type RecogniseOptions,
+  type TextRecogniser,
+} from '@gluten/ocr';
+import TextRecognition, { TextRecognitionScript } from '@react-native-ml-kit/text-recognition';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
+import { toPageReading } from './ml-kit-page';
+import { readScripts, type Script } from './read-scripts';
+
+const READERS: Record<Script, TextRecognitionScript> = {
+  Latin: TextRecognitionScript.LATIN,
+  Chinese: TextRecognitionScript.CHINESE,
+  Japanese: TextRecognitionScript.JAPANESE,
+  Korean: TextRecognitionScript.KOREAN,
+};
+
+export const textRecogniser: TextRecogniser = {
+  // ML Kit's models ship inside the app, and the wrapper has no call that loads them early.
+  warmUp: () => Promise.resolve(),
+  recognise: (photoUri, options = {}) => unlessAborted(options.signal, 'cancelled', () => read(photoUri, options)),
+};
+
+async function read(photoUri: string, { languageHint, signal, onProgress }: RecogniseOptions): Promise<PageReading> {
+  onProgress?.({ stage: 'findingText', fraction: 0.05, partial: null });
+  await check(photoUri);
+  const upright = await uprightCopy(photoUri).catch(refuseAs('notAnImage'));
+
+  let fraction = 0.2;
+  async function readScript(script: Script): Promise<PageReading> {
+    if (signal?.aborted) throw new PhotoError('cancelled');
+    const result = await TextRecognition.recognize(upright.uri, READERS[script]).catch(refuseAs('readerFailed'));
+    const page = toPageReading(result, upright);
+    fraction = (fraction + 1) / 2;
+    if (!signal?.aborted) onProgress?.({ stage: 'readingText', fraction, partial: page });
+    return page;
+  }
+
+  try {
+    return await readScripts(readScript, languageHint);
+  } finally {
+    new File(upright.uri).delete();
+  }
+}
+
+async function check(photoUri: string): Promise<void> {
+  const file = new File(photoUri);
+  checkPhotoLength(file.size);
+  checkPhotoFile(await file.bytes().catch(refuseAs('notAnImage')));
+}
+
+/** On iOS, ML Kit gives positions in the file's own pixels, so the EXIF orientation is applied first. */
+async function uprightCopy(photoUri: string): Promise<ImageResult> {
+  const context = ImageManipulator.manipulate(photoUri);
+  try {
+    const image = await context.renderAsync();
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.95 }).finally(() => image.release());
+  } finally {
+    context.release();
+  }
+}

@@ -1,0 +1,138 @@
+import { depthIn, distance, endOf, startOf, widthOf } from '../geometry';
+import { dropBetween } from '../layout/blocks';
+import { trackOfRow } from '../layout/rows';
+import { mean, median, sum } from '../statistics';
+import type { Track } from '../track';
+import type { Box, Point } from '../types';
+import { measureClearances, type Frame } from './clearance';
+import type { Piece, PrintedWord } from './pieces';
+import { endsSentence, type Letter, type Row } from './row';
+
+/** Distances are in heights of type. */
+const USUAL_PITCH = 1.25;
+const HOLE = 1.1;
+const LONE_HOLE = 3;
+const NOTCH = 2;
+const INDENT = 1.5;
+const NEIGHBOUR_ROWS = 4;
+const END_LETTERS = 6;
+
+/** Reduces a block to rows that carry their own evidence, so that rows from several photos can be joined. */
+export function measureRows(block: Piece[][], frame: Frame, glare: readonly Box[]): Row[] {
+  const tracks = block.map(trackOfRow);
+  const words = block.map((pieces) => pieces.flatMap((piece) => piece.words));
+  const drops = tracks.map((track, index) => {
+    const upper = tracks[index - 1];
+    return upper ? dropBetween(upper, track) : null;
+  });
+  const height = median(tracks.map((track) => track.height));
+  const pitch = median(drops.filter((drop) => drop !== null)) || USUAL_PITCH * height;
+  const clearances = measureClearances(tracks, pitch, frame);
+
+  return tracks.map((track, index): Row => {
+    const pieces = block[index] ?? [];
+    const own = words[index] ?? [];
+    const neighbours = [
+      ...tracks.slice(Math.max(0, index - NEIGHBOUR_ROWS), index),
+      ...tracks.slice(index + 1, index + 1 + NEIGHBOUR_ROWS),
+    ];
+    const nextWord = words[index + 1]?.[0];
+    const room = Math.max(track.length, ...neighbours.map(({ length }) => length)) - track.length;
+    const spare = (room - (nextWord ? widthOf(nextWord.quad) : 0)) / height;
+    const { start, end, above, below } = clearances(index);
+    return {
+      letters: lettersOf(own, height),
+      confidence: mean(pieces.flatMap((piece) => piece.words.map(() => piece.confidence))),
+      start: { clearance: start, isHidden: startsLate(track, neighbours), squeeze: squeezeAt(own) },
+      end: {
+        clearance: end,
+        isHidden: nextWord !== undefined && spare > NOTCH && stopsEarly(track, neighbours),
+        squeeze: squeezeAt([...own].reverse()),
+      },
+      above,
+      below,
+      isFull: spare < NOTCH,
+      isSetApart: (drops[index] ?? 0) > 1.35 * pitch,
+      hasGlare: glare.some((patch) => liesOnRow(patch, track, neighbours)),
+      hasUnreadPrint: pieces.some((piece) => piece.words.length === 0 && piece.track.length > 1.5 * height),
+      typeHeight: height,
+    };
+  });
+}
+
+function lettersOf(words: PrintedWord[], height: number): Letter[] {
+  const gaps = words.map((word, index) => {
+    const previous = words[index - 1];
+    return previous ? distance(endOf(previous.quad), startOf(word.quad)) / height : 0;
+  });
+  return words.flatMap((word, index) => {
+    const letters = word.text.split('').map((text) => ({ text, confidence: word.confidence, isHole: false }));
+    const previous = words[index - 1];
+    if (!previous) return letters;
+
+    // Justified text has wide spaces too, but all of one width.
+    const others = gaps.filter((_, other) => other > 0 && other !== index);
+    const limit = others.length > 0 ? median(others) + HOLE : LONE_HOLE;
+    const isHole = (gaps[index] ?? 0) > limit && !endsSentence(previous.text);
+    return word.spaced || isHole ? [{ text: ' ', confidence: 1, isHole }, ...letters] : letters;
+  });
+}
+
+/** How far each neighbour reaches past the row's two ends, in heights of type. */
+function overhangs(track: Track, neighbours: Track[]): { before: number; after: number }[] {
+  return neighbours.map((other) => ({
+    before: other.locate(track.start).along / track.height,
+    after: (other.length - other.locate(track.end).along) / track.height,
+  }));
+}
+
+/** Two rows that agree on a margin show where it is. */
+function hasMarginPast(overhang: number[], least: number, tolerance: number): boolean {
+  const past = overhang.filter((value) => value > least);
+  return past.some((value, index) => past.slice(index + 1).some((other) => Math.abs(value - other) < tolerance));
+}
+
+function startsLate(track: Track, neighbours: Track[]): boolean {
+  const offCentre = overhangs(track, neighbours).filter(({ before, after }) => Math.abs(before - after) > INDENT);
+  return hasMarginPast(
+    offCentre.map(({ before }) => before),
+    INDENT,
+    0.6,
+  );
+}
+
+function stopsEarly(track: Track, neighbours: Track[]): boolean {
+  const offCentre = overhangs(track, neighbours).filter(({ before, after }) => Math.abs(before - after) > INDENT);
+  return hasMarginPast(
+    offCentre.map(({ after }) => after),
+    NOTCH,
+    3,
+  );
+}
+
+/** Letters narrow where a label curves away. `words` run from the end in question. */
+function squeezeAt(words: PrintedWord[]): number | null {
+  const count = words.findIndex((_, index) => sum(words.slice(0, index).map(naturalWidth)) >= END_LETTERS);
+  const rest = words.slice(count);
+  if (count < 0 || sum(rest.map(naturalWidth)) < 2 * END_LETTERS) return null;
+  const scaleOf = (part: PrintedWord[]): number =>
+    sum(part.map(({ quad }) => widthOf(quad))) / sum(part.map(naturalWidth));
+  return scaleOf(words.slice(0, count)) / scaleOf(rest);
+}
+
+/** In widths of an ordinary small letter. */
+function naturalWidth({ text }: PrintedWord): number {
+  const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+  return text.length - 0.45 * count(/[iljftrI.,:;()']/g) + 0.5 * count(/[mwMW%]/g) + 0.25 * count(/[A-HJ-Z]/g);
+}
+
+/** The row counts as reaching the block's margins, since glare may be what stops it. */
+function liesOnRow(patch: Box, track: Track, neighbours: Track[]): boolean {
+  const reach = overhangs(track, neighbours);
+  const from = -Math.max(0.5, ...reach.map(({ before }) => before)) * track.height;
+  const to = track.length + Math.max(0.5, ...reach.map(({ after }) => after)) * track.height;
+  const samples = Array.from({ length: 41 }, (_, index): Point => track.at(from + ((to - from) * index) / 40));
+  const centre = track.locate([patch.x + patch.width / 2, patch.y + patch.height / 2]);
+  const isOnTrack = Math.abs(centre.across) < track.height / 2 && centre.along > from && centre.along < to;
+  return isOnTrack || samples.some((point) => depthIn(patch, point) > 0);
+}

@@ -1,0 +1,113 @@
+import { clamp, mean, median, quantile } from '../statistics';
+import type { Track } from '../track';
+import type { Line, Point, Word } from '../types';
+import { decodeStrip, type Letter } from './decode-strip';
+import type { Models } from './models';
+import type { Column, Planes, Raster } from './raster';
+import { T } from './tune';
+
+/** Blank paper round the type in a strip, in heights of type. */
+const STRIP_COVER = T('SC', 1.2);
+const END_MARGIN = T('EM', 0.3);
+const MIN_STRIP_WIDTH = 32;
+const MAX_STRIP_WIDTH = 4096;
+
+/** How finely a line is sampled for the recogniser, whose cost is in proportion to the strip's area. */
+export interface Sampling {
+  stripHeight: number;
+  pixelsPerLetter: number;
+}
+
+export interface LineReading {
+  track: Track;
+  line: Line;
+  confidence: number;
+  /** The distance from one letter to the next, in heights of type. */
+  letterPitch: number | null;
+}
+
+export async function readLine(
+  raster: Raster,
+  models: Models,
+  track: Track,
+  { stripHeight, pixelsPerLetter }: Sampling,
+  letterPitch: number,
+): Promise<LineReading> {
+  const margin = END_MARGIN * track.height;
+  const span = track.length + 2 * margin;
+  const wanted = (span / (letterPitch * track.height)) * pixelsPerLetter;
+  const width = clamp(Math.ceil(wanted / 8) * 8, MIN_STRIP_WIDTH, MAX_STRIP_WIDTH);
+  const toAlong = (share: number): number => share * span - margin;
+
+  const reach = (STRIP_COVER * track.height) / 2;
+  const columns = Array.from({ length: width }, (_, x): Column => {
+    const top = track.at(toAlong((x + 0.5) / width), -reach);
+    const bottom = track.at(toAlong((x + 0.5) / width), reach);
+    return { top, down: [(bottom[0] - top[0]) / stripHeight, (bottom[1] - top[1]) / stripHeight] };
+  });
+  const strip = raster.sample(columns, stripHeight, raster.colourAt(paperBeside(track)));
+  if (T('CS', 1)) stretchContrast(strip);
+  const letters = decodeStrip(await models.recognise(strip), models.alphabet);
+  return toLineReading(
+    track,
+    letters.map((letter) => ({ ...letter, place: toAlong(letter.place) })),
+  );
+}
+
+/** Points just above and below the type, where there is mostly paper. */
+export function paperBeside(track: Track): Point[] {
+  return Array.from({ length: 32 }, (_, index) =>
+    track.at((track.length * (index + 0.5)) / 32, (index % 2 === 0 ? 0.5 : -0.5) * track.height),
+  );
+}
+
+function stretchContrast({ data }: Planes): void {
+  const samples = Array.from(
+    { length: 600 },
+    (_, index) => data[Math.floor(((index * 0.618034) % 1) * data.length)] ?? 0,
+  );
+  const low = quantile(samples, 0.01);
+  const gain = Math.min(4, 255 / (quantile(samples, 0.99) - low + 1));
+  for (let at = 0; at < data.length; at++) data[at] = clamp(((data[at] ?? 0) - low) * gain, 0, 255);
+}
+
+/** Each letter's place is now its distance along the track. */
+function toLineReading(track: Track, letters: Letter[]): LineReading {
+  const pitches = letters.slice(1).map((letter, index) => letter.place - (letters[index]?.place ?? 0));
+  const pitch = pitches.length >= 5 ? mean(pitches.filter((gap) => gap <= 3 * median(pitches))) : null;
+  const halfLetter = (pitch ?? track.height / 2) / 2;
+
+  let text = '';
+  const words: Word[] = [];
+  for (const word of splitIntoWords(letters, T('WG', 4) * 2 * halfLetter)) {
+    const start = text === '' ? 0 : text.length + 1;
+    text += (text === '' ? '' : ' ') + word.map((letter) => letter.text).join('');
+    const places = word.map(({ place }) => place);
+    const spelt = word.filter((letter) => /[\p{L}]/u.test(letter.text));
+    words.push({
+      start,
+      end: text.length,
+      quad: track.quad(Math.min(...places) - halfLetter, Math.max(...places) + halfLetter),
+      confidence: Math.min(1, ...spelt.map(({ confidence }) => confidence)),
+    });
+  }
+  const confidence = mean(letters.map((letter) => letter.confidence));
+  return {
+    track,
+    line: { text, quad: track.quad(), confidence, words },
+    confidence,
+    letterPitch: pitch === null ? null : pitch / track.height,
+  };
+}
+
+/** A wide gap parts words too: it is either a space or print that was not read. */
+function splitIntoWords(letters: Letter[], wideGap: number): Letter[][] {
+  const words: Letter[][] = [];
+  let previousPlace = -Infinity;
+  for (const letter of letters) {
+    if (letter.startsWord || letter.place - previousPlace > wideGap) words.push([]);
+    words.at(-1)?.push(letter);
+    previousPlace = letter.place;
+  }
+  return words;
+}
