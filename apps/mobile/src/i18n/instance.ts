@@ -2,6 +2,7 @@ import './plural-rules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import { INTERFACE_LANGUAGES } from './languages';
 import { messages as english } from './messages/en';
 
@@ -17,6 +18,10 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
 
+if (Platform.OS === 'web') {
+  i18n.on('languageChanged', (code) => document.documentElement.setAttribute('lang', code));
+}
+
 let latestChoice = 'en';
 
 /** Switches to the chosen language or, given none, to the first of the device's that the app speaks. */
@@ -25,7 +30,9 @@ export async function setInterfaceLanguage(choice: string | null): Promise<void>
   const code = candidates.find((candidate) => candidate !== null && candidate in INTERFACE_LANGUAGES) ?? 'en';
   latestChoice = code;
 
-  const catalog = await INTERFACE_LANGUAGES[code]?.load();
-  i18n.addResourceBundle(code, 'translation', catalog?.messages);
-  if (code === latestChoice) await i18n.changeLanguage(code);
+  // A browser that loses its network on a first visit cannot fetch the messages, and keeps the present ones.
+  const catalog = await INTERFACE_LANGUAGES[code]?.load().catch(() => null);
+  if (!catalog || code !== latestChoice) return;
+  i18n.addResourceBundle(code, 'translation', catalog.messages);
+  await i18n.changeLanguage(code);
 }

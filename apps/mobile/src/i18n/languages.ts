@@ -7,7 +7,10 @@ interface InterfaceLanguage {
   load: () => Promise<{ messages: Catalog }>;
 }
 
-/** To add a language, copy messages/en, translate it and add its line here. */
+/**
+ * To add a language, copy messages/en, translate it and add its line, which loads it only when it is used:
+ * `de: { name: 'Deutsch', load: () => import('./messages/de') }`
+ */
 export const INTERFACE_LANGUAGES: Record<string, InterfaceLanguage> = {
   en: { name: 'English', load: async () => ({ messages: english }) },
 };

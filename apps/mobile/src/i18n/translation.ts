@@ -1,6 +1,6 @@
 import type { messages } from './messages/en';
 
-export type English = typeof messages;
+type English = typeof messages;
 
 /** Plural forms that English lacks. A test checks that each language has the ones that it needs. */
 type ExtraPlurals<Messages> = {
@@ -11,8 +11,8 @@ type Translated<Messages> = {
   [Key in keyof Messages]: Messages[Key] extends string ? string : Translated<Messages[Key]>;
 } & ExtraPlurals<Messages>;
 
-/** One message file in another language: `export const history: Translation<'history'> = { ... }`. */
-export type Translation<File extends keyof English> = Translated<English[File]>;
+/** One group of messages in another language: `export const history: Translation<'history'> = { ... }`. */
+export type Translation<Group extends keyof English> = Translated<English[Group]>;
 
 export type Catalog = Translated<English>;
 

@@ -49,6 +49,7 @@ const PATHS = {
   torch: 'M13 3 5 13.5h6L10.5 21 19 10.5h-6.5z',
   trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13M10 11v5M14 11v5',
   upload: `${TRAY}M12 15V4M7.5 8.5 12 4l4.5 4.5`,
+  vibrate: 'M8 5a1 1 0 0 1 1-1h6a1 1 0 0 1 1 1v14a1 1 0 0 1-1 1H9a1 1 0 0 1-1-1zM4 9v6M20 9v6',
   windows: 'M8 8V4h13v12h-5M3 8h13v12H3z',
 } as const;
 

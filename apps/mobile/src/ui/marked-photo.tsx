@@ -1,7 +1,8 @@
-import type { Point, Quad, Size } from '@gluten/ocr';
+import type { Box, Point, Quad, Size } from '@gluten/ocr';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import Svg, { G, Polygon } from 'react-native-svg';
+import Svg, { G, Path, Polygon } from 'react-native-svg';
+import { lightPalette } from './palettes';
 
 export interface PhotoMarking {
   quad: Quad;
@@ -14,6 +15,8 @@ export interface Photo extends Size {
   /** What a screen reader says. */
   label: string;
   marks: readonly PhotoMarking[];
+  /** What lies outside it is dimmed. */
+  crop?: Box | null;
 }
 
 /** A pack can be any colour, so the marks keep theirs in both themes and have a rim to stand on. */
@@ -23,6 +26,10 @@ const LINE_WIDTH = 2.5;
 export function fitInside(photo: Size, frame: Size): Size {
   const scale = Math.min(frame.width / photo.width, frame.height / photo.height);
   return { width: photo.width * scale, height: photo.height * scale };
+}
+
+function outline({ x, y, width, height }: Box, scale: number): string {
+  return `M${x * scale} ${y * scale}h${width * scale}v${height * scale}h${-width * scale}z`;
 }
 
 /** The photo drawn at `shown` size, with a box round each match: solid for gluten, dashed for caution. */
@@ -40,6 +47,13 @@ export function MarkedPhoto({ photo, shown }: { photo: Photo; shown: Size }): Re
         style={shown}
       />
       <Svg width={shown.width} height={shown.height} style={StyleSheet.absoluteFill} aria-hidden>
+        {photo.crop && (
+          <Path
+            d={outline({ x: 0, y: 0, ...shown }, 1) + outline(photo.crop, scale)}
+            fillRule="evenodd"
+            fill={lightPalette.scrim}
+          />
+        )}
         {photo.marks.map(({ quad, severity }, index) => {
           const points = quad.map(toShown).join(' ');
           const { line, rim } = MARK_COLORS[severity];

@@ -21,6 +21,8 @@ interface ScreenProps {
   topColor?: string;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Floats over the end of the content, such as a `Snackbar`. */
+  overlay?: ReactNode;
   /** With `false` the children fill the screen, and bring their own list and `Column`. */
   scroll?: boolean;
   /** The tab bar already keeps clear of the home bar. */
@@ -29,7 +31,18 @@ interface ScreenProps {
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, onBack, titleAction, banner, topColor, footer, scroll = true, inTabs = false, children } = props;
+  const {
+    title,
+    onBack,
+    titleAction,
+    banner,
+    topColor,
+    footer,
+    overlay,
+    scroll = true,
+    inTabs = false,
+    children,
+  } = props;
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardCover();
@@ -37,20 +50,23 @@ export function Screen(props: ScreenProps): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.ground }]}>
-      <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View role="main" style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         <View style={{ height: insets.top, backgroundColor: topColor }} />
         {title !== undefined && <TitleBar title={title} onBack={onBack} action={titleAction} />}
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.grow, { paddingBottom: space.xl + (footer ? 0 : bottomInset) }]}
-          >
-            {banner}
-            <Column style={styles.content}>{children}</Column>
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.grow, { paddingBottom: space.xl + (footer ? 0 : bottomInset) }]}
+            >
+              {banner}
+              <Column style={styles.content}>{children}</Column>
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {overlay}
+        </View>
         {footer ? (
           <View style={[styles.footer, { borderColor: theme.hairline, paddingBottom: space.md + bottomInset }]}>
             <Column style={styles.actions}>{footer}</Column>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from './column';
 import { Text } from './text';
@@ -7,17 +7,29 @@ import { size, space } from './tokens';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
 
+const READING_MS = 5000;
+
 interface SnackbarProps {
   /** Null hides it. It stays mounted, since browsers only announce changes to a region that they know. */
   message: string | null;
   action?: { label: string; onPress: () => void };
+  /** Called once the message has had time to be read. */
+  onExpire?: () => void;
 }
 
 /** Floats at the bottom of its parent. */
-export function Snackbar({ message, action }: SnackbarProps): ReactElement {
+export function Snackbar({ message, action, onExpire }: SnackbarProps): ReactElement {
   const theme = useTheme();
   const text = { color: theme.ground };
   useAnnouncement(message);
+
+  const expire = useEffectEvent(() => onExpire?.());
+  useEffect(() => {
+    if (message === null) return;
+    const timer = setTimeout(expire, READING_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
   return (
     <View role="status" style={styles.anchor}>
       {message !== null && (

@@ -11,8 +11,9 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 /** Gives its children the dark colours in either theme, for controls over a camera or a photo. */
-export function OnDark({ children }: { children: ReactNode }): ReactElement {
-  return <PaletteContext value={darkPalette}>{children}</PaletteContext>;
+export function OnDark({ when = true, children }: { when?: boolean; children: ReactNode }): ReactElement {
+  const surrounding = useTheme();
+  return <PaletteContext value={when ? darkPalette : surrounding}>{children}</PaletteContext>;
 }
 
 export function useTheme(): Palette {

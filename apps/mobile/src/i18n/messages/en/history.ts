@@ -3,7 +3,7 @@ export const history = {
   edit: 'Edit',
   search: 'Search history',
   clearSearch: 'Clear the search',
-  filter: { label: 'Filter by verdict', all: 'All', starred: 'Starred' },
+  filter: { label: 'Filter by verdict', starred: 'Starred' },
   checking: 'Checking your scans…',
   empty: { title: 'No scans yet', message: 'What you scan is kept here, one tap away.', action: 'Scan' },
   noMatch: { title: 'No scans match', message: 'Try other words, or show everything.', action: 'Show all scans' },

@@ -1,5 +1,5 @@
 export const onboarding = {
-  step: 'Step {{step}} of {{total}}',
+  step: 'Step {{step, number}} of {{total, number}}',
   next: 'Next',
   barcode: {
     title: 'Point at a barcode',

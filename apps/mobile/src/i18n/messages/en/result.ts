@@ -39,7 +39,7 @@ export const result = {
   },
 
   ingredients: 'Ingredients',
-  photo: 'Label photo {{number}}',
+  photo: 'Label photo {{number, number}}',
   groups: {
     ingredients: 'Found in the ingredients',
     traces: 'May contain',
@@ -60,7 +60,6 @@ export const result = {
   labelDate: 'Label read',
   noDate: 'No date',
   scanned: 'Scanned',
-  notes: 'Your notes',
 
   actions: 'Change this scan',
   editDetails: 'Name and notes',

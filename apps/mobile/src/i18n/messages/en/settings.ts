@@ -24,7 +24,7 @@ export const settings = {
     message_other: '{{count, number}} scans will be deleted, with their photos and notes. This cannot be undone.',
     savedProducts: 'Also clear saved products',
     savedProductsDetail: 'They let barcodes that you have scanned work offline.',
-    confirm: 'Delete everything',
+    confirm: 'Delete all scans',
     done: 'History cleared',
   },
   app: 'This app',

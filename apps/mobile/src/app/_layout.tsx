@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { AppFrame } from '@/features/app-frame/app-frame';
+import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
+import { openServices } from '@/platform/open-services';
+
+export { CrashScreen as ErrorBoundary } from '@/features/app-frame/crash-screen';
+
+export default function RootLayout(): ReactElement {
+  return <AppFrame open={openServices} onboarding={<OnboardingScreen />} />;
+}

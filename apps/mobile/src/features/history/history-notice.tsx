@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { HISTORY_LIMIT } from '@/core';
+import { useTranslation } from '@/i18n';
+import { useHistory } from '@/services';
+import { Button, Column, Notice, space } from '@/ui';
+
+/** Warns before old scans are pruned, and suggests a backup once there is much to lose. */
+export function HistoryNotice({ onDismiss }: { onDismiss: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const notice = useHistory((state) => state.notice);
+  if (!notice) return null;
+
+  return (
+    <Column style={styles.notice}>
+      <Notice
+        title={t(`history.notices.${notice}.title`)}
+        message={t(`history.notices.${notice}.message`, { limit: HISTORY_LIMIT })}
+      >
+        <Button label={t('history.notices.backUp')} variant="secondary" onPress={() => router.push('/backup')} />
+        <Button label={t(`history.notices.${notice}.dismiss`)} variant="plain" onPress={onDismiss} />
+      </Notice>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingBottom: space.lg } });

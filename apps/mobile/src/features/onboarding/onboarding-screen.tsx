@@ -1,0 +1,110 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { useCameraPermission } from '@/platform/camera/use-camera-permission';
+import { useServices, useSettings } from '@/services';
+import { Button, IconButton, ModePicker, Notice, Screen, size, space, Text, useAnnouncement, useTheme } from '@/ui';
+import { BarcodePicture, LabelPicture, VerdictLegend } from './pictures';
+
+const STEPS = ['barcode', 'label', 'limits', 'mode'] as const;
+const PICTURES = { barcode: <BarcodePicture />, label: <LabelPicture />, limits: <VerdictLegend /> };
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { settings } = useServices();
+  const mode = useSettings((current) => current.mode);
+  const camera = useCameraPermission();
+  const [index, setIndex] = useState(0);
+  const [asking, setAsking] = useState(false);
+  const step = STEPS[index] ?? 'mode';
+  useAnnouncement(t(`onboarding.${step}.title`));
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || index === 0) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(index - 1);
+      return true;
+    });
+    return () => listener.remove();
+  }, [index]);
+
+  function finish(): void {
+    void settings.update({ onboarded: true });
+  }
+
+  async function askForCamera(): Promise<void> {
+    setAsking(true);
+    await camera.request();
+    finish();
+  }
+
+  const actions =
+    step === 'mode' ? (
+      <>
+        <Button label={t('onboarding.allowCamera')} icon="camera" busy={asking} onPress={() => void askForCamera()} />
+        <Button label={t('onboarding.notNow')} variant="plain" onPress={finish} />
+      </>
+    ) : (
+      <>
+        <Button label={t('onboarding.next')} onPress={() => setIndex(index + 1)} />
+      </>
+    );
+
+  return (
+    <Screen footer={actions}>
+      <View style={styles.top}>
+        {index === 0 ? (
+          <Text variant="strong">{t('common.appName')}</Text>
+        ) : (
+          <IconButton icon="back" label={t('common.back')} onPress={() => setIndex(index - 1)} style={styles.back} />
+        )}
+        <StepMarks index={index} />
+      </View>
+      {step !== 'mode' && <View style={styles.picture}>{PICTURES[step]}</View>}
+      <View aria-live="polite" style={styles.words}>
+        <Text variant="title" level={1}>
+          {t(`onboarding.${step}.title`)}
+        </Text>
+        <Text tone="quiet">{t(`onboarding.${step}.message`)}</Text>
+      </View>
+      {step === 'mode' && (
+        <>
+          <View style={styles.modes}>
+            <ModePicker value={mode} onChange={(choice) => void settings.update({ mode: choice })} />
+          </View>
+          <Notice icon="camera" message={t('onboarding.cameraNote')} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function StepMarks({ index }: { index: number }): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const label = t('onboarding.step', { step: index + 1, total: STEPS.length });
+  return (
+    <View accessible role="img" aria-label={label} style={styles.marks}>
+      {STEPS.map((step, position) => (
+        <View key={step} style={[styles.mark, { backgroundColor: position <= index ? theme.ink : theme.hairline }]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  back: { marginStart: -space.md },
+  marks: { flexDirection: 'row', gap: space.xs },
+  mark: { width: space.margin, height: size.heavyRule },
+  picture: { flexGrow: 1, justifyContent: 'center' },
+  words: { gap: space.sm },
+  modes: { flexGrow: 1 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Scan } from '@/core';
+import { useFormat, useTranslation } from '@/i18n';
+import { HighlightedText, Section, space, Text, ZoomablePhoto } from '@/ui';
+import { useMarkedPhotos } from './use-marked-photos';
+
+/** The text that the verdict rests on, and the photos that it was read from. */
+export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const photos = useMarkedPhotos(scan);
+  const { matches, language } = scan.analysis;
+  if (!scan.ingredientText && scan.photoCount === 0) return null;
+
+  const languageName = language && (
+    <Text variant="detail" tone="quiet">
+      {format.languageName(language)}
+    </Text>
+  );
+
+  return (
+    <Section title={t('result.ingredients')} aside={languageName}>
+      <View style={styles.evidence}>
+        <HighlightedText text={scan.ingredientText} highlights={matches} language={language} testID="ingredients" />
+        {photos.map(({ id, uri, reading, crop, marks }, index) => (
+          <ZoomablePhoto
+            key={id}
+            uri={uri}
+            width={reading.width}
+            height={reading.height}
+            marks={marks}
+            crop={crop}
+            label={t('result.photo', { number: index + 1 })}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ evidence: { gap: space.md } });

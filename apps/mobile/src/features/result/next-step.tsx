@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Scan } from '@/core';
+import { useTranslation } from '@/i18n';
+import { useServices } from '@/services';
+import { Button, space, Text } from '@/ui';
+import { editText, photographLabel, scanNext } from './navigation';
+
+/** The photos so far are good, so they are kept and added to. */
+const NEEDS_ANOTHER_PHOTO: readonly string[] = ['wrapsRoundPack', 'photosDoNotJoin'];
+
+/** The buttons pinned under a result. */
+export function NextStep({ scan }: { scan: Scan }): ReactElement {
+  const { t } = useTranslation();
+  const { verdict, reason } = scan.analysis;
+
+  if (scan.needsShopCodeAnswer) return <ShopCodeQuestion scan={scan} />;
+  if (verdict !== 'unknown' || reason === 'notFood') {
+    return <Button label={t('result.scanNext')} icon="scan" onPress={scanNext} />;
+  }
+  return (
+    <>
+      {NEEDS_ANOTHER_PHOTO.includes(reason) ? (
+        <Button label={t('result.addPhoto')} icon="plus" onPress={() => editText(scan)} />
+      ) : (
+        <Button label={t('result.photograph')} icon="camera" onPress={() => photographLabel(scan)} />
+      )}
+      <Button label={t('result.scanNext')} variant="plain" onPress={scanNext} />
+    </>
+  );
+}
+
+/** Shops reuse each other's codes, so the record may be of another product. Neither answer is the favoured one. */
+function ShopCodeQuestion({ scan }: { scan: Scan }): ReactElement {
+  const { t } = useTranslation();
+  const { barcodes } = useServices();
+  const [answering, setAnswering] = useState(false);
+
+  async function answer(isThisProduct: boolean): Promise<void> {
+    setAnswering(true);
+    const next = await barcodes.answerShopCode(scan.id, isThisProduct);
+    setAnswering(false);
+    if (next) router.setParams({ id: next.id, fresh: '1' });
+  }
+
+  const look = { variant: 'secondary', disabled: answering, style: styles.answer } as const;
+  return (
+    <>
+      <Text variant="action" level={2} numberOfLines={4} style={styles.question}>
+        {scan.productName ? t('result.shopCode.named', { name: scan.productName }) : t('result.shopCode.unnamed')}
+      </Text>
+      <View style={styles.answers}>
+        <Button label={t('result.shopCode.no')} onPress={() => void answer(false)} {...look} />
+        <Button label={t('result.shopCode.yes')} onPress={() => void answer(true)} {...look} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { paddingVertical: space.xs },
+  answers: { flexDirection: 'row', gap: space.sm },
+  answer: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Scan } from '@/core';
+import { useTranslation } from '@/i18n';
+import { IconButton, space, Text } from '@/ui';
+import { DetailsSheet } from './details-sheet';
+
+export function ProductHeading({ scan }: { scan: Scan }): ReactElement {
+  const { t } = useTranslation();
+  const [editing, setEditing] = useState(false);
+  const identity = [scan.brand, scan.barcode].filter(Boolean).join(' · ');
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.words}>
+        <Text variant="heading" level={2} tone={scan.productName ? 'ink' : 'quiet'}>
+          {scan.productName ?? t('common.unnamedProduct')}
+        </Text>
+        {identity !== '' && (
+          <Text variant="detail" tone="quiet" selectable>
+            {identity}
+          </Text>
+        )}
+        {scan.userNotes && <Text style={styles.notes}>{scan.userNotes}</Text>}
+      </View>
+      <IconButton icon="edit" label={t('result.editDetails')} onPress={() => setEditing(true)} style={styles.edit} />
+      {editing && <DetailsSheet scan={scan} onClose={() => setEditing(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', gap: space.sm },
+  words: { flex: 1, gap: 2, paddingTop: space.md },
+  notes: { paddingTop: space.sm },
+  edit: { marginEnd: -space.md },
+});

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Scan } from '@/core';
+import { useFormat, useTranslation } from '@/i18n';
+import { useServices } from '@/services';
+import { Button, Notice, Sheet, space, Text } from '@/ui';
+import { catchForScan } from './local-catches';
+
+interface ResultNoticesProps {
+  scan: Scan;
+  report: (write: Promise<boolean>) => void;
+}
+
+/** What the user should know beside the verdict, most pressing first. */
+export function ResultNotices({ scan, report }: ResultNoticesProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { history } = useServices();
+  const { verdict, doubt, claimConflict } = scan.analysis;
+  const localCatch = catchForScan(scan);
+  // A caution may hide something worse in the part that was not read. An unknown has said so in its banner.
+  const cautionDoubt = verdict === 'caution' && doubt !== 'unconfirmedShopCode' ? doubt : null;
+
+  const notices = [
+    !scan.saved && (
+      <Notice key="notSaved" urgent title={t('result.notSaved.title')} message={t('result.notSaved.message')}>
+        <Button label={t('common.tryAgain')} variant="secondary" onPress={() => report(history.retrySave(scan.id))} />
+      </Notice>
+    ),
+    scan.worsenedFrom && (
+      <Notice
+        key="worsened"
+        icon="alert"
+        title={t('result.worsened.title')}
+        message={t('result.worsened.message', { verdict: t(`verdicts.${scan.worsenedFrom}`) })}
+      />
+    ),
+    cautionDoubt && (
+      <Notice
+        key="doubt"
+        icon="alert"
+        title={t(`doubts.${cautionDoubt}.reason`)}
+        message={t(`doubts.${cautionDoubt}.advice`)}
+      />
+    ),
+    claimConflict && (
+      <Notice
+        key="conflict"
+        icon="alert"
+        title={t('result.claimConflict.title')}
+        message={t('result.claimConflict.message')}
+      />
+    ),
+    scan.recipeChange && <RecipeChange key="recipe" {...scan.recipeChange} />,
+    scan.labelSetAside && (
+      <Notice key="setAside" title={t('result.labelSetAside.title')} message={t('result.labelSetAside.message')} />
+    ),
+    localCatch && <Notice key="local" icon="globe" message={t(`localCatches.${localCatch}`)} />,
+  ].filter(Boolean);
+
+  return notices.length > 0 ? <View style={styles.notices}>{notices}</View> : null;
+}
+
+function RecipeChange({ previousText, noticedAt }: NonNullable<Scan['recipeChange']>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [showing, setShowing] = useState(false);
+  return (
+    <Notice
+      icon="refresh"
+      title={t('result.recipeChanged.title')}
+      message={t('result.recipeChanged.message', { date: format.date(noticedAt) })}
+    >
+      <Button label={t('result.recipeChanged.show')} variant="secondary" onPress={() => setShowing(true)} />
+      <Sheet visible={showing} title={t('result.recipeChanged.earlier')} onClose={() => setShowing(false)}>
+        <Text>{previousText}</Text>
+      </Sheet>
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: space.sm } });

@@ -1,0 +1,60 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from '@/i18n';
+import { useHistory, useServices } from '@/services';
+import { Button, EmptyState, goBack, Loading, Screen } from '@/ui';
+import { scanNext } from './navigation';
+import { ResultView } from './result-view';
+
+export function ResultScreen(): ReactElement {
+  /** `fresh` is set for a scan that has just been made. */
+  const { id, fresh } = useLocalSearchParams<{ id: string; fresh?: string }>();
+  const { history, haptics } = useServices();
+  const scan = useHistory(({ scans }) => scans.find((candidate) => candidate.id === id));
+  const verdict = scan?.analysis.verdict;
+  const shown = scan !== undefined;
+
+  useEffect(() => {
+    if (!fresh || !verdict) return;
+    haptics.verdict(verdict);
+    // Without the flag, a reload or a later change of verdict stays still.
+    router.setParams({ fresh: undefined });
+  }, [fresh, haptics, verdict]);
+
+  useEffect(() => {
+    if (!shown) return;
+    void history.refresh(id);
+    return () => void history.markSeen(id);
+  }, [history, id, shown]);
+
+  return scan ? <ResultView key={scan.id} scan={scan} /> : <NoResult />;
+}
+
+/** Has no verdict's colour: a scan that is being checked again shows nothing of its old verdict. */
+function NoResult(): ReactElement {
+  const { t } = useTranslation();
+  const { history } = useServices();
+  const status = useHistory((state) => state.status);
+
+  return (
+    <Screen
+      title={t('result.title')}
+      onBack={() => goBack('/history')}
+      footer={<Button label={t('result.scanNext')} icon="scan" onPress={scanNext} />}
+    >
+      {status === 'checking' && <Loading label={t('result.checking')} />}
+      {status === 'ready' && (
+        <EmptyState icon="search" title={t('result.gone.title')} message={t('result.gone.message')} />
+      )}
+      {status === 'unavailable' && (
+        <EmptyState
+          icon="offline"
+          title={t('common.dictionaryUnavailable.title')}
+          message={t('common.dictionaryUnavailable.message')}
+        >
+          <Button label={t('common.tryAgain')} variant="secondary" onPress={history.recheck} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from '@/i18n';
+import { useHistory, useServices } from '@/services';
+import { CheckboxRow, Dialog, Row } from '@/ui';
+
+export function ClearHistoryRow({ onOutcome }: { onOutcome: (message: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { history } = useServices();
+  const count = useHistory((state) => state.total);
+  const [stage, setStage] = useState<'closed' | 'asking' | 'clearing'>('closed');
+  const [savedProducts, setSavedProducts] = useState(false);
+
+  function ask(): void {
+    setSavedProducts(false);
+    setStage('asking');
+  }
+
+  async function clear(): Promise<void> {
+    setStage('clearing');
+    const cleared = await history.clear({ savedProducts });
+    setStage('closed');
+    onOutcome(t(cleared ? 'settings.clear.done' : 'common.changeNotSaved'));
+  }
+
+  return (
+    <>
+      <Row icon="trash" tone="danger" title={t('settings.clear.action')} trailing={null} onPress={ask} />
+      <Dialog
+        visible={stage !== 'closed'}
+        title={t('settings.clear.title')}
+        message={t('settings.clear.message', { count })}
+        confirmLabel={t('settings.clear.confirm')}
+        busy={stage === 'clearing'}
+        onConfirm={() => void clear()}
+        onCancel={() => setStage('closed')}
+      >
+        <CheckboxRow
+          title={t('settings.clear.savedProducts')}
+          detail={t('settings.clear.savedProductsDetail')}
+          checked={savedProducts}
+          onPress={() => setSavedProducts(!savedProducts)}
+        />
+      </Dialog>
+    </>
+  );
+}
