@@ -14,6 +14,9 @@ export default defineConfig(
       // TypeScript checks imports, and knows the workspace and platform suffixes.
       'import/no-unresolved': 'off',
       'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
+      // A constant table and its type share a name.
+      '@typescript-eslint/no-redeclare': 'off',
     },
   },
   {
