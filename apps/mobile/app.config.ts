@@ -49,7 +49,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-camera', { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',

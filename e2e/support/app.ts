@@ -40,12 +40,7 @@ export class App {
   async onboard(mode: 'Strict' | 'Standard' = 'Strict'): Promise<void> {
     await this.page.goto('/');
     for (const step of [1, 2, 3]) {
-      await expect(
-        this.page
-          .getByLabel(`Step ${step} of`)
-          .or(this.text(`Step ${step} of`))
-          .first(),
-      ).toBeVisible();
+      await expect(this.page.getByLabel(`Step ${step} of`)).toBeVisible();
       await this.button('Next').click();
     }
     await this.page.getByRole('radio', { name: new RegExp(`^${mode}`) }).click();

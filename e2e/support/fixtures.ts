@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern, so it must be there. */
 import { mkdir } from 'node:fs/promises';
 import { type BrowserContext, test as base, expect } from '@playwright/test';
 import { App } from './app';

@@ -18,7 +18,8 @@ export function addContentSecurityPolicy(html: string, catalogueUrl: string | un
     'style-src': ["'self'", ...[...inlineStyles, ''].map(hashSource)],
     'img-src': ["'self'", 'blob:', 'data:'],
     'connect-src': ["'self'", 'blob:', 'data:', ...(catalogueUrl ? [new URL(catalogueUrl).origin] : [])],
-    'worker-src': ["'self'"],
+    // On a cross-origin isolated page, Expo starts its workers from a blob that imports the real script.
+    'worker-src': ["'self'", 'blob:'],
     'manifest-src': ["'self'"],
     'base-uri': ["'none'"],
     'form-action': ["'none'"],

@@ -1,0 +1,122 @@
+import { expect } from '@playwright/test';
+import type { App } from './app';
+import { drawLabel } from './pictures';
+
+/** Called on each screen and state, once it is showing. */
+export type Visit = (name: string) => Promise<void>;
+
+async function onboardingAndSettings(app: App, visit: Visit): Promise<void> {
+  const { page } = app;
+  await page.goto('/');
+  for (const step of [1, 2, 3]) {
+    await expect(page.getByRole('img', { name: `Step ${step} of` })).toBeVisible();
+    await visit(`onboarding ${step}`);
+    await app.button('Next').click();
+  }
+  await visit('onboarding 4');
+  await app.button('Allow the camera').click();
+  await expect(app.liveCamera).toBeVisible();
+  await visit('scan');
+  await page.getByRole('radio', { name: 'Label photo' }).click();
+  await visit('scan a label');
+
+  await app.openTab('History');
+  await expect(app.text('No scans yet')).toBeVisible();
+  await visit('empty history');
+
+  await app.openTab('Settings');
+  await expect(app.text('Dictionary version')).toBeVisible();
+  await visit('settings');
+  for (const sheet of ['Language', 'Clear history']) {
+    await app.button(new RegExp(`^${sheet}`)).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await visit(sheet);
+    await app.button('Close').click();
+  }
+  const subpages = { 'Offline packs': 'Not downloaded', 'Backup and export': 'Make a backup', About: 'Credits' };
+  for (const [row, content] of Object.entries(subpages)) {
+    await app.button(new RegExp(`^${row}`)).click();
+    await expect(app.text(content)).toBeVisible();
+    await visit(row);
+    await app.button('Back').click();
+  }
+
+  await page.goto('about:blank');
+  const secondTab = await page.context().newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByRole('tablist')).toBeVisible();
+  await page.goto('/');
+  await expect(app.text('Open in another tab')).toBeVisible();
+  await visit('another tab');
+  await secondTab.close();
+
+  await page.goto('/no-such-page');
+  await expect(app.text('There is no such page')).toBeVisible();
+  await visit('no such page');
+}
+
+const BARCODE_RESULTS = {
+  contains: '012345678905',
+  oats: '9520000000042',
+  caution: '9520000000066',
+  'traces field': '9520000000073',
+  clear: '9520000001025',
+  'old record': '9520000000097',
+  'not found': '9520000009991',
+};
+
+async function resultsAndHistory(app: App, visit: Visit): Promise<void> {
+  await app.onboard();
+  for (const [name, barcode] of Object.entries(BARCODE_RESULTS)) {
+    await app.typeBarcode(barcode);
+    await expect(app.verdict).toBeVisible();
+    await visit(`result: ${name}`);
+    await app.scanNext();
+  }
+
+  await app.typeBarcode('20952006');
+  await expect(app.text('Is this Own-Brand Rice Pudding?')).toBeVisible();
+  await visit('result: shop code');
+  await app.button('Yes, it is').click();
+  await app.button('Name and notes').click();
+  await visit('name and notes');
+  await app.button('Close').click();
+  await app.scanNext();
+
+  await app.openTab('History');
+  await expect(app.page.getByTestId('history-row')).toHaveCount(8);
+  await visit('history');
+  await app.button('Edit').click();
+  await app.button('Delete Tomato Passata').click();
+  await expect(app.button('Undo')).toBeVisible();
+  await visit('history while editing');
+  await app.page.getByRole('textbox', { name: 'Search history' }).fill('nothing like this');
+  await expect(app.text('No scans match')).toBeVisible();
+  await visit('history with no match');
+}
+
+async function labelPhoto(app: App, visit: Visit): Promise<void> {
+  await app.onboard();
+  await app.pickPhoto(
+    drawLabel('Gluten-free. Ingredients: rice, sugar, barley malt extract, modified starch, salt. May contain wheat.'),
+  );
+  await app.waitUntilRead();
+  await visit('review');
+  await app.analyse();
+  await expect(app.button(/^Enlarge/)).toBeVisible();
+  await visit('result: photo');
+  await app.button(/^Enlarge/).click();
+  await app.button('Zoom in').click();
+  await visit('photo viewer');
+  await app.button('Close').click();
+  await app.page.getByTestId('match').first().click();
+  await expect(app.text('What to do')).toBeVisible();
+  await visit('explanation');
+}
+
+/** Between them, these walk a fresh install through every screen. */
+export const TOURS = {
+  'onboarding and settings': onboardingAndSettings,
+  'results and history': resultsAndHistory,
+  'a label photo': labelPhoto,
+};
