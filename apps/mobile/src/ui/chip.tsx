@@ -18,10 +18,12 @@ interface ChipProps {
   /** Adds a chevron, for a chip that opens a list. */
   opensList?: boolean;
   spokenLabel?: string;
+  /** Shares the width of its line with its neighbours. */
+  grow?: boolean;
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, onPress, icon, leading, checked, role, opensList, spokenLabel } = props;
+  const { label, onPress, icon, leading, checked, role, opensList, spokenLabel, grow } = props;
   const theme = useTheme();
   const color = checked ? theme.ground : theme.ink;
   const fill = checked ? { backgroundColor: theme.ink, borderColor: theme.ink } : { borderColor: theme.outline };
@@ -32,9 +34,9 @@ export function Chip(props: ChipProps): ReactElement {
       aria-label={spokenLabel}
       onPress={onPress}
       feedback="fade"
-      style={styles.target}
+      style={[styles.target, grow && styles.grow]}
     >
-      <View style={[styles.chip, fill]}>
+      <View style={[styles.chip, fill, grow && styles.snug]}>
         {icon && <Icon name={icon} color={color} size={18} filled={checked} />}
         {leading}
         <Text variant="label" style={[styles.label, { color }]}>
@@ -67,5 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  grow: { flexGrow: 1 },
+  snug: { paddingHorizontal: space.xs, gap: space.xs },
   label: { flexShrink: 1 },
 });

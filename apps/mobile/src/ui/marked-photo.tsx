@@ -20,21 +20,36 @@ export interface Photo extends Size {
 }
 
 /** A pack can be any colour, so the marks keep theirs in both themes and have a rim to stand on. */
-const MARK_COLORS = { gluten: { line: '#E0190F', rim: '#FFFFFF' }, caution: { line: '#FFC53D', rim: '#14181C' } };
-const LINE_WIDTH = 2.5;
+const MARK_COLORS = { gluten: { line: '#E0190F', rim: '#FFFFFF' }, caution: { line: '#FFB800', rim: '#4A3200' } };
+const LINE_WIDTH = 1.5;
+/** The room left round a word, as a share of its height, so that the box covers no letter. */
+const MARK_MARGIN = 0.14;
 
-export function fitInside(photo: Size, frame: Size): Size {
-  const scale = Math.min(frame.width / photo.width, frame.height / photo.height);
-  return { width: photo.width * scale, height: photo.height * scale };
+function widen([topLeft, topRight, bottomRight, bottomLeft]: Quad): Quad {
+  const downX = (bottomLeft[0] - topLeft[0]) * MARK_MARGIN;
+  const downY = (bottomLeft[1] - topLeft[1]) * MARK_MARGIN;
+  const shift = ([x, y]: Point, along: number, down: number): Point => [
+    x + along * downY + down * downX,
+    y - along * downX + down * downY,
+  ];
+  return [shift(topLeft, -1, -1), shift(topRight, 1, -1), shift(bottomRight, 1, 1), shift(bottomLeft, -1, 1)];
 }
 
 function outline({ x, y, width, height }: Box, scale: number): string {
   return `M${x * scale} ${y * scale}h${width * scale}v${height * scale}h${-width * scale}z`;
 }
 
+interface MarkedPhotoProps {
+  photo: Photo;
+  shown: Size;
+  /** How much the parent enlarges it. The boxes' lines stay thin. */
+  zoom?: number;
+}
+
 /** The photo drawn at `shown` size, with a box round each match: solid for gluten, dashed for caution. */
-export function MarkedPhoto({ photo, shown }: { photo: Photo; shown: Size }): ReactElement {
+export function MarkedPhoto({ photo, shown, zoom = 1 }: MarkedPhotoProps): ReactElement {
   const scale = shown.width / photo.width;
+  const lineWidth = LINE_WIDTH / Math.sqrt(zoom);
   const toShown = ([x, y]: Point): string => `${x * scale},${y * scale}`;
 
   return (
@@ -55,16 +70,16 @@ export function MarkedPhoto({ photo, shown }: { photo: Photo; shown: Size }): Re
           />
         )}
         {photo.marks.map(({ quad, severity }, index) => {
-          const points = quad.map(toShown).join(' ');
+          const points = widen(quad).map(toShown).join(' ');
           const { line, rim } = MARK_COLORS[severity];
           return (
             <G key={index} testID={`photo-mark-${severity}`} fill="none" strokeLinejoin="round">
-              <Polygon points={points} stroke={rim} strokeWidth={LINE_WIDTH + 1.5} />
+              <Polygon points={points} stroke={rim} strokeWidth={1.6 * lineWidth} fill={line} fillOpacity={0.14} />
               <Polygon
                 points={points}
                 stroke={line}
-                strokeWidth={LINE_WIDTH}
-                strokeDasharray={severity === 'caution' ? '6 3' : undefined}
+                strokeWidth={lineWidth}
+                strokeDasharray={severity === 'caution' ? [3 * lineWidth, lineWidth] : undefined}
               />
             </G>
           );

@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { Button, IconButton } from './button';
 import { Column } from './column';
-import { fitInside, MarkedPhoto, type Photo } from './marked-photo';
+import { MarkedPhoto, type Photo } from './marked-photo';
 import { darkPalette } from './palettes';
 import { OnDark } from './theme';
 import { size, space } from './tokens';
-import { keepInFrame, MAX_ZOOM, moveZoom, NO_ZOOM, type Position } from './zoom';
+import { fitInside, keepInFrame, MAX_ZOOM, moveZoom, NO_ZOOM, type Position } from './zoom';
 
 const CENTRE: Position = { x: 0, y: 0 };
 const BUTTON_STEP = 2;
@@ -77,7 +77,7 @@ export function PhotoViewer({ photo, onClose }: { photo: Photo; onClose: () => v
             onResponderMove={follow}
           >
             <View style={{ transform: [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }] }}>
-              <MarkedPhoto photo={photo} shown={shown} />
+              <MarkedPhoto photo={photo} shown={shown} zoom={zoom.scale} />
             </View>
           </View>
           <Column style={[styles.controls, { paddingBottom: space.md + insets.bottom }]}>

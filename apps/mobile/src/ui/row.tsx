@@ -29,7 +29,7 @@ function RowContent({ title, detail, value, icon, leading, trailing, tone = 'ink
   return (
     <View style={[styles.content, { borderColor: theme.hairline }]}>
       {icon && !stacked && <Icon name={icon} color={theme[tone]} />}
-      {leading}
+      {leading && <View style={stacked && styles.besideFirstLine}>{leading}</View>}
       <View style={styles.words}>
         <Text tone={tone}>{title}</Text>
         {detail ? (
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  besideFirstLine: { alignSelf: 'flex-start', paddingTop: space.md },
   words: { flex: 1, gap: 2 },
   value: { maxWidth: '50%', textAlign: 'right' },
   mark: {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
@@ -25,6 +25,8 @@ interface ScreenProps {
   overlay?: ReactNode;
   /** With `false` the children fill the screen, and bring their own list and `Column`. */
   scroll?: boolean;
+  /** The content starts from its top again whenever this changes. */
+  page?: string;
   /** The tab bar already keeps clear of the home bar. */
   inTabs?: boolean;
   children?: ReactNode;
@@ -46,16 +48,24 @@ export function Screen(props: ScreenProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardCover();
+  const [scrolled, setScrolled] = useState(false);
   const bottomInset = inTabs || keyboard.open ? 0 : insets.bottom;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.ground }]}>
       <View role="main" style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         <View style={{ height: insets.top, backgroundColor: topColor }} />
-        {title !== undefined && <TitleBar title={title} onBack={onBack} action={titleAction} />}
+        {title !== undefined && (
+          <View style={[styles.titleEdge, { borderColor: scrolled ? theme.hairline : theme.ground }]}>
+            <TitleBar title={title} onBack={onBack} action={titleAction} />
+          </View>
+        )}
         <View style={styles.fill}>
           {scroll ? (
             <ScrollView
+              key={props.page}
+              onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > 0)}
+              scrollEventThrottle={100}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.grow, { paddingBottom: space.xl + (footer ? 0 : bottomInset) }]}
             >
@@ -102,7 +112,8 @@ const styles = StyleSheet.create({
     minHeight: size.row,
     paddingVertical: space.sm,
   },
-  topLevel: { paddingTop: space.margin },
+  titleEdge: { borderBottomWidth: StyleSheet.hairlineWidth },
+  topLevel: { minHeight: size.target + space.md + space.sm, paddingTop: space.md },
   back: { marginStart: -space.md },
   footer: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: space.md },
   actions: { gap: space.sm },

@@ -1,6 +1,6 @@
 import type { Verdict } from '@gluten/engine';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Column } from './column';
 import { Text } from './text';
@@ -9,6 +9,16 @@ import { useTheme } from './theme';
 import { size, space } from './tokens';
 import { useAnnouncement } from './use-announcement';
 import { VerdictShape } from './verdict-shape';
+
+const SHAPE_SIZE = 56;
+/** The average width of a letter of the verdict's type. */
+const LETTER_WIDTH = 18;
+
+/** False for a word such as "gluteningrediens" on a small phone, where it would be broken in two. */
+function fitsBesideShape(words: string, windowWidth: number): boolean {
+  const room = windowWidth - 2 * space.margin - SHAPE_SIZE - space.md;
+  return words.split(' ').every((word) => word.length * LETTER_WIDTH <= room);
+}
 
 interface VerdictBannerProps {
   verdict: Verdict;
@@ -24,8 +34,9 @@ interface VerdictBannerProps {
 export function VerdictBanner({ verdict, title, reason, advice, toolbar }: VerdictBannerProps): ReactElement {
   const { t } = useTranslation();
   const { text, ground } = useTheme().verdict[verdict];
-  const stacked = useLargeText();
   const words = title ?? t(`verdicts.${verdict}`);
+  const { width } = useWindowDimensions();
+  const stacked = useLargeText() || !fitsBesideShape(words, width);
   const color = { color: text };
   useAnnouncement(`${words}. ${reason}`);
 
@@ -34,7 +45,7 @@ export function VerdictBanner({ verdict, title, reason, advice, toolbar }: Verdi
       <Column style={[styles.banner, Boolean(toolbar) && styles.underToolbar]}>
         <View role="alert" testID="verdict" style={styles.words}>
           <View style={[styles.headline, stacked && styles.stacked]}>
-            <VerdictShape verdict={verdict} size={56} onBanner />
+            <VerdictShape verdict={verdict} size={SHAPE_SIZE} onBanner />
             <Text variant="verdict" level={1} style={[styles.title, color]}>
               {words}
             </Text>

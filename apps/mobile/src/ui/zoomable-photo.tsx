@@ -1,24 +1,29 @@
+import type { Box } from '@gluten/ocr';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Icon } from './icon';
-import { fitInside, MarkedPhoto, type Photo } from './marked-photo';
+import { MarkedPhoto, type Photo } from './marked-photo';
 import { darkPalette } from './palettes';
 import { PhotoViewer } from './photo-viewer';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
 import { Touchable } from './touchable';
+import { previewOf } from './zoom';
 
 interface ZoomablePhotoProps extends Photo {
   maxHeight?: number;
+  /** The part that the preview is centred on and enlarged to. Without it, the whole photo is shown. */
+  focus?: Box | null;
 }
 
 /** A label photo with its matches marked. It fills its parent's width, and opens full screen when pressed. */
-export function ZoomablePhoto({ maxHeight = 260, ...photo }: ZoomablePhotoProps): ReactElement {
+export function ZoomablePhoto({ maxHeight = 260, focus, ...photo }: ZoomablePhotoProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const [frameWidth, setFrameWidth] = useState(0);
   const [open, setOpen] = useState(false);
+  const { frame, shown, x, y } = previewOf(photo, focus ?? null, { width: frameWidth, height: maxHeight });
 
   return (
     <>
@@ -27,9 +32,11 @@ export function ZoomablePhoto({ maxHeight = 260, ...photo }: ZoomablePhotoProps)
         onPress={() => setOpen(true)}
         onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
         feedback="fade"
-        style={[styles.frame, { backgroundColor: theme.raised }]}
+        style={[styles.frame, { backgroundColor: theme.raised, height: frame.height }]}
       >
-        <MarkedPhoto photo={photo} shown={fitInside(photo, { width: frameWidth, height: maxHeight })} />
+        <View style={{ transform: [{ translateX: x }, { translateY: y }] }}>
+          <MarkedPhoto photo={photo} shown={shown} />
+        </View>
         <View style={styles.hint}>
           <Icon name="expand" color={darkPalette.ink} size={16} />
         </View>

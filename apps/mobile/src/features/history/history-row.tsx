@@ -6,6 +6,8 @@ import { useFormat, useTranslation, useWording } from '@/i18n';
 import { IconButton, size, space, Text, Touchable, useLargeText, useTheme, VerdictShape } from '@/ui';
 import { SwipeToDelete } from './swipe-to-delete';
 
+const HINT_LENGTH = 80;
+
 interface HistoryRowProps {
   scan: Scan;
   /** Shows a delete button in place of the star, for anyone who cannot swipe. */
@@ -21,6 +23,10 @@ export const HistoryRow = memo(function HistoryRow({ scan, editing, onStar, onDe
   const wording = useWording();
   const largeText = useLargeText();
   const name = scan.productName ?? t('common.unnamedProduct');
+  // Without this, unnamed scans could not be told apart.
+  const hint = scan.productName
+    ? ''
+    : scan.ingredientText.slice(0, HINT_LENGTH).replace(/\s+/g, ' ') || (scan.barcode ?? '');
   const deleteLabel = t('history.deleteScan', { name });
   const remove = (): Promise<boolean> => onDelete(scan);
 
@@ -39,6 +45,11 @@ export const HistoryRow = memo(function HistoryRow({ scan, editing, onStar, onDe
             <Text variant="strong" tone={scan.productName ? 'ink' : 'quiet'} numberOfLines={largeText ? 4 : 2}>
               {name}
             </Text>
+            {hint !== '' && (
+              <Text variant="detail" tone="quiet" numberOfLines={1}>
+                {hint}
+              </Text>
+            )}
             <Text variant="detail">{wording.title(scan.analysis)}</Text>
             <Text variant="detail" tone="quiet">
               {format.moment(scan.scannedAt)} · {t(`sources.${scan.textSource ?? 'none'}`)}

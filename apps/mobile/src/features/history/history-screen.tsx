@@ -78,7 +78,7 @@ export function HistoryScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <HistoryNotice onDismiss={() => void report(history.dismissNotice())} />
-            <HistoryFilters filter={filter} onChange={setFilter} />
+            <HistoryFilters scans={scans} filter={filter} onChange={setFilter} />
           </>
         }
         ListFooterComponent={<ListEnd count={shown.length} onShowAll={() => setFilter(NO_FILTER)} />}

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { useCameraPermission } from '@/platform/camera/use-camera-permission';
+import { useCameraPermission } from '@/platform/camera';
 import { useServices, useSettings } from '@/services';
 import { Button, IconButton, ModePicker, Notice, Screen, size, space, Text, useAnnouncement, useTheme } from '@/ui';
 import { BarcodePicture, LabelPicture, VerdictLegend } from './pictures';
@@ -45,16 +45,16 @@ export function OnboardingScreen(): ReactElement {
         <Button label={t('onboarding.notNow')} variant="plain" onPress={finish} />
       </>
     ) : (
-      <>
-        <Button label={t('onboarding.next')} onPress={() => setIndex(index + 1)} />
-      </>
+      <Button label={t('onboarding.next')} onPress={() => setIndex(index + 1)} />
     );
 
   return (
-    <Screen footer={actions}>
+    <Screen footer={actions} page={step}>
       <View style={styles.top}>
         {index === 0 ? (
-          <Text variant="strong">{t('common.appName')}</Text>
+          <Text variant="action" style={styles.name}>
+            {t('common.appName')}
+          </Text>
         ) : (
           <IconButton icon="back" label={t('common.back')} onPress={() => setIndex(index - 1)} style={styles.back} />
         )}
@@ -96,11 +96,11 @@ const styles = StyleSheet.create({
   top: {
     minHeight: size.target,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  name: { flexShrink: 1 },
   back: { marginStart: -space.md },
   marks: { flexDirection: 'row', gap: space.xs },
   mark: { width: space.margin, height: size.heavyRule },

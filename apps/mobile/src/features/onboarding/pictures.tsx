@@ -88,7 +88,7 @@ export function VerdictLegend(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { borderWidth: size.heavyRule, borderRadius: size.radius, overflow: 'hidden' },
+  label: { borderWidth: size.stroke, borderRadius: size.radius, overflow: 'hidden' },
   list: { padding: space.lg, paddingVertical: space.xl },
   line: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Scan } from '@/core';
 import { useFormat, useTranslation } from '@/i18n';
 import { HighlightedText, Section, space, Text, ZoomablePhoto } from '@/ui';
+import { printedArea } from './printed-area';
 import { useMarkedPhotos } from './use-marked-photos';
 
 /** The text that the verdict rests on, and the photos that it was read from. */
@@ -31,6 +32,7 @@ export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
             height={reading.height}
             marks={marks}
             crop={crop}
+            focus={printedArea(reading)}
             label={t('result.photo', { number: index + 1 })}
           />
         ))}

@@ -54,6 +54,7 @@ function ShopCodeQuestion({ scan }: { scan: Scan }): ReactElement {
         <Button label={t('result.shopCode.no')} onPress={() => void answer(false)} {...look} />
         <Button label={t('result.shopCode.yes')} onPress={() => void answer(true)} {...look} />
       </View>
+      <Button label={t('result.scanNext')} variant="plain" onPress={scanNext} />
     </>
   );
 }

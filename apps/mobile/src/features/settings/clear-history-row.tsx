@@ -28,7 +28,7 @@ export function ClearHistoryRow({ onOutcome }: { onOutcome: (message: string) =>
       <Dialog
         visible={stage !== 'closed'}
         title={t('settings.clear.title')}
-        message={t('settings.clear.message', { count })}
+        message={count === 0 ? t('settings.clear.empty') : t('settings.clear.message', { count })}
         confirmLabel={t('settings.clear.confirm')}
         busy={stage === 'clearing'}
         onConfirm={() => void clear()}

@@ -69,7 +69,7 @@ export const rules = {
   },
   oats: {
     name: 'Not labelled gluten-free',
-    finding: '{{meaning}}',
+    finding: '{{meaning}}, not labelled gluten-free',
     why: 'Oats count as gluten in Strict mode, and as a caution in Standard mode.',
     action: 'With coeliac disease, avoid oats that are not labelled gluten-free.',
   },

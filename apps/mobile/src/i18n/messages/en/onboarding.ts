@@ -7,7 +7,8 @@ export const onboarding = {
   },
   label: {
     title: 'Or photograph the label',
-    message: 'The app knows the words for gluten in 36 languages, and reads the list on your device, with no signal.',
+    message:
+      'The app knows the words for gluten in 36 languages. It reads the list on your device, even with no signal.',
   },
   limits: {
     title: 'A verdict is guidance, always read the pack',

@@ -38,7 +38,7 @@ export const result = {
     no: 'No',
   },
 
-  ingredients: 'Ingredients',
+  ingredients: 'What the label says',
   photo: 'Label photo {{number, number}}',
   groups: {
     ingredients: 'Found in the ingredients',

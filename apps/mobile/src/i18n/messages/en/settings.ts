@@ -22,6 +22,7 @@ export const settings = {
     title: 'Clear all history?',
     message_one: '{{count, number}} scan will be deleted, with its photos and notes. This cannot be undone.',
     message_other: '{{count, number}} scans will be deleted, with their photos and notes. This cannot be undone.',
+    empty: 'There are no scans to delete.',
     savedProducts: 'Also clear saved products',
     savedProductsDetail: 'They let barcodes that you have scanned work offline.',
     confirm: 'Delete all scans',
@@ -134,7 +135,7 @@ export const about = {
   },
   credits: {
     title: 'Credits',
-    products: 'Product records, where the database has them',
+    products: 'Public product records',
     webText: 'Reading text in a browser',
     webBarcodes: 'Reading barcodes in a browser',
     phoneText: 'Reading text on phones',
