@@ -15,7 +15,7 @@ export function profile(dictionary: Dictionary, text: string): TextProfile {
   const spansOf = (passes: (token: Token) => unknown): Span[] =>
     label.tokens.filter(passes).map((token) => sourceSpan(label.text, token));
   return {
-    language: detectLanguage(label),
+    language: detectLanguage(dictionary, label.tokens),
     headings: spansOf(({ roles }) => roles & Role.Heading),
     allergenCues: spansOf(({ roles }) => roles & (Role.Contains | MAY_CONTAIN)),
     foodWords: spansOf(

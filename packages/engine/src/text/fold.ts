@@ -59,6 +59,18 @@ export function fold(source: string): FoldedText {
 
   for (let start = 0, end = 1; start < source.length; start = end++) {
     let code = source.charCodeAt(start);
+    // Most of a label is plain letters in the middle of a word.
+    if (gap === Gap.None && lastKind === Kind.Letter) {
+      while ((code >= 0x61 && code <= 0x7a) || (code >= 0x41 && code <= 0x5a)) {
+        codes[size] = code | 0x20;
+        gaps[size] = gap;
+        starts[size] = start;
+        ends[size++] = ++start;
+        code = source.charCodeAt(start);
+      }
+      if (start === source.length) break;
+      end = start + 1;
+    }
     const repair = start === nextRepair ? repairs[repairIndex] : undefined;
     if (repair) {
       code = repair.replacement.charCodeAt(0);

@@ -44,7 +44,7 @@ export function analyse<Doubt extends string>(
   }
   const findings = {
     decisive,
-    language: detectLanguage(label, evidence.languageHints),
+    language: detectLanguage(dictionary, label.tokens, evidence.languageHints),
     matches,
     warnings,
     claimConflict: decisive?.rule === 'glutenIngredient' && matches.some(claimsGlutenFree),

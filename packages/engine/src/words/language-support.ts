@@ -1,8 +1,10 @@
+import type { Dictionary } from '../lexicon/dictionary';
 import { Role } from '../lexicon/roles';
 import { isUnspaced } from '../text/characters';
 import { Gap, type FoldedText } from '../text/fold';
 import type { Span } from '../types';
 import { lengthOf, type Hit } from './hits';
+import { countVotes } from './language-votes';
 
 /** How strongly the words around a place speak for each language. */
 export interface LanguageSupport {
@@ -11,6 +13,8 @@ export interface LanguageSupport {
 }
 
 export interface LanguageMap {
+  /** The languages that a fair part of the text may be in. */
+  inUse: number[];
   near(span: Span): LanguageSupport;
 }
 
@@ -35,8 +39,23 @@ function firstEndingAfter(witnesses: Hit[], position: number): number {
   return low;
 }
 
+/** Each word counts for the best supported of its languages, so that a language's relatives do not come along. */
+function languagesInUse(dictionary: Dictionary, witnesses: Hit[]): number[] {
+  const voters = witnesses.map(({ start, end, meaning }) => ({ start, end, languages: meaning.languages }));
+  const votes = countVotes(dictionary, voters);
+  const most = Math.max(...votes);
+  const inUse = new Set<number>();
+  votes.forEach((count, language) => count > 0 && count >= most * 0.75 && inUse.add(language));
+  for (const { start, end, languages } of voters) {
+    if (end - start < 4 || languages.some((language) => inUse.has(language))) continue;
+    inUse.add(languages.reduce((best, next) => ((votes[next] as number) > (votes[best] as number) ? next : best)));
+  }
+  return [...inUse];
+}
+
 /** Language is weighed place by place, because most packs change language several times. */
-export function mapLanguages(text: FoldedText, hits: Hit[], sharedLanguage: number): LanguageMap {
+export function mapLanguages(dictionary: Dictionary, text: FoldedText, hits: Hit[]): LanguageMap {
+  const { sharedLanguage } = dictionary;
   const witnesses: Hit[] = [];
   let reached = 0;
   for (const hit of hits) {
@@ -62,7 +81,7 @@ export function mapLanguages(text: FoldedText, hits: Hit[], sharedLanguage: numb
     }
     return { best, of: (language) => (language === sharedLanguage ? best : (scores.get(language) ?? 0)) };
   }
-  return { near };
+  return { inUse: languagesInUse(dictionary, witnesses), near };
 }
 
 /** The language is one of those in use here, or there is too little text to tell. */

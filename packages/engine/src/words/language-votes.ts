@@ -1,6 +1,5 @@
 import type { Dictionary } from '../lexicon/dictionary';
 import type { Span } from '../types';
-import type { Label } from './read-words';
 
 export interface Voter extends Span {
   languages: readonly number[];
@@ -25,7 +24,11 @@ export function leadingLanguage(dictionary: Dictionary, votes: number[], hints: 
 }
 
 /** The ISO 639-1 code of the label's main language. */
-export function detectLanguage({ dictionary, tokens }: Label, hints?: readonly string[]): string | null {
+export function detectLanguage(
+  dictionary: Dictionary,
+  tokens: readonly Voter[],
+  hints?: readonly string[],
+): string | null {
   const language = leadingLanguage(dictionary, countVotes(dictionary, tokens), hints);
   return language === null ? null : (dictionary.languages[language]?.code ?? null);
 }

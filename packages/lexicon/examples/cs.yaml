@@ -1,0 +1,7 @@
+- { text: 'Složení: pšeničná mouka, žitná mouka, ječný slad, voda, sůl.', verdict: contains, marks: [pšeničná, žitná, ječný] }
+- { text: 'Složení: špalda, sladový výtažek, krupice, lepek.', verdict: contains, marks: [špalda, sladový, krupice, lepek] }
+- { text: 'Složení: vepřové maso, strouhanka, nudle, pivo, sůl.', verdict: contains, marks: [strouhanka, nudle, pivo] }
+- { text: 'Složení: mouka, škrob, glukózový sirup, sójová omáčka, sůl.', verdict: caution, marks: [mouka, škrob, sirup, omáčka] }
+- { text: 'Složení: ovesné vločky, med, rozinky.', verdict: caution, strict: contains }
+- { text: 'Složení: kukuřičná krupice, bramborový škrob, sladidlo, sůl. Bez lepku.', verdict: noGluten }
+- { text: 'Složení: kakao, cukr. Může obsahovat stopy mléka a obilovin obsahujících lepek.', verdict: caution }

@@ -1,0 +1,7 @@
+- { text: 'Sastojci: pšenično brašno, raženo brašno, ječmeni slad, voda, sol.', verdict: contains, marks: [pšenično, raženo, ječmeni] }
+- { text: 'Sastojci: pirovo zrno, slad, krupica, gluten.', verdict: contains, marks: [pirovo, slad, krupica, gluten] }
+- { text: 'Sastojci: svinjsko meso, krušne mrvice, tjestenina, pivo, sol.', verdict: contains, marks: [mrvice, tjestenina, pivo] }
+- { text: 'Sastojci: brašno, škrob, glukozni sirup, sojin umak, sol.', verdict: caution, marks: [brašno, škrob, sirup, umak] }
+- { text: 'Sastojci: zobene pahuljice, med, jabuka.', verdict: caution, strict: contains }
+- { text: 'Sastojci: kukuruzna krupica, brašno od riže, pire od rajčice, sol. Ne sadrži gluten.', verdict: noGluten }
+- { text: 'Sastojci: kakao, šećer. Može sadržavati mlijeko i gluten u tragovima.', verdict: caution }

@@ -1,0 +1,7 @@
+- { text: 'Összetevők: búzaliszt, rozsliszt, árpamaláta, víz, só.', verdict: contains, marks: [búzaliszt, rozsliszt, árpamaláta] }
+- { text: 'Összetevők: tönköly, malátakivonat, gríz, glutén.', verdict: contains, marks: [tönköly, malátakivonat, gríz, glutén] }
+- { text: 'Összetevők: sertéshús, zsemlemorzsa, tészta, sör, só.', verdict: contains, marks: [zsemlemorzsa, tészta, sör] }
+- { text: 'Összetevők: liszt, keményítő, glükózszirup, szójaszósz, só.', verdict: caution, marks: [liszt, keményítő, glükózszirup, szójaszósz] }
+- { text: 'Összetevők: zabpehely, méz, mazsola.', verdict: caution, strict: contains }
+- { text: 'Összetevők: kukoricadara, burgonyakeményítő, rózsabors, só. Glutént nem tartalmaz.', verdict: noGluten }
+- { text: 'Összetevők: kakaómassza, cukor. Tejet, dióféléket és glutént tartalmazhat.', verdict: caution }

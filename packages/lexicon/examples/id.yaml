@@ -1,0 +1,7 @@
+- { text: 'Komposisi: tepung terigu, gandum hitam, jelai, air, garam.', verdict: contains, marks: [terigu, gandum hitam, jelai] }
+- { text: 'Komposisi: spelt, ekstrak malt, semolina, gluten.', verdict: contains, marks: [spelt, malt, semolina, gluten] }
+- { text: 'Komposisi: daging ayam, tepung panir, mi, bir, garam.', verdict: contains, marks: [panir, mi, bir] }
+- { text: 'Komposisi: tepung, pati, sirup glukosa, kecap manis, garam.', verdict: caution, marks: [tepung, pati, sirup, kecap] }
+- { text: 'Komposisi: havermut, madu, susu bubuk.', verdict: caution, strict: contains }
+- { text: 'Komposisi: tepung beras, pati jagung, gula, garam. Bebas gluten.', verdict: noGluten }
+- { text: 'Komposisi: kakao, gula. Diproduksi dengan peralatan yang juga memproses gandum dan susu.', verdict: caution }

@@ -1,0 +1,8 @@
+- { text: '原材料名：小麦粉、ライ麦、大麦、食塩', verdict: contains, marks: [小麦, ライ麦, 大麦] }
+- { text: '原材料名：スペルト、麦芽エキス、セモリナ、グルテン', verdict: contains, marks: [スペルト, 麦芽, セモリナ, グルテン] }
+- { text: '原材料名：豚肉、パン粉、マカロニ、ビール、食塩', verdict: contains, marks: [パン粉, マカロニ, ビール] }
+- { text: '原材料名：ミックス粉、加工でん粉、水あめ、しょうゆ', verdict: caution, marks: [ミックス粉, でん粉, 水あめ, しょうゆ] }
+- { text: '原材料名：オーツ麦、はちみつ、アーモンド', verdict: caution, strict: contains }
+- { text: '原材料名：米粉、コーンスターチ、蕎麦、麦芽糖、食塩。グルテンフリー', verdict: noGluten }
+- { text: '原材料名：カカオマス、砂糖。本品製造工場では、卵、小麦を含む製品を生産しています。', verdict: caution }
+- { text: '直射日光、高温多湿を避けて保存してください。', verdict: unknown }

@@ -1,0 +1,7 @@
+- { text: '원재료명: 밀가루(미국산), 호밀, 보리, 정제소금', verdict: contains, marks: [밀, 호밀, 보리] }
+- { text: '원재료명: 스펠트, 맥아, 세몰리나, 글루텐', verdict: contains, marks: [스펠트, 맥아, 세몰리나, 글루텐] }
+- { text: '원재료명: 돼지고기, 빵가루, 국수, 맥주, 소금', verdict: contains, marks: [빵, 국수, 맥주] }
+- { text: '원재료명: 프리믹스, 변성전분, 물엿, 간장', verdict: caution, marks: [프리믹스, 전분, 물엿, 간장] }
+- { text: '원재료명: 귀리, 꿀, 아몬드', verdict: caution, strict: contains }
+- { text: '원재료명: 메밀가루, 감자전분, 밀크초콜릿, 설탕. 글루텐 프리', verdict: noGluten }
+- { text: '원재료명: 코코아, 설탕. 이 제품은 우유, 밀, 땅콩을 사용한 제품과 같은 제조시설에서 제조하고 있습니다.', verdict: caution }

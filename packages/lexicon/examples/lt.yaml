@@ -1,0 +1,7 @@
+- { text: 'Sudėtis: kvietiniai miltai, ruginiai miltai, miežių salyklas, vanduo, druska.', verdict: contains, marks: [kvietiniai, ruginiai, miežių] }
+- { text: 'Sudėtis: spelta, salyklas, manų kruopos, glitimas.', verdict: contains, marks: [spelta, salyklas, manų, glitimas] }
+- { text: 'Sudėtis: kiauliena, džiūvėsėliai, makaronai, alus, druska.', verdict: contains, marks: [džiūvėsėliai, makaronai, alus] }
+- { text: 'Sudėtis: miltai, krakmolas, gliukozės sirupas, sojų padažas.', verdict: caution, marks: [miltai, krakmolas, sirupas, padažas] }
+- { text: 'Sudėtis: avižiniai dribsniai, medus, razinos.', verdict: caution, strict: contains }
+- { text: 'Sudėtis: ryžių miltai, bulvių krakmolas, cukrus, druska. Be glitimo.', verdict: noGluten }
+- { text: 'Sudėtis: kakavos masė, cukrus. Gali būti pieno ir kviečių pėdsakų.', verdict: caution }

@@ -1,0 +1,8 @@
+- { text: 'Sastāvdaļas: kviešu milti, rudzu milti, miežu iesals, ūdens, sāls.', verdict: contains, marks: [kviešu, rudzu, miežu] }
+- { text: 'Sastāvdaļas: spelta, iesals, manna, glutēns.', verdict: contains, marks: [spelta, iesals, manna, glutēns] }
+- { text: 'Sastāvdaļas: cūkgaļa, rīvmaize, makaroni, alus, sāls.', verdict: contains, marks: [rīvmaize, makaroni, alus] }
+- { text: 'Sastāvdaļas: ūdens, maize, cukurs, rozīnes.', verdict: contains, marks: [maize] }
+- { text: 'Sastāvdaļas: milti, ciete, glikozes sīrups, sojas mērce.', verdict: caution, marks: [milti, ciete, sīrups, mērce] }
+- { text: 'Sastāvdaļas: auzu pārslas, medus, rozīnes.', verdict: caution, strict: contains }
+- { text: 'Sastāvdaļas: rīsu milti, kartupeļu ciete, cukurs, sāls. Nesatur glutēnu.', verdict: noGluten }
+- { text: 'Sastāvdaļas: kakao masa, cukurs. Var saturēt piena un kviešu daļiņas.', verdict: caution }

@@ -1,0 +1,7 @@
+- { text: 'Zloženie: pšeničná múka, ražný kvások, jačmeň, voda, soľ.', verdict: contains, marks: [pšeničná, ražný, jačmeň] }
+- { text: 'Zloženie: špalda, sladový výťažok, krupica, lepok.', verdict: contains, marks: [špalda, sladový, krupica, lepok] }
+- { text: 'Zloženie: bravčové mäso, strúhanka, cestoviny, pivo, soľ.', verdict: contains, marks: [strúhanka, cestoviny, pivo] }
+- { text: 'Zloženie: múka, škrob, glukózový sirup, sójová omáčka, soľ.', verdict: caution, marks: [múka, škrob, sirup, omáčka] }
+- { text: 'Zloženie: ovsené vločky, med, hrozienka.', verdict: caution, strict: contains }
+- { text: 'Zloženie: ryžová múka, zemiakový škrob, pšeno, soľ. Neobsahuje lepok.', verdict: noGluten }
+- { text: 'Zloženie: kakao, cukor. Môže obsahovať mlieko, orechy a glutén.', verdict: caution }

@@ -1,0 +1,7 @@
+- { text: 'Sestavine: pšenična moka, ržena moka, ječmen, voda, sol.', verdict: contains, marks: [pšenična, ržena, ječmen] }
+- { text: 'Sestavine: pira, slad, zdrob, gluten.', verdict: contains, marks: [pira, slad, zdrob, gluten] }
+- { text: 'Sestavine: svinjsko meso, drobtine, testenine, pivo, sol.', verdict: contains, marks: [drobtine, testenine, pivo] }
+- { text: 'Sestavine: moka, škrob, glukozni sirup, sojina omaka, sol.', verdict: caution, marks: [moka, škrob, sirup, omaka] }
+- { text: 'Sestavine: ovseni kosmiči, med, rozine.', verdict: caution, strict: contains }
+- { text: 'Sestavine: ajdova moka, koruzni zdrob, sladkor, sol. Brez glutena.', verdict: noGluten }
+- { text: 'Sestavine: kakav, sladkor. Lahko vsebuje sledi mleka in pšenice.', verdict: caution }

@@ -1,0 +1,7 @@
+- { text: 'Састојци: пшенично брашно, ражано брашно, јечам, вода, со.', verdict: contains, marks: [пшенично, ражано, јечам] }
+- { text: 'Sastojci: spelta, slad, griz, gluten.', verdict: contains, marks: [spelta, slad, griz, gluten] }
+- { text: 'Састојци: свињско месо, презле, тестенина, пиво, со.', verdict: contains, marks: [презле, тестенина, пиво] }
+- { text: 'Sastojci: brašno, skrob, glukozni sirup, soja sos, so.', verdict: caution, marks: [brašno, skrob, sirup, sos] }
+- { text: 'Sastojci: ovsene pahuljice, med, jabuka.', verdict: caution, strict: contains }
+- { text: 'Sastojci: pirinčano brašno, kukuruzni skrob, šećer, so. Bez glutena.', verdict: noGluten }
+- { text: 'Састојци: какао, шећер. Може да садржи трагове млека и глутена.', verdict: caution }

@@ -1,0 +1,7 @@
+- { text: 'İçindekiler: buğday unu, çavdar unu, arpa, su, tuz.', verdict: contains, marks: [buğday, çavdar, arpa] }
+- { text: 'İÇİNDEKİLER: DİNKEL, MALT EKSTRAKTI, İRMİK, GLUTEN.', verdict: contains, marks: [DİNKEL, MALT, İRMİK, GLUTEN] }
+- { text: 'İçindekiler: dana eti, galeta, şehriye, bira, tuz.', verdict: contains, marks: [galeta, şehriye, bira] }
+- { text: 'İçindekiler: un, nişasta, glikoz şurubu, soya sosu, şeker.', verdict: caution, marks: [un, nişasta, şurubu, sosu] }
+- { text: 'İçindekiler: yulaf ezmesi, bal, kuru üzüm.', verdict: caution, strict: contains }
+- { text: 'İçindekiler: pirinç unu, mısır nişastası, şeker, tuz. Glutensizdir.', verdict: noGluten }
+- { text: 'İçindekiler: kakao kitlesi, şeker. Süt, fındık ve buğday içerebilir.', verdict: caution }

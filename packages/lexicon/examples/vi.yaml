@@ -1,0 +1,7 @@
+- { text: 'Thành phần: bột mì, lúa mạch đen, đại mạch, nước, muối.', verdict: contains, marks: [bột mì, lúa mạch đen, đại mạch] }
+- { text: 'Thành phần: spelt, mạch nha, semolina, gluten.', verdict: contains, marks: [spelt, mạch nha, semolina, gluten] }
+- { text: 'Thành phần: thịt heo, bánh mì, mì sợi, bia, muối.', verdict: contains, marks: [bánh mì, mì sợi, bia] }
+- { text: 'Thành phần: bột bánh, tinh bột, siro glucose, nước tương.', verdict: caution, marks: [bột bánh, tinh bột, siro, nước tương] }
+- { text: 'Thành phần: yến mạch, mật ong, sữa.', verdict: caution, strict: contains }
+- { text: 'Thành phần: bột gạo, tinh bột khoai mì, đường, muối. Không chứa gluten.', verdict: noGluten }
+- { text: 'Thành phần: ca cao, đường. Có thể chứa sữa và lúa mì.', verdict: caution }

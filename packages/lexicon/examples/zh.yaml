@@ -1,0 +1,7 @@
+- { text: '配料：小麦粉、黑麦、大麦、食用盐。', verdict: contains, marks: [小麦, 黑麦, 大麦] }
+- { text: '成分：斯佩爾特、麥芽、塞莫利納、麵筋。', verdict: contains, marks: [斯佩爾特, 麥芽, 麵筋] }
+- { text: '配料：猪肉、面包糠、面条、啤酒、食用盐。', verdict: contains, marks: [面包, 面条, 啤酒] }
+- { text: '配料：预拌粉、淀粉、葡萄糖浆、酱油。', verdict: caution, marks: [预拌粉, 淀粉, 葡萄糖浆, 酱油] }
+- { text: '成分：燕麥片、蜂蜜、葡萄乾。', verdict: caution, strict: contains }
+- { text: '配料：荞麦粉、玉米淀粉、麦芽糊精、白砂糖。不含麸质。', verdict: noGluten }
+- { text: '配料：可可、白砂糖。可能含有花生和小麦。', verdict: caution }

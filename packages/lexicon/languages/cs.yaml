@@ -1,0 +1,57 @@
+name: Czech
+sourceSide: either
+terms:
+  wheat: '*pšenic*, *pšenič*'
+  spelt: špald*
+  ancientWheat: kamut*, jednozrnk*, dvouzrnk*
+  barley: ječmen*, ječn*, kroupy, krupky
+  rye: žit{o|a|em}, žitn*
+  hybridGrain: tritikale, žitovec
+  gluten: lepek, lepk{u|em}, lepkov*, gluten*
+  oats: oves, ovs{a|em}, ovesn*
+  malt: slad{|u|em|y}, sladov*
+  semolina: krupic*, krupičk*, semolin*
+  wheatProduct: bulgur*, kuskus*, seitan*, graham*
+  brewersYeast: pivovarsk{é|ých} kvasnic*
+  bread: chléb, chleb{a|ový}, strouhank*, housk*, rohlík*, pečivo, těsto, kruton*, knedlík*
+  pasta: těstovin*, nudl{e|í}, špaget*
+  bakery: sušenk*, oplat{ka|ky|ek}, piškot*, perník*
+  beer: piv{o|a}
+  flour: mouk{a|y|u|ou}
+  cereal: obilovin*, otrub*, cereálie
+  soySauce: sójov{á|é} omáčk*
+  starch: škrob{|u|y|em}
+  glucoseSyrup: gluk{ó|o}zový sirup, gluk{ó|o}zo-fruktózový sirup, glukosový sirup
+  dextrin: dextrin
+  yeastExtract: kvasničn{ý|í} extrakt, {extrakt|výtažek} z {kvasnic|droždí}, drožďový extrakt
+  glutenFree: bezlepkov*
+lookalikes: sladid*, sladk*, glutam*, svatojánsk{ý|ého} chl*
+staples: rýž*, kukuři*, pohank*, jáhl*, jáhel*, pros{o|a}, quino*, čirok*, amarant*, tapiok*, čočk*, cizrn*
+sources: brambor*, hrach*, hrách, sój*, mandl*, kokos*, lněn*, sezam*, karob*, guar*, kaštan*, lupin*, konop*, dýň*
+refined: dextróz*, maltodextrin*, glukóza, líh
+allergens: mlék*, mléč*, laktóz*, vejce, vajec, vaječ*, sój*, ořech*, oříšk*, arašíd*, skořápkov*, mandl*, sezam*, hořčic*, celer*, ryb{|y|a}, korýš*, měkkýš*, siřičitan*
+joiners: a, nebo, i
+linkers: z, ze
+qualifiers: modifikovan*, celozrnn*, bio, jiných, dalších, ostatních, hladká, polohrubá
+cues:
+  heading: složení, suroviny
+  contains: obsahuje, alergeny
+  mayContain:
+    before: '{může|mohou} obsahovat, stop{y|ová|ové}, v {závodě|provozu|podniku}, na lince'
+  freeFrom:
+    before: bez, neobsahuje
+  negation: není
+  serving: podávejte, návod k přípravě, vhodn{é|ý|á} {k|na}
+  nutrition: výživové {údaje|hodnoty}, energetická hodnota, sacharidy, z toho, nasycené
+dishes: řízek, svíčková, guláš, palačink*, koláč*, bramborák*, smažený sýr
+foods: >-
+  cukr, sůl, voda, olej, cukr*, soli, olej*, kyselin*, kyselost*, agar, antioxidant*, arom*, askorb*, banán*, barviv*, benzoan*, bíl*, bob{y|ů}, cibul*, citr*,
+  čaj*, čerstv*, čern*, červen*, česn*, čokolád*, draseln*, drožd*, dusitan*, emulgátor*, enzym*, extrakt*, fazol*, fosforečnan*, difosforečnan*, fruktóz*, guma,
+  hmot*, hověz*, hub{|y}, chmel*, chuť*, chuti, jabl*, jahod*, jedl*, jodid*, jogurt*, kaka*, karagenan*, karamel*, karoten*, káv*, kmín*, koncentr*, konzerva*,
+  koření, krém*, kultur*, kuřec*, kvas*, kypřic*, látk*, lecitin*, lískov*, malin*, mas{o|a}, másl*, mastn*, med, mlet*, mořsk*, mrkev, náplň*, ocet, odstředěn*,
+  odtučněn*, okurk*, oliv*, ovoc*, palmov*, paprik*, past{a|y}, paster*, pektin*, pepř*, petržel*, pitn*, plnotučn*, plod*, polev*, pomeranč*, práš*, pražen*,
+  protlak*, přírodn*, pyré, rajč*, regulátor*, rostlinn*, rozink*, řepk*, sádlo, semen*, semín*, sirup*, skořic*, slunečnic*, smetan*, směs*, sodn*, sorb*,
+  stabilizátor*, sušen{á|é|ý|ého}, sušin*, sýr*, syrovátk*, syřidl*, šťáv*, tuk*, tvaroh*, uhličitan*, hydrogenuhličitan*, vanil*, vápenat*, vepřov*, vín{o|a},
+  vitam*, vláknin*, vločk*, xanthan*, zahušťovad*, zahuštěn*, zelen*, zelí, zvýrazňovač*, želatin*, želírující, žlout*
+fillers: s, se, v, ve, na, nejméně, obsah, obsahující, podíl*, původ*
+prose: skladujte, uchovávejte, teplot*, suchu, chladu, minimální, trvanlivost*, spotřebujte, otevření, výrob*, vyroben*, obal*, hmotnost, datum, viz, po, při, do, od, je, pro, chraňte

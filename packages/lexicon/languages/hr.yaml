@@ -1,0 +1,59 @@
+name: Croatian
+sourceSide: either
+terms:
+  wheat: '*pšenic*, *pšenič*, durum'
+  spelt: pir{|a}, pirov*, spelt*
+  ancientWheat: kamut*, khorasan*
+  barley: ječam*, ječm*
+  rye: raž, raži, ražen*, ražev*
+  hybridGrain: pšenoraž*, tritikale
+  gluten: gluten*
+  oats: zob, zobi, zoben*, ovas, ovsen*
+  malt: slad{|a|om}, sladn{i|og|o}, sladov*
+  semolina: krupic*, griz{|a}
+  wheatProduct: bulgur*, kus kus, kuskus*, seitan*, graham*
+  brewersYeast: pivski kvasac
+  bread: kruh{|a}, krušn{e|ih} mrvic*, prezl*, tijesto, peciv{o|a}, dvopek*
+  pasta: tjestenin*, rezanc*, špaget*, njok*
+  bakery: keks*, vafel*, vafl*, oblatn*, biskvit*, napolitank*, piškot*
+  beer: piv{o|a}
+  flour: brašn{o|a|om}
+  cereal: žitaric*, mekinj*, posij{e|a}
+  soySauce: sojin umak, umak od soje, soja umak
+  starch: škrob{|a|ovi|om}
+  glucoseSyrup: glukozni sirup, glukozno-fruktozni sirup, glukozno-fruktoznog sirupa
+  dextrin: dekstrin
+  yeastExtract: ekstrakt kvasca, kvaščev ekstrakt
+  glutenFree: bezglutensk*
+lookalikes: sladil*, sladol*, glutam*, pire
+staples: riž*, kukuruz*, heljd*, pros{o|a|eno}, kvinoj*, sirak, tapiok*, leć{a|e}, slanut*
+sources: krumpir*, graš{ak|ka}, soj*, badem*, kokos*, lan{|a|eno}, sezam*, rogač*, guar*, kesten*, bučin*, gorušic*
+refined: dekstroz*, maltodekstrin*, glukoza, alkohol
+allergens: >-
+  mlijek*, mliječ*, laktoz*, jaj{a|e|ima}, soj{a|e|u}, orašast*, orah*, lješnjak*, kikiriki*, badem*, sezam*, gorušic*, senf*, celer*, rib{a|e|u}, rakov*,
+  mekuš*, lupin*, sulfit*
+joiners: i, ili, te
+linkers: od, iz
+qualifiers: modificiran*, integraln*, bio, drugog, drugih, ostalog, ostalih, sjemenk*
+cues:
+  heading: sastojci, sastav
+  contains: sadrži, sadržava, alergeni
+  mayContain:
+    before: '{može|mogu} sadrža{va|}ti, tragov{e|i}, u tragovima, u {pogonu|tvornici|objektu}, na liniji'
+    after: u tragovima
+  freeFrom:
+    before: bez, ne sadrži, ne sadržava
+  negation: nije
+  serving: poslužite, način pripreme, priprema
+  nutrition: hranjiv{a|e} vrijednost{|i}, nutritivn{a|e} vrijednost{|i}, energija, ugljikohidrati, od {kojih|čega}, zasićene
+dishes: burek, štrukli, palačink*, pohan*, fritule, pašticada, ćevap*
+foods: >-
+  šećer, sol, voda, ulje, šećer*, soli, ulj*, kiselin*, kiselost*, agar, antioksidan*, arom*, askorb*, banan*, bijel*, bjelanč*, bojil*, boja, cimet*, citrat*, crn*, crven*,
+  čaj*, češnjak*, čokolad*, dim{|a}, dimljen*, dizanje, ekstrakt*, emulgator*, ferment*, fosfat*, difosfat*, polifosfat*, fruktoz*, gljiv*, goved*, goveđ*, grah, grožđ*, guma, hmelj*,
+  jabu*, jagod*, jodiran*, jogurt*, kaka*, kalcij*, kalij*, karagenan*, karamel*, karbonat*, hidrogenkarbonat*, karoten*, kav{a|e}, koncentr*, konzervans*, krastav*, krem*,
+  ksantan*, kuhinjsk*, kultur*, kupus*, kvas{ac|ca}, lecitin*, limun*, list*, luk{|a}, malin*, mas{a|e}, masla*, maslin*, mast{|i}, masn*, med{|a}, mes{o|a}, mješavin*, mljeven*,
+  mono*, diglicerid*, morsk*, mrkv*, naranč*, natrij*, nitrit*, obran*, ocat, oct*, okus*, pahuljic*, palm*, papar, papr*, past{a|e}, pasteriz*, pektin*, peršin*, pileć*, pojačivač*,
+  povrć*, prah*, prirodn*, protein*, pržen*, punjenj*, punomasn*, rajčic*, regulator*, repič*, sir{|a}, siril*, sirup*, sirutk*, slanin*, slatk*, sok{|a}, sorb*, stabilizator*,
+  suh*, suncokret*, sušen*, svinj*, svjež*, tvar*, ugušćen*, vanil*, vin{o|a}, višnj*, vitamin*, vlakn*, voć*, vrhnj*, začin*, zelen*, zgušnjivač*, želatin*, žumanj*, biljn*
+fillers: s, sa, u, za, na, najmanje, udio, udjel*, dijelov*, koje sadrže, podrijetl*, smanjen*
+prose: čuvati, temperatur*, suhom, hladnom, mjestu, najbolje, upotrijebiti, otvaranja, nakon, proizv*, pakiranj*, ambalaž*, neto, količina, datum, rok, vidi, do, je, se, hrvatska

@@ -1,0 +1,57 @@
+name: Hungarian
+sourceSide: before
+terms:
+  wheat: '*búza*, durum*'
+  spelt: '*tönköly*'
+  ancientWheat: kamut*, alakor*
+  barley: '*árpa, árpa*, árpá{t|ból|val}, gersli'
+  rye: rozs*
+  hybridGrain: tritikálé
+  gluten: '*glutén*, sikér{|t}'
+  oats: zab{|ot|ból|bal}, zab{pehely|pelyh|liszt|korpa|rost|dara|ital|tej|kása}*
+  malt: '*maláta*, malátá*'
+  semolina: '*dara, gríz'
+  wheatProduct: bulgur*, kuszkusz*, szejtán*, graham*
+  brewersYeast: sörélesztő*
+  bread: kenyér*, zsemle*, prézli, panír*, kifli
+  pasta: '*tészta, tarhonya, spagetti, galuska, nokedli'
+  bakery: '*keksz*, *ostya, piskóta*, nápolyi, mézeskalács'
+  beer: sör
+  flour: '*liszt, *lisztek, *liszttel, *lisztet'
+  cereal: gabon{a|át|ák|ákat|afélék|aféléket}, korpa
+  soySauce: szójaszósz*
+  starch: '*keményítő, *keményítők'
+  glucoseSyrup: gl{ü|u}kóz{szirup|szörp}, gl{ü|u}kóz-fruktóz{szirup|szörp}
+  dextrin: dextrin
+  yeastExtract: élesztőkivonat*
+  notForCoeliacs: lisztérzékenyek nem fogyaszthatják
+lookalikes: rózsa*, *sárgarépa, szentjánoskenyér*, glutam*, {só|sajt}dara, {kakaó|kakaóbab}dara
+staples: '*rizs*, kukoric*, hajdin*, köles*, quinoa*, cirok*, amaránt*, tápióka*, lencs*, csicseriborsó*'
+sources: burgony*, borsó*, szój*, mandul*, kókusz*, lenmag*, szezám*, szentjánoskenyér{|mag}, guar*, gesztenye*, tökmag*, mustár*, dió*, mogyoró*
+refined: dextróz, maltodextrin, szőlőcukor, alkohol
+allergens: tej{|et}, laktóz*, tojás*, szój*, dió*, *mogyoró*, mandul*, szezám*, mustár*, zeller*, hal{|at}, rákfél*, csillagfürt*, szulfit*
+joiners: és, vagy, valamint, illetve
+qualifiers: módosított, teljes kiőrlésű, bio, egyéb, más, is, a, az, tartalmú
+cues:
+  heading: összetevők, összetétel, hozzávalók
+  contains: tartalmaz, allergének
+  mayContain:
+    before: nyomokban, tartalmazhat, olyan üzemben
+    after: tartalmazhat, nyomokban, nyomait, üzemben, gyártósoron, előfordulhat
+  freeFrom:
+    before: nem tartalmaz
+    after: '*mentes, nem tartalmaz, nélkül'
+  negation: nem
+  serving: tálal*, elkészítés*
+  nutrition: tápérték*, energia, szénhidrát, amelyből, ebből, telített
+dishes: lángos, palacsint*, rántott, pogácsa, rétes, lángos, kürtőskalács, fasírt, főzelék
+foods: >-
+  cukor, só, víz, olaj, *cukor, *olaj*, *sav, *savak*, *víz, *aroma, *aromák, *kivonat*, *tejpor, *zsír*, *szirup, *fehérje, *sűrítmény*, *paprika, *ecet, *hagyma,
+  alma*, antioxidáns*, anyag*, ásvány*, bab, banán*, baromfi*, bevon*, bors, citr*, csirke*, csokoládé*, csomósodást, édesítő*, élesztő, emulgeáló*, eper, étkezési,
+  fahéj*, fehér, fekete, fényező*, finomított, foszfát*, difoszfát*, friss, füst*, fűszer*, gomba*, gumi, gyümölcs*, hidrogén*, hús*, ízfokozó*, jódozott, joghurt*, kakaó*,
+  kalcium*, kálium*, káposzta, karamell*, karbonát*, karotin*, kávé*, komló*, kömény*, kristály*, kultúr*, lé, lecitin*, málna*, marha*, massza, mazsola, meggy*, méz,
+  mono*, diglicerid*, napraforgó*, narancs*, nátrium*, nitrit*, növényi, olíva*, oltó*, őrölt, pálma*, paradicsom*, pasztőr*, pektin*, petrezselyem*, por, pörkölt, püré*,
+  repce*, rost*, sajt*, savanyú*, savó*, sertés*, sovány, stabilizátor*, sűrít*, szabályozó*, szalonna, szárított, szárazanyag*, színezék*, szorbát*, szőlő*, tartósító*,
+  tea, tej*, tengeri, térfogatnövelő*, természetes, töltelék*, túró*, uborka*, vaj, vaníli*, vitamin*, xantán*, zöld*, zselatin*, zselésítő*
+fillers: legalább, tartalom, változó, arányban, szer, szerek, gátló, hozzáadott, teljes
+prose: tárol*, hűvös, száraz, helyen, minőségét, megőrzi, fogyaszt*, felbontás*, után, gyárt*, forgalmaz*, csomagol*, nettó, tömeg, termék*, készült, között, lásd, származ*

@@ -1,0 +1,50 @@
+name: Lithuanian
+sourceSide: before
+terms:
+  wheat: '*kvieč*, *kviet{in|ys|rug}*'
+  spelt: spelt*
+  barley: miež*, perlinės kruopos
+  rye: rugi{ai|ų|us|ais}, rugin*
+  gluten: glitim*, gliuten*
+  oats: aviž*
+  malt: salykl*
+  semolina: manų
+  wheatProduct: bulgur*, kuskus*, seitan*
+  brewersYeast: alaus mielės
+  bread: duon{a|os}, džiūvės*, tešl{a|os}, batonas
+  pasta: makaron*, lakštini*
+  bakery: sausain*, vafli*, biskvit*
+  beer: alus, alaus
+  flour: milt{ai|ų|us}
+  cereal: javai, javų, grūdai, sėlenos
+  soySauce: soj{ų|os} padažas
+  starch: krakmol{as|o|ai}
+  glucoseSyrup: gliukozės sirupas, gliukozės{-| ir }fruktozės sirupas
+  dextrin: dekstrinas
+  yeastExtract: mielių ekstraktas
+lookalikes: glutam*
+staples: ryži*, kukurūz*, griki*, sor{os|ų}, bolivin*, tapijok*, lęši*, avinžirn*
+sources: bulvi*, žirn*, soj*, migdol*, kokos*, sėmen*, sezam*, saldžiųjų ceratonijų, garstyč*
+refined: dekstrozė, maltodekstrinas, gliukozė
+allergens: pien*, laktoz*, kiaušin*, soj*, riešut*, žemės riešut*, sezam*, garstyč*, salier*, žuv*, sulfit*
+joiners: ir, arba, bei, ar
+qualifiers: modifikuot*, viso grūdo, ekologišk*, kitų, turinčių, sėkl*
+cues:
+  heading: sudedamosios dalys, sudėtis, ingredientai
+  contains: sudėtyje yra, alergenai
+  mayContain:
+    before: gali būti, gali turėti, įmonėje, gamykloje
+    after: pėdsak*
+  freeFrom:
+    before: be, nėra, sudėtyje nėra, neturi
+  nutrition: maistinė vertė, energinė vertė, angliavandeniai, iš kurių
+dishes: koldūnai, blynai, kibinai, šakotis
+foods: >-
+  cukrus, druska, vanduo, aliejus, cukr*, drusk*, aliej*, rūgšt*, antioksidant*, apelsin*, apyni*, act*, augalin*, avieč*, balt*, braški*, cinamon*, citr*, česnak*,
+  daržov*, dažikl*, džiovint*, ekstrakt*, emulsikl*, ferment*, fosfat*, geriamasis, glaist*, grietin*, įdar*, jautien*, jogurt*, juod*, kakav*, kalcio, kalio,
+  karamel*, karbonat*, kav{a|os}, kiaulien*, kildymo, koncentr*, konservant*, kruop*, kultūr*, kvapi*, lecitin*, mas{ė|ės}, medus, medžiag*, mėsa, mėsos, mielės,
+  miltel*, mork*, natrio, natūral*, nugriebt*, obuol*, palmių, paprik*, past{a|os}, pasteriz*, pektin*, pipir*, pomidor*, prieskon*, raps*, raug*, razin*,
+  reguliuojan*, riebal*, saldikl*, saulėgrąž*, sirup*, stabilizator*, stiprikl*, sult*, sūr{is|io}, sviest*, svogūn*, šokolad*, išrūg*, tirštikl*, tyrė, uog*,
+  vais*, vanil*, varšk*, vištien*, vitamin*, želatin*, dribsni*
+fillers: su, iš, ne mažiau, kaip, kiekis
+prose: laikyti, temperatūr*, sausoje, vėsioje, vietoje, geriausias, iki, tinka, vartoti, pagamint*, gamintoj*, pakuot*, grynasis, data, nuo, produkt*

@@ -1,0 +1,52 @@
+name: Latvian
+sourceSide: before
+terms:
+  wheat: '*kvieš*, *kviesis'
+  spelt: spelt*
+  barley: miež*, grūb{as|u}
+  rye: rudz*
+  gluten: glutēn*, lipekl*
+  oats: auz{as|u|ām}
+  malt: iesal*
+  semolina: mann{a|as}
+  wheatProduct: bulgur*, kuskus*, seitan*
+  brewersYeast: alus raugs
+  bread: 'maize{|s}, rīvmaize, rupjmaize, baltmaize, sausiņ*, mīkla'
+  pasta: makaron*, nūdel*
+  bakery: cepum*, vafel*, vafeļ*, biskvīt*
+  beer: alus
+  flour: milt{i|u|us|iem}
+  cereal: graudaug*, labīb*, klijas
+  soySauce: sojas mērce
+  starch: ciet{e|es}
+  glucoseSyrup: glikozes sīrups, glikozes-fruktozes sīrups
+  dextrin: dekstrīns
+  yeastExtract: rauga ekstrakts
+  glutenFree: bezglutēn*
+lookalikes: glutam*
+staples: rīs{i|u}, kukurūz*, griķ*, pros{a|as}, kvinoj*, tapiok*, lēc{as|u}, aunazirņ*
+sources: kartupeļ*, zirņ*, soj*, mandeļ*, kokos*, linsēkl*, sezam*, sinepju
+refined: dekstroze, maltodekstrīns, glikoze
+allergens: pien*, laktoz*, ol{as|u|a}, soj*, *riekst*, sezam*, sinep*, selerij*, ziv{s|is|ju}, sulfīt*
+joiners: un, vai
+linkers: 'no'
+qualifiers: modificēt*, pilngraudu, bioloģisk*, citu, saturoš*, sēkl*
+cues:
+  heading: sastāvdaļas, sastāvs
+  contains: satur, alergēni
+  mayContain:
+    before: var saturēt, iespējama, ražotnē, uzņēmumā
+    after: daļiņas, klātbūtne, pēdas
+  freeFrom:
+    before: bez, nesatur
+  nutrition: uzturvērtība, enerģētiskā vērtība, ogļhidrāti, tostarp
+dishes: pīrāg*, pankūk*, pelmeņi, karbonāde
+foods: >-
+  cukurs, sāls, ūdens, eļļa, cukur*, eļļ*, *skābe, skāb*, ābol*, antioksidant*, apelsīn*, apiņ*, aromatizētāj*, aug{u|ļu|ļi}, aveņ*, balt*, biezen*, biezinātāj*,
+  biezpien*, burkān*, citr*, cūkgaļ*, dabīg*, dārzeņ*, dzeramais, ekstrakts, emulgator*, etiķ*, ferment*, fosfāt*, gaļ{a|as}, garš*, glazūr*, ieraug*, irdinātāj*,
+  jogurt*, kafij*, kakao, kalcija, kālija, kaltēt*, kanēl*, karamel*, karbonāt*, koncentr*, konservant*, krāsviel*, krējum*, kultūr*, ķiplok*, lecitīn*, liellop*, masa,
+  medus, meln*, nātrija, olbaltum*, palmu, paprik*, pārsl*, past{a|as}, pasteriz*, pastiprinātāj*, pektīn*, pildījum*, pipar*, pulver*, rapš*, raugs, regulētāj*, rozīn*,
+  saldinātāj*, saulespuķ*, saus{ais|ā|na}, sier*, sīpol*, sīrup*, stabilizētāj*, sul{a|as}, sūkal*, sviest*, šokolād*, tauk*, tomāt*, vājpien*, vaniļ*, vanilīn*, vist*,
+  vitamīn*, zemeņ*, žāvēt*, želatīn*
+fillers: ar, vismaz, saturs, viela, vielas
+prose: uzglabāt, temperatūr*, sausā, vēsā, vietā, ieteicams, izlietot, līdz, ražot*, iepakojum*, neto, pēc, atvēršanas, skatīt, produkt*

@@ -1,0 +1,55 @@
+name: Slovak
+sourceSide: either
+terms:
+  wheat: '*pšenic*, *pšenič*'
+  spelt: špald*
+  ancientWheat: kamut*
+  barley: jačme*, jačm*, krúpy
+  rye: raž, raž{e|i|ou}, ražn{á|é|ý|ej|ého|ú}, žit{o|a}
+  gluten: lepok, lepk{u|om}, glutén*
+  oats: ovos, ovs{a|om}, ovsen*
+  malt: slad{|u|om}, sladov*
+  semolina: krupic*, krupičk*, semolin*
+  wheatProduct: bulgur*, kuskus*, seitan*, graham*
+  brewersYeast: pivovarské kvasnice
+  bread: chlieb, chleba, strúhank*, žemľ*, rožok, pečivo, cesto
+  pasta: cestovin*, rezanc*, špaget*, halušk*
+  bakery: sušienk*, oblátk*, piškót*, perník*, keks*
+  beer: piv{o|a}
+  flour: múk{a|y|u|ou}
+  cereal: obilnin*, otrub*
+  soySauce: sójov{á|ej} omáčk*
+  starch: škrob{|u|y|om}
+  glucoseSyrup: glukózový sirup, glukózo{|vo}-fruktózový sirup
+  dextrin: dextrín
+  yeastExtract: kvasn{ičný|icový} extrakt, {extrakt|výťažok} z {kvasníc|droždia}
+  glutenFree: bezlepkov*, bezgluténov*
+lookalikes: sladid*, sladk*, glutam*
+staples: ryž*, kukuri*, pohánk*, pšen{o|a|ová}, pros{o|a}, quino*, cirok*, tapiok*, šošovic*, cícer*
+sources: zemiak*, hrach*, sój*, mandľ*, kokos*, ľanov*, sezam*, karob*, guar*, gaštan*, tekvic*
+refined: dextróz*, maltodextrín*, glukóza, lieh
+allergens: mliek*, mlieč*, laktóz*, vajc*, vajec, vaječ*, sój*, orech*, oriešk*, arašid*, mandl*, sezam*, horčic*, zeler*, ryb{y|a}, rýb, siričitan*
+joiners: a, alebo, aj
+linkers: z, zo
+qualifiers: modifikovan*, celozrnn*, bio, iných, ostatných, hladká
+cues:
+  heading: zloženie, zložky
+  contains: obsahuje, alergény
+  mayContain:
+    before: '{môže|môžu} obsahovať, stop{y|ové}, v {závode|prevádzke|podniku}, na linke'
+  freeFrom:
+    before: bez, neobsahuje
+  negation: nie je
+  serving: podávajte, návod na prípravu
+  nutrition: výživové {údaje|hodnoty}, energetická hodnota, sacharidy, z toho, nasýtené
+dishes: rezeň, pirohy, palacink*, koláč*, vyprážaný syr
+foods: >-
+  cukor, soľ, voda, olej, cukr*, olej*, kyselin*, kyslost*, antioxidant*, aróm*, askorb*, bielkovin*, biel*, bravčov*, cesnak*, cibuľ*, citr*, čaj*, čerstv*,
+  červen*, čiern*, čokolád*, draseln*, drožd*, dusitan*, emulgátor*, extrakt*, farbiv*, fazuľ*, fosforečnan*, guma, hmot*, hovädz*, hrozienk*, chmeľ*, chuti,
+  jabl*, jahod*, jedl*, jogurt*, kaka*, kapust*, karamel*, káv*, koncentr*, konzerva*, koren*, krém*, kultúr*, kurac*, kvas*, kypriac*, látk*, lecitín*, lieskov*,
+  malin*, masl*, mastn*, mäs*, med, mlet*, morsk*, mrkv*, náplň*, ocot, odstreden*, odtučnen*, oliv*, ovoc*, palmov*, paprik*, paradaj*, past{a|y}, paster*, pektín*,
+  pitn*, plnotučn*, polev*, pomaranč*, práš*, pražen*, pretlak*, prírodn*, pyré, rasc*, rastlinn*, regulátor*, repkov*, semen*, sirup*, slnečnic*, smotan*, sodn*,
+  sorb*, srvátk*, stabilizátor*, sušen{á|é|ý|ého}, sušin*, syr*, škoric*, šťav*, tuk*, tvaroh*, uhličitan*, uhork*, vanil*, vápenat*, vitamín*, vláknin*, vločk*,
+  xantán*, zahusťovad*, zahusten*, zelen*, zmes*, zvýrazňovač*, želatín*, žĺtk*
+fillers: s, so, v, vo, na, najmenej, obsah, obsahujúc*, podiel*, pôvod*
+prose: skladujte, uchovávajte, teplot*, suchu, chlade, minimálna, trvanlivos*, spotrebujte, otvorení, výrob*, vyroben*, obal*, hmotnosť, dátum, po, pri, do, od, je, pre
