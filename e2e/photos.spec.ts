@@ -70,6 +70,7 @@ test('highlights follow the typing, and typed text is not lost without a questio
   await app.button('Back').click();
   await app.button('Discard').click();
   await expect(app.liveCamera).toBeVisible();
+  await expect(page).toHaveURL('/');
 });
 
 test('the language chip shows what was detected, and can be changed', async ({ app, page }) => {
@@ -95,6 +96,7 @@ test('a list that runs off the photo is not cleared until the user vouches for t
   await app.analyse();
   await expect(app.verdict).toContainText('Unknown');
 
+  await expect(app.button('Enlarge: Label photo 1')).toBeVisible();
   await app.button('Edit the text').click();
   await page.getByRole('checkbox', { name: /This is the whole list/ }).click();
   await app.analyse();
@@ -156,7 +158,7 @@ test('a file that is no usable photo gets a message that names the cause', async
   const whole = await sharp(await drawLabel(WHEAT_LABEL))
     .jpeg()
     .toBuffer();
-  const huge = sharp({ create: { width: 8100, height: 8000, channels: 3, background: 'white' } });
+  const huge = sharp({ create: { width: 9000, height: 8000, channels: 3, background: 'white' } });
   const files = [
     [Buffer.from('A shopping list, not a picture.'), 'This file is not a photo'],
     [whole.subarray(0, whole.length / 2), 'This photo is incomplete or damaged'],

@@ -1,6 +1,6 @@
 import type { TextDoubt } from '@gluten/engine';
 import type { ReactElement } from 'react';
-import type { ScanDoubt } from '@/core';
+import type { DraftState, ScanDoubt } from '@/core';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
 import { CheckboxRow, Notice } from '@/ui';
@@ -23,6 +23,22 @@ const UNANSWERABLE: readonly (TextDoubt | ScanDoubt)[] = [
   'unconfirmedShopCode',
 ];
 
+function DoubtNotice({ doubt }: { doubt: TextDoubt | ScanDoubt }): ReactElement {
+  const { t } = useTranslation();
+  return <Notice icon="alert" title={t(`doubts.${doubt}.reason`)} message={t(`doubts.${doubt}.advice`)} />;
+}
+
+/** Gluten that has been found stays found, whatever else is missing. */
+function isInDoubt({ analysis, text, reading }: DraftState): boolean {
+  return text.trim() !== '' && !reading && analysis?.verdict !== 'contains';
+}
+
+/** What is wrong with the photos. It stands beside them, where it can be put right. */
+export function PhotoDoubtNotice(): ReactElement | null {
+  const doubt = useDraft((state) => (isInDoubt(state) && !state.confirmedComplete ? state.photoDoubts[0] : null));
+  return doubt ? <DoubtNotice doubt={doubt} /> : null;
+}
+
 /** Why the text cannot be cleared as it stands, and the user's chance to vouch for it. */
 export function Completeness(): ReactElement {
   const { t } = useTranslation();
@@ -30,19 +46,15 @@ export function Completeness(): ReactElement {
   const isConfirmed = useDraft((state) => state.confirmedComplete);
   const hasPhotos = useDraft((state) => state.photos.length > 0);
   const isEdited = useDraft((state) => state.edited);
-  // Gluten that has been found stays found, whatever else is missing.
-  const liveDoubt = useDraft(({ analysis, text, reading }) =>
-    text.trim() && !reading && analysis?.verdict !== 'contains' ? analysis?.doubt : null,
-  );
+  const photoDoubt = useDraft((state) => state.photoDoubts[0]);
+  const liveDoubt = useDraft((state) => (isInDoubt(state) ? state.analysis?.doubt : null));
   const settledDoubt = useSettled(liveDoubt, TYPING_PAUSE_MS);
-  const doubt = isEdited && liveDoubt && !hasPhotos ? settledDoubt : liveDoubt;
+  const doubt = isEdited && liveDoubt && liveDoubt !== photoDoubt ? settledDoubt : liveDoubt;
   const isAnswerable = doubt ? !UNANSWERABLE.includes(doubt) : false;
 
   return (
     <>
-      {doubt && (hasPhotos || isAnswerable) && (
-        <Notice icon="alert" title={t(`doubts.${doubt}.reason`)} message={t(`doubts.${doubt}.advice`)} />
-      )}
+      {doubt && doubt !== photoDoubt && (hasPhotos || isAnswerable) && <DoubtNotice doubt={doubt} />}
       {(isAnswerable || isConfirmed) && (
         <CheckboxRow
           title={t('review.confirm.title')}

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { type LabelPhoto, MAX_PHOTOS_PER_SCAN } from '@/core';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
-import { Button, Chip, Dialog, Notice, space, ZoomablePhoto } from '@/ui';
+import { Button, Dialog, Notice, space, ZoomablePhoto } from '@/ui';
+import { PhotoDoubtNotice } from './completeness';
 import { CropEditor } from './crop-editor';
-import { PHOTO_HEIGHT, ReadingProgress } from './reading-progress';
+import { PHOTO_HEIGHT, PhotoAction, PhotoRow } from './photo-row';
+import { ReadingProgress } from './reading-progress';
 import { useDraft } from './use-draft';
 import { usePhotoMarks } from './use-photo-marks';
 
@@ -34,48 +36,10 @@ export function PhotoSection(): ReactElement {
   }
 
   const retake = (): void => changePhotos(() => router.push({ pathname: '/add-photo', params: { retake: '1' } }));
-  const addLabel = photos.length > 0 ? t('review.photos.add') : t('review.photos.addFirst');
+  const addPhoto = (): void => router.push('/add-photo');
 
   return (
     <View style={styles.section}>
-      {photos.map((photo, index) => {
-        const number = index + 1;
-        return (
-          <View key={photo.id} style={styles.photo}>
-            <ZoomablePhoto
-              uri={photo.uri}
-              label={t('review.photos.name', { number })}
-              width={photo.reading.width}
-              height={photo.reading.height}
-              crop={photo.crop}
-              marks={marks.filter((mark) => mark.photoId === photo.id)}
-              maxHeight={PHOTO_HEIGHT}
-            />
-            <View style={styles.actions}>
-              <Chip
-                icon="crop"
-                label={t('review.photos.crop')}
-                spokenLabel={t('review.photos.cropNamed', { number })}
-                onPress={() => changePhotos(() => setCropping(photo))}
-              />
-              {photos.length === 1 ? (
-                <Chip icon="refresh" label={t('review.photos.retake')} onPress={retake} />
-              ) : (
-                <Chip
-                  icon="trash"
-                  label={t('review.photos.remove')}
-                  spokenLabel={t('review.photos.removeNamed', { number })}
-                  onPress={() => changePhotos(() => draft.removePhoto(photo.id))}
-                />
-              )}
-              {number === photos.length && number < MAX_PHOTOS_PER_SCAN && !isReading && (
-                <Chip icon="plus" label={addLabel} onPress={() => router.push('/add-photo')} />
-              )}
-            </View>
-          </View>
-        );
-      })}
-      <ReadingProgress />
       {problem && (
         <Notice
           urgent
@@ -84,8 +48,47 @@ export function PhotoSection(): ReactElement {
         />
       )}
       {foundNoText && !isReading && <Notice urgent title={t('review.noText')} />}
+      {photos.map((photo, index) => {
+        const number = index + 1;
+        const thumbnail = (
+          <ZoomablePhoto
+            uri={photo.uri}
+            label={t('review.photos.name', { number })}
+            width={photo.reading.width}
+            height={photo.reading.height}
+            crop={photo.crop}
+            marks={marks.filter((mark) => mark.photoId === photo.id)}
+            maxHeight={PHOTO_HEIGHT}
+          />
+        );
+        return (
+          <PhotoRow key={photo.id} picture={thumbnail}>
+            <PhotoAction
+              icon="crop"
+              label={t('review.photos.crop')}
+              spokenLabel={t('review.photos.cropNamed', { number })}
+              onPress={() => changePhotos(() => setCropping(photo))}
+            />
+            {photos.length === 1 ? (
+              <PhotoAction icon="refresh" label={t('review.photos.retake')} onPress={retake} />
+            ) : (
+              <PhotoAction
+                icon="trash"
+                label={t('review.photos.remove')}
+                spokenLabel={t('review.photos.removeNamed', { number })}
+                onPress={() => changePhotos(() => draft.removePhoto(photo.id))}
+              />
+            )}
+            {number === photos.length && number < MAX_PHOTOS_PER_SCAN && !isReading && (
+              <PhotoAction icon="plus" label={t('review.photos.add')} onPress={addPhoto} />
+            )}
+          </PhotoRow>
+        );
+      })}
+      <ReadingProgress />
+      <PhotoDoubtNotice />
       {photos.length === 0 && !isReading && (
-        <Button icon="camera" variant="secondary" label={addLabel} onPress={() => router.push('/add-photo')} />
+        <Button icon="camera" variant="secondary" label={t('review.photos.addFirst')} onPress={addPhoto} />
       )}
 
       {cropping && (
@@ -114,8 +117,4 @@ export function PhotoSection(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: space.md },
-  photo: { gap: space.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});
+const styles = StyleSheet.create({ section: { gap: space.md } });

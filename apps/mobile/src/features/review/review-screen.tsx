@@ -1,8 +1,9 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
-import { Button, Dialog, EmptyState, Loading, Notice, Screen, Text } from '@/ui';
+import { Button, Dialog, EmptyState, Loading, Notice, Screen, space, Text } from '@/ui';
 import { Alarm } from './alarm';
 import { IngredientSection } from './ingredient-section';
 import { PhotoSection } from './photo-section';
@@ -63,8 +64,14 @@ function DraftEditor({ onBack }: { onBack: () => void }): ReactElement {
 
   return (
     <Screen title={t('review.title')} onBack={onBack} footer={footer}>
-      {targetName ? <Text variant="strong">{t('review.labelFor', { name: targetName })}</Text> : null}
-      <PhotoSection />
+      <View style={styles.source}>
+        {targetName ? (
+          <Text variant="label" tone="quiet">
+            {t('review.labelFor', { name: targetName })}
+          </Text>
+        ) : null}
+        <PhotoSection />
+      </View>
       <IngredientSection />
       <Dialog
         visible={leave.isAsking}
@@ -78,3 +85,5 @@ function DraftEditor({ onBack }: { onBack: () => void }): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ source: { gap: space.md } });

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { useWarningBeforeUnload } from '@/platform/web-shell';
+import { useBrowserLeaveGuard } from '@/platform/web-shell';
 import { useServices } from '@/services';
 import { useDraft } from './use-draft';
 
@@ -22,7 +22,7 @@ export function useLeaveQuestion(): LeaveQuestion {
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const isSaved = useRef(false);
 
-  useWarningBeforeUnload(hasUnsavedText);
+  useBrowserLeaveGuard({ hasUnsavedWork: hasUnsavedText, isInFront: navigation.isFocused, onBack: navigation.goBack });
   usePreventRemove(hasUnsavedText, ({ data: { action } }) => {
     if (isSaved.current) navigation.dispatch(action);
     else setHeldAction(action);

@@ -37,10 +37,13 @@ export function AimingFrame({ shape }: { shape: FrameShape }): ReactElement {
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       {height > 2 * (ARM + RIM) && (
-        <Svg width={width} height={height} fill="none" strokeLinecap="round" style={styles.marks} aria-hidden>
-          <Path d={marks} stroke={theme.ground} strokeOpacity={0.55} strokeWidth={RIM} />
-          <Path d={marks} stroke={theme.ink} strokeWidth={LINE} />
-        </Svg>
+        <>
+          <View style={[styles.window, { width: width - 2 * RIM, height: height - 2 * RIM }]} />
+          <Svg width={width} height={height} fill="none" strokeLinecap="round" style={styles.marks} aria-hidden>
+            <Path d={marks} stroke={theme.ground} strokeOpacity={0.55} strokeWidth={RIM} />
+            <Path d={marks} stroke={theme.ink} strokeWidth={LINE} />
+          </Svg>
+        </>
       )}
     </View>
   );
@@ -48,5 +51,7 @@ export function AimingFrame({ shape }: { shape: FrameShape }): ReactElement {
 
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', marginTop: space.sm },
+  // The shadow dims all of the picture that lies outside the frame.
+  window: { position: 'absolute', borderRadius: RADIUS, boxShadow: '0 0 0 1500px rgba(16, 18, 20, 0.45)' },
   marks: { position: 'absolute' },
 });

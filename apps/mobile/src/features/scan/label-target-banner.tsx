@@ -10,11 +10,11 @@ export function LabelTargetBanner({ scan, onClear }: { scan: Scan; onClear: () =
   const theme = useTheme();
   const name = scan.productName || scan.barcode || t('common.unnamedProduct');
   return (
-    <View style={[styles.banner, { backgroundColor: theme.ink }]}>
-      <Text role="status" variant="label" numberOfLines={3} style={[styles.words, { color: theme.ground }]}>
+    <View style={[styles.banner, { backgroundColor: theme.raised }]}>
+      <Text role="status" variant="label" numberOfLines={3} style={styles.words}>
         {t('scan.labelFor.title', { name })}
       </Text>
-      <IconButton icon="close" label={t('scan.labelFor.unlink')} color={theme.ground} onPress={onClear} />
+      <IconButton icon="close" label={t('scan.labelFor.unlink')} onPress={onClear} />
     </View>
   );
 }

@@ -72,12 +72,7 @@ export function ScanScreen(): ReactElement {
         problem={mode === 'photo' ? capture.problem : dictionaryProblem}
         onRead={mode === 'barcode' ? lookup.checkRead : undefined}
         onLiveChange={capture.setCameraLive}
-        banners={
-          <>
-            {target.scan && <LabelTargetBanner scan={target.scan} onClear={target.clear} />}
-            <ConnectionBanner />
-          </>
-        }
+        banners={target.scan ? <LabelTargetBanner scan={target.scan} onClear={target.clear} /> : <ConnectionBanner />}
       />
       {lookup.state === 'busy' && <LookupProgress onCancel={lookup.cancel} />}
     </CameraScreen>

@@ -117,7 +117,7 @@ function LivePicture({ cameraRef, shape, hint, notices, onRead, onLiveChange }: 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  notices: { gap: space.sm, paddingTop: space.md },
+  notices: { zIndex: 1, gap: space.sm, paddingTop: space.md },
   foot: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { OfflineReadiness } from './types';
+import type { BrowserLeaveGuard, OfflineReadiness } from './types';
 
 const INSTALLED: OfflineReadiness = { state: 'ready', progress: 1 };
 
@@ -9,5 +9,5 @@ export function useOfflineReadiness(): OfflineReadiness {
   return INSTALLED;
 }
 
-/** A phone app has no tab to close, and no reload. */
-export function useWarningBeforeUnload(_hasUnsavedWork: boolean): void {}
+/** On a phone, every way out of a screen goes through the navigator. */
+export function useBrowserLeaveGuard(_guard: BrowserLeaveGuard): void {}

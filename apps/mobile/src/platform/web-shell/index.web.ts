@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
 import { create } from 'zustand';
 import { PROGRESS_CHANNEL } from './protocol';
 import type { OfflineReadiness } from './types';
+
+export { useBrowserLeaveGuard } from './use-browser-leave-guard';
 
 const RETRY_AFTER_MS = 30_000;
 const READY: OfflineReadiness = { state: 'ready', progress: 1 };
@@ -55,14 +56,4 @@ export function startWebShell(): void {
 
 export function useOfflineReadiness(): OfflineReadiness {
   return useReadiness();
-}
-
-/** Has the browser ask before the tab is closed or reloaded. */
-export function useWarningBeforeUnload(hasUnsavedWork: boolean): void {
-  useEffect(() => {
-    if (!hasUnsavedWork) return undefined;
-    const warn = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [hasUnsavedWork]);
 }

@@ -7,3 +7,11 @@ export interface OfflineReadiness {
   /** From 0 to 1. */
   progress: number;
 }
+
+export interface BrowserLeaveGuard {
+  hasUnsavedWork: boolean;
+  /** False while another screen lies on top. Going back from that one loses nothing. */
+  isInFront(): boolean;
+  /** Called in place of the browser's back button. */
+  onBack(): void;
+}
