@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './button';
 import { Column } from './column';
-import { useMotion } from './motion';
+import { useMotion, useReducedMotion } from './motion';
 import { Text } from './text';
 import { ThemeProvider, useTheme } from './theme';
 import { size, space } from './tokens';
@@ -44,7 +44,8 @@ function Panel({ title, onClose, footer, children }: Omit<SheetProps, 'visible'>
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardCover();
   const moveTo = useMotion();
-  const [drop] = useState(() => new Animated.Value(size.target));
+  const reducedMotion = useReducedMotion();
+  const [drop] = useState(() => new Animated.Value(reducedMotion ? 0 : size.target));
   useEffect(() => moveTo(drop, 0), [drop, moveTo]);
 
   const look = {

@@ -45,11 +45,11 @@ interface Preview extends Position {
   shown: Size;
 }
 
-/** Lays out a preview, as wide as `room` and no taller, that shows all of `focus`. */
+/** Lays out a preview, that fills `room` and shows all of `focus`. With no focus, it is only as tall as the photo. */
 export function previewOf(photo: Size, focus: Box | null, room: Size): Preview {
   const part = focus ?? { x: 0, y: 0, width: photo.width, height: photo.height };
   const scale = Math.min(fitInside(part, room).width / part.width, (MAX_PREVIEW_ZOOM * room.width) / photo.width);
-  const frame = { width: room.width, height: part.height * scale };
+  const frame = { width: room.width, height: focus ? room.height : part.height * scale };
   const shown = { width: photo.width * scale, height: photo.height * scale };
   const centred = {
     scale: 1,

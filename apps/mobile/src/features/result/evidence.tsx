@@ -6,6 +6,8 @@ import { HighlightedText, Section, space, Text, ZoomablePhoto } from '@/ui';
 import { printedArea } from './printed-area';
 import { useMarkedPhotos } from './use-marked-photos';
 
+const PHOTO_HEIGHT = 200;
+
 /** The text that the verdict rests on, and the photos that it was read from. */
 export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
   const { t } = useTranslation();
@@ -24,6 +26,9 @@ export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
     <Section title={t('result.ingredients')} aside={languageName}>
       <View style={styles.evidence}>
         <HighlightedText text={scan.ingredientText} highlights={matches} language={language} testID="ingredients" />
+        {/* Room is kept for the photos, so that nothing moves under a thumb when they arrive. */}
+        {photos.length === 0 &&
+          Array.from({ length: scan.photoCount }, (_, index) => <View key={index} style={{ height: PHOTO_HEIGHT }} />)}
         {photos.map(({ id, uri, reading, crop, marks }, index) => (
           <ZoomablePhoto
             key={id}
@@ -32,6 +37,7 @@ export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
             height={reading.height}
             marks={marks}
             crop={crop}
+            maxHeight={PHOTO_HEIGHT}
             focus={printedArea(reading)}
             label={t('result.photo', { number: index + 1 })}
           />

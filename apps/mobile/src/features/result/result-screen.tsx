@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from '@/i18n';
 import { useHistory, useServices } from '@/services';
@@ -6,9 +6,13 @@ import { Button, EmptyState, goBack, Loading, Screen } from '@/ui';
 import { scanNext } from './navigation';
 import { ResultView } from './result-view';
 
+/** Changing a route's parameters renders the whole navigator, which must not hold up the verdict. */
+const AFTER_PAINT_MS = 300;
+
 export function ResultScreen(): ReactElement {
   /** `fresh` is set for a scan that has just been made. */
   const { id, fresh } = useLocalSearchParams<{ id: string; fresh?: string }>();
+  const navigation = useNavigation<{ setParams(params: { fresh: undefined }): void }>();
   const { history, haptics } = useServices();
   const scan = useHistory(({ scans }) => scans.find((candidate) => candidate.id === id));
   const verdict = scan?.analysis.verdict;
@@ -18,8 +22,9 @@ export function ResultScreen(): ReactElement {
     if (!fresh || !verdict) return;
     haptics.verdict(verdict);
     // Without the flag, a reload or a later change of verdict stays still.
-    router.setParams({ fresh: undefined });
-  }, [fresh, haptics, verdict]);
+    const timer = setTimeout(() => navigation.setParams({ fresh: undefined }), AFTER_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [fresh, haptics, navigation, verdict]);
 
   useEffect(() => {
     if (!shown) return;

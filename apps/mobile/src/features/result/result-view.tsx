@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import type { Scan } from '@/core';
 import { useTranslation, useWording } from '@/i18n';
 import { useServices } from '@/services';
@@ -24,6 +24,8 @@ export function ResultView({ scan }: { scan: Scan }): ReactElement {
   const { history, barcodes } = useServices();
   const [message, setMessage] = useState<string | null>(null);
   const [lookingUp, setLookingUp] = useState(false);
+  // The verdict is painted first, and the evidence under it a moment later.
+  const showsDetails = useDeferredValue(true, false);
   const { analysis } = scan;
   const colors = theme.verdict[analysis.verdict];
   const onDarkGround = theme.scheme === 'dark' ? analysis.verdict !== 'caution' : analysis.verdict === 'contains';
@@ -87,11 +89,15 @@ export function ResultView({ scan }: { scan: Scan }): ReactElement {
           onPress={() => void lookUpAgain()}
         />
       )}
-      <Evidence scan={scan} />
-      <MatchList analysis={analysis} />
-      <Provenance scan={scan} />
-      <Corrections scan={scan} report={report} />
-      <Button label={t('common.delete')} icon="trash" variant="danger" onPress={() => void remove()} />
+      {showsDetails && (
+        <>
+          <Evidence scan={scan} />
+          <MatchList analysis={analysis} />
+          <Provenance scan={scan} />
+          <Corrections scan={scan} report={report} />
+          <Button label={t('common.delete')} icon="trash" variant="danger" onPress={() => void remove()} />
+        </>
+      )}
     </Screen>
   );
 }
