@@ -54,4 +54,4 @@ foods: >-
   stabilizátor*, sušen{á|é|ý|ého}, sušin*, sýr*, syrovátk*, syřidl*, šťáv*, tuk*, tvaroh*, uhličitan*, hydrogenuhličitan*, vanil*, vápenat*, vepřov*, vín{o|a},
   vitam*, vláknin*, vločk*, xanthan*, zahušťovad*, zahuštěn*, zelen*, zelí, zvýrazňovač*, želatin*, želírující, žlout*
 fillers: s, se, v, ve, na, nejméně, obsah, obsahující, podíl*, původ*
-prose: skladujte, uchovávejte, teplot*, suchu, chladu, minimální, trvanlivost*, spotřebujte, otevření, výrob*, vyroben*, obal*, hmotnost, datum, viz, po, při, do, od, je, pro, chraňte
+prose: sklad*, uchovávejte, teplot*, suchu, chladu, minimální, trvanlivost*, spotřebujte, otevření, výrob*, vyroben*, obal*, hmotnost, datum, viz, po, při, do, od, je, pro, chraňte

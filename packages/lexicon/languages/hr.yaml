@@ -25,7 +25,7 @@ terms:
   dextrin: dekstrin
   yeastExtract: ekstrakt kvasca, kvaščev ekstrakt
   glutenFree: bezglutensk*
-lookalikes: sladil*, sladol*, glutam*, pire
+lookalikes: sladil*, sladol*, sladko, glutam*, pire
 staples: riž*, kukuruz*, heljd*, pros{o|a|eno}, kvinoj*, sirak, tapiok*, leć{a|e}, slanut*
 sources: krumpir*, graš{ak|ka}, soj*, badem*, kokos*, lan{|a|eno}, sezam*, rogač*, guar*, kesten*, bučin*, gorušic*
 refined: dekstroz*, maltodekstrin*, glukoza, alkohol
@@ -54,6 +54,8 @@ foods: >-
   ksantan*, kuhinjsk*, kultur*, kupus*, kvas{ac|ca}, lecitin*, limun*, list*, luk{|a}, malin*, mas{a|e}, masla*, maslin*, mast{|i}, masn*, med{|a}, mes{o|a}, mješavin*, mljeven*,
   mono*, diglicerid*, morsk*, mrkv*, naranč*, natrij*, nitrit*, obran*, ocat, oct*, okus*, pahuljic*, palm*, papar, papr*, past{a|e}, pasteriz*, pektin*, peršin*, pileć*, pojačivač*,
   povrć*, prah*, prirodn*, protein*, pržen*, punjenj*, punomasn*, rajčic*, regulator*, repič*, sir{|a}, siril*, sirup*, sirutk*, slanin*, slatk*, sok{|a}, sorb*, stabilizator*,
-  suh*, suncokret*, sušen*, svinj*, svjež*, tvar*, ugušćen*, vanil*, vin{o|a}, višnj*, vitamin*, vlakn*, voć*, vrhnj*, začin*, zelen*, zgušnjivač*, želatin*, žumanj*, biljn*
-fillers: s, sa, u, za, na, najmanje, udio, udjel*, dijelov*, koje sadrže, podrijetl*, smanjen*
+  suh*, suncokret*, sušen*, svinj*, svjež*, tvar*, ugušćen*, vanil*, vin{o|a}, višnj*, vitamin*, vlakn*, voć*, vrhnj*, začin*, zelen*, zgušnjivač*, želatin*, žumanj*, biljn*,
+  dioksid*, ugljik*, klorid*, hlorid*, glutaminat*, kofein*, origano, bosilj*, kurkum*, karmin*, tkivo, kožic*, jetr*, skuš*, tunj*, sardin*, losos*, mineraln*, gaziran*,
+  rafini*, jestiv*, starter*, bakterij*, želiranje, učvršćiv*, hidrogen*, tokofer*, narandž*, kečap*, vinsk*
+fillers: s, sa, u, za, na, najmanje, udio, udjel*, dijelov*, koje sadrže, podrijetl*, smanjen*, sadržaj*, mehanički, suhe tvari
 prose: čuvati, temperatur*, suhom, hladnom, mjestu, najbolje, upotrijebiti, otvaranja, nakon, proizv*, pakiranj*, ambalaž*, neto, količina, datum, rok, vidi, do, je, se, hrvatska

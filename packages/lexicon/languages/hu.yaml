@@ -52,6 +52,7 @@ foods: >-
   kalcium*, kálium*, káposzta, karamell*, karbonát*, karotin*, kávé*, komló*, kömény*, kristály*, kultúr*, lé, lecitin*, málna*, marha*, massza, mazsola, meggy*, méz,
   mono*, diglicerid*, napraforgó*, narancs*, nátrium*, nitrit*, növényi, olíva*, oltó*, őrölt, pálma*, paradicsom*, pasztőr*, pektin*, petrezselyem*, por, pörkölt, püré*,
   repce*, rost*, sajt*, savanyú*, savó*, sertés*, sovány, stabilizátor*, sűrít*, szabályozó*, szalonna, szárított, szárazanyag*, színezék*, szorbát*, szőlő*, tartósító*,
-  tea, tej*, tengeri, térfogatnövelő*, természetes, töltelék*, túró*, uborka*, vaj, vaníli*, vitamin*, xantán*, zöld*, zselatin*, zselésítő*
-fillers: legalább, tartalom, változó, arányban, szer, szerek, gátló, hozzáadott, teljes
+  tea, tej*, tengeri, térfogatnövelő*, természetes, töltelék*, túró*, uborka*, vaj, vaníli*, vitamin*, xantán*, zöld*, zselatin*, zselésítő*,
+  saláta, ivóvíz, homogén*, hőkezelt, *tenyészet, *baktérium*, enzim*, laktáz, klorid, nitrát, dioxid, szén, koffein, kurkum*, aszkorb*, hering*, *filé, ízesít*, keverék*, áfonya*
+fillers: legalább, tartalom, változó, arányban, szer, szerek, gátló, hozzáadott, teljes, ízű, magas, ultramagas, hőmérsékleten, részben
 prose: tárol*, hűvös, száraz, helyen, minőségét, megőrzi, fogyaszt*, felbontás*, után, gyárt*, forgalmaz*, csomagol*, nettó, tömeg, termék*, készült, között, lásd, származ*

@@ -12,7 +12,7 @@ terms:
   semolina: zdrob{|a}
   wheatProduct: bulgur*, kuskus*, sejtan*, seitan*, graham*
   brewersYeast: pivski kvas
-  bread: kruh{|a}, drobtin*, testo, žemlj*
+  bread: kruh{|a}, drobtin*, testo
   pasta: testenin*, rezanc*, špaget*
   bakery: piškot*, keks*, vafelj, vafl*, oblat{|i}, biskvit*
   beer: piv{o|a}
@@ -24,7 +24,8 @@ terms:
   dextrin: dekstrin
   yeastExtract: kvasni {ekstrakt|izvleček}, {ekstrakt|izvleček} kvasa
   glutenFree: brezglutensk*
-lookalikes: sladk*, sladil*, glutam*
+lookalikes: >-
+  {sadni|krompirjev|jabolčni|paradižnikov} pire, zemlj{a|e|o}, sladk*, sladil*, glutam*
 staples: riž*, koruz*, ajd*, pros{o|a|ena}, kvinoj*, sirek, tapiok*, leč{a|e}, čičerik*
 sources: krompir*, grah{|a|ov|ova}, soj*, mandlj*, kokos*, lanen*, sezam*, rožič*, guar*, kostanj*, bučn*
 refined: dekstroz*, maltodekstrin*, glukoza, alkohol
@@ -48,7 +49,7 @@ foods: >-
   dimljen*, ekstrakt*, emulgator*, fižol*, fosfat*, gostil*, govej*, gumi, hmelj*, izvleč*, jabol*, jagod*, jedil*, jodiran*, jogurt*, kakav*, kalcij*, kalij*,
   karamel*, karbonat*, kav{a|e}, kis, koncentr*, konzervans*, koren*, kosmič*, kultur*, kvas, lecitin*, limon*, malin*, mas{a|e}, masl*, mast, maščob*, med,
   mes{o|a}, mlet*, morsk*, naravn*, natrij*, nitrit*, ogrščič*, ojačeval*, okus*, oljčn*, palm*, paprik*, paradižnik*, paster*, pektin*, peteršilj*, piščan*, polnomastn*,
-  pomaranč*, poper, posnet*, prah*, prašič*, pražen*, rastlinsk*, rdeč*, rozin*, sadj*, sadn*, semen*, sir{|a}, sirišč*, sirotk*, sirup*, smetan*, sok{|a}, sončnič*,
+  pomaranč*, poper, posnet*, prah*, prašič*, pražen*, rastlinsk*, rdeč*, rozin*, sadj*, sadn{i|a|e|o}, semen*, sir{|a}, sirišč*, sirotk*, sirup*, smetan*, sok{|a}, sončnič*,
   sorbat*, sredstv*, stabilizator*, suh*, sušen*, svinjsk*, uravnavanje, vanil*, vin{o|a}, vitamin*, vlaknin*, vzhajanje, začimb*, zelenjav*, zgoščen*, želatin*
 fillers: z, s, v, za, najmanj, delež*, delov, ki vsebujejo, poreklo
 prose: hranite, hraniti, shranjujte, temperatur*, suhem, hladnem, uporabno, porabite, odprtju, proizv*, embalaž*, izdel*, neto, količina, datum, glej, po, pri, do, od, na, je

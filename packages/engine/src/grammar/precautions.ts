@@ -70,7 +70,7 @@ function namesIn(item: Token[]): Token[] {
   if (firstPreparation < 0) return item;
   const before = item.slice(0, Math.max(0, firstPreparation - 1));
   const follows = before.some((token) => token.roles & Role.Allergen || isPlainFood(token));
-  const isJoined = before.some(({ roles }) => roles & (Role.Joiner | Role.Open));
+  const isJoined = item.slice(0, firstPreparation).some(({ roles }) => roles & (Role.Joiner | Role.Open));
   return follows && !isJoined ? before : item;
 }
 

@@ -26,7 +26,7 @@ function fitsWord({ gaps }: FoldedText, { start, end, stem }: Misspelling, known
   if (gaps[start] === Gap.None && !stem.openStart) return false;
   const mayRunOn = stem.openEnd && (stem.letters.length >= 5 || known.some((hit) => hit.start === end));
   if (gaps[end] === Gap.None && !mayRunOn) return false;
-  return !known.some((hit) => hit.start <= start && hit.end >= end - 1 && lengthOf(hit) >= end - start);
+  return !known.some((hit) => hit.start <= start && hit.end >= end - 1 && lengthOf(hit) >= Math.min(5, end - start));
 }
 
 /** A misread grain starts its word, or follows a known part of it: "Hartwelzen". */

@@ -128,7 +128,9 @@ function tryProbes(
       if (!isOneEditApart(letters.slice(start, end), stem.letters)) continue;
       const keepsItsEnds = letters[start] === stem.letters[0] && letters[end - 1] === stem.letters[length - 1];
       const isWholeWord = start === word.start && end === word.end;
-      if (length >= SHORTEST_FOR_ANY_EDIT || (keepsItsEnds && isWholeWord)) found.push({ start, end, stem });
+      // "saláta" is no damaged "maláta": only a grain's own name is known without its first letter.
+      const keepsItsStart = letters[start] === stem.letters[0] || CONCEPT_KINDS[stem.concept] === 'grain';
+      if (length >= SHORTEST_FOR_ANY_EDIT ? keepsItsStart : keepsItsEnds && isWholeWord) found.push({ start, end, stem });
     }
   }
 }

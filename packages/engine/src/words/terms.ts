@@ -94,13 +94,13 @@ function credit(
 }
 
 function standsAlone({ letters }: FoldedText, { start, end }: Hit): boolean {
-  return /^[,.:()&\d]*$/.test(letters.charAt(start - 1) + letters.charAt(end));
+  return /^[,.:()&]?$/.test(letters.charAt(start - 1)) && /^[,.:()&\d]?$/.test(letters.charAt(end));
 }
 
-/** A longer term replaces one inside it, except that only a claim or a warning may hide a grain. */
+/** A longer term replaces one inside it, except that a food or a milder word never hides a grain. */
 function replaces(outer: Term, inner: Term): boolean {
   const { kind } = outer.mention;
-  return !isGrain(inner.mention.kind) || kind === 'grain' || kind === 'claim' || kind === 'warning';
+  return !isGrain(inner.mention.kind) || !(kind === 'food' || kind === 'usuallyGluten' || kind === 'derivative');
 }
 
 /** Decides which term hits stand. They come back in order and do not overlap. */

@@ -16,7 +16,8 @@ const PUNCTUATION_ROLES: Record<string, number> = {
   '&': Role.Joiner,
 };
 const NO_LANGUAGES: readonly number[] = [];
-const LONGEST_ENDING = 3;
+/** A prefix or ending this short belongs to the known word beside it, and so does an ending no longer than its stem. */
+const LONGEST_AFFIX = 3;
 
 /** A cue gives way where another language reads the word differently and has more support: Finnish "ei", German "Ei". */
 function settleCue(hit: Hit, languages: LanguageMap): Meaning | null {
@@ -76,7 +77,7 @@ export function tokenise(text: FoldedText, hits: Hit[], terms: Term[], languages
   return fillGaps(text, startingAt);
 }
 
-/** What is left is punctuation, a number, the ending of the word before, or unknown. */
+/** What is left is punctuation, a number, an affix, or unknown. */
 function fillGaps({ codes, gaps, letters }: FoldedText, startingAt: (Token | undefined)[]): Token[] {
   const tokens: Token[] = [];
   let previous: Token | undefined;
@@ -87,8 +88,14 @@ function fillGaps({ codes, gaps, letters }: FoldedText, startingAt: (Token | und
       while (gaps[end] === Gap.None && !startingAt[end]) end++;
       const code = codes[start] as number;
       const isAttached = gaps[start] === Gap.None;
-      if (previous && isAttached && end - start <= LONGEST_ENDING && !isUnspaced(code)) {
-        previous.end = start = end;
+      const stem = isAttached ? previous : undefined;
+      if (stem && end - start <= Math.max(LONGEST_AFFIX, lengthOf(stem)) && !isUnspaced(code)) {
+        stem.end = start = end;
+        continue;
+      }
+      const next = startingAt[end];
+      if (next?.isAttached && end - start <= LONGEST_AFFIX && !isUnspaced(code)) {
+        startingAt[start] = Object.assign(next, { start, isAttached });
         continue;
       }
       const isDigit = code >= 0x30 && code <= 0x39;

@@ -1,0 +1,22 @@
+- { text: 'Zutaten: Reis, Zucker, Gerstenmalzextrakt', verdict: contains, marks: [Gerstenmalzextrakt] }
+- { text: 'Zutaten: Roggenvollkornschrot, Dinkelflocken, Weizenkeime, Salz.', verdict: contains, marks: [Roggen, Dinkel, Weizen] }
+- { text: 'Zutaten: Milch, Grieß, Malzextrakt, Gluten.', verdict: contains, marks: [Grieß, Malz, Gluten] }
+- { text: 'Zutaten: Rindfleisch, Paniermehl, Eiernudeln, Schwarzbier, Salz.', verdict: contains, marks: [Paniermehl, Eiernudeln, Schwarzbier] }
+- { text: 'Zutaten: Mehl, modifizierte Stärke, Glukosesirup, Sojasoße.', verdict: caution, marks: [Mehl, Stärke, Glukosesirup, Sojasoße] }
+- { text: 'Zutaten: Vollkornhaferflocken, Rosinen, Honig.', verdict: caution, strict: contains }
+- { text: 'Zutaten: Weizen-, Mais- und Reismehl, Wasser.', verdict: contains, marks: [Weizen] }
+- { text: 'Zutaten: Buchweizen- und Reismehl, Maisquellstärke, Johannisbrotkernmehl, Salz.', verdict: noGluten }
+- { text: 'Zutaten: dunkle Schokolade, Gänseschmalz, Schäferkäse, Raps- oder Palmöl.', verdict: noGluten }
+- { text: 'Zutaten: Schweinefleisch, Salz, Gewürze. Gluten- und laktosefrei.', verdict: noGluten }
+- { text: 'Zutaten: Zucker, Weizen, laktosefreie Milch.', verdict: contains }
+- { text: 'Zutaten: Zucker, Milch, Ei Gluten, Salz.', verdict: contains }
+- { text: 'Zutaten: Linsen, Salz. Nicht glutenfrei.', verdict: caution }
+- { text: 'Zutaten: Linsen, Salz. Kann Spuren von Soja, Weizen und Senf enthalten.', verdict: caution }
+- { text: 'Zutaten: Linsen, Salz. Gluten und Sellerie können enthalten sein.', verdict: caution }
+- { text: 'Zutaten: Linsen, Salz. In unserem Betrieb wird auch Weizen verarbeitet.', verdict: caution }
+- { text: 'Füllung: Zucker, Kakao Kann Nüsse enthalten Weizenmehl, Butter, Eier', verdict: contains }
+- { text: 'Zutaten: Zucker, Glukosesirup (Weizen), Gelatine.', verdict: caution, reason: exemptDerivative }
+- { text: 'Zutaten: Tomaten, Olivenöl, Salz. Passt zu Nudeln und Brot.', verdict: noGluten }
+- { text: 'Zutaten: Zucker, HartweizengrieB, weizenmeht, Salz', verdict: contains }
+- { text: 'Zutaten: Zucker, Roqgenflocken, Salz', verdict: caution, reason: misread }
+- { text: 'Trocken lagern und vor Wärme schützen.', verdict: unknown }

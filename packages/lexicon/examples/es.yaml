@@ -1,0 +1,14 @@
+- { text: 'Ingredientes: harina de trigo, centeno, cebada, espelta, agua.', verdict: contains, marks: [harina de trigo, centeno, cebada, espelta] }
+- { text: 'Ingredientes: leche, sémola, extracto de malta, gluten.', verdict: contains, marks: [sémola, malta, gluten] }
+- { text: 'Ingredientes: pollo, pan rallado, fideos, cerveza, sal.', verdict: contains, marks: [pan rallado, fideos, cerveza] }
+- { text: 'Ingredientes: harina, almidón, jarabe de glucosa, salsa de soja.', verdict: caution, marks: [harina, almidón, jarabe, salsa] }
+- { text: 'Ingredientes: salvado de avena, miel, pasas.', verdict: caution, strict: contains }
+- { text: 'Ingredientes: trigo sarraceno, café en grano, pasta de cacao, fécula de patata. Sin TACC.', verdict: noGluten }
+- { text: 'Ingredientes: cacao, azúcar. Sin gluten ni lactosa.', verdict: noGluten }
+- { text: 'Ingredientes: chocolate sin gluten, avena y miel.', verdict: caution, strict: contains }
+- { text: 'Ingredientes: cacao, azúcar. Puede contener trazas de leche, cereales que contienen gluten y soja.', verdict: caution }
+- { text: 'Ingredientes: cacao, azúcar. Elaborado en equipos que procesan trigo.', verdict: caution }
+- { text: 'Ingredientes: cacao, azúcar. No apto para celíacos.', verdict: caution }
+- { text: 'Ingredientes: tomate, aceite de oliva, sal. Ideal para untar en pan.', verdict: noGluten }
+- { text: 'Ingredientes: azúcar, proteína de trgo, sal.', verdict: caution, reason: misread }
+- { text: 'Conservar en lugar fresco y seco, protegido de la luz.', verdict: unknown }

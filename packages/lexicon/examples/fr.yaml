@@ -1,0 +1,24 @@
+- { text: 'farine de blé, sucre, beurre, oeufs', verdict: contains, marks: [farine de blé] }
+- { text: "Ingrédients : farine de seigle, flocons d'orge, épeautre, eau.", verdict: contains, marks: [seigle, orge, épeautre] }
+- { text: 'Ingrédients : lait, semoule, extrait de malt, gluten.', verdict: contains, marks: [semoule, malt, gluten] }
+- { text: 'Ingrédients : dinde, chapelure, coquillettes, bière, sel.', verdict: contains, marks: [chapelure, coquillettes, bière] }
+- { text: 'Ingrédients : farine, amidon modifié, sirop de glucose, sauce soja.', verdict: caution, marks: [farine, amidon, sirop, sauce] }
+- { text: "Ingrédients : son d'avoine, pommes, cannelle.", verdict: caution, strict: contains }
+- { text: "Ingrédients : flocons d'avoine sans gluten, figues, sel.", verdict: caution, reason: glutenFreeOats }
+- { text: 'sans gluten: farine de riz, amidon de maïs', verdict: noGluten }
+- { text: 'Ingrédients : farine de sarrasin, eau, sel', verdict: noGluten }
+- { text: 'Ingrédients : blé noir, sucre semoule, gorge de porc, sucre roux, pâte de noisette.', verdict: noGluten }
+- { text: 'Ingrédients : miel, pain azyme (fécule de pomme de terre, eau), amandes.', verdict: noGluten }
+- { text: 'Ingrédients : eau, malt de millet, houblon, levure.', verdict: noGluten }
+- { text: 'sucre, dextrose (issu de blé, sans gluten), pectine', verdict: caution }
+- { text: 'Riz, sel. Traces eventuelles d’orge.', verdict: caution }
+- { text: 'Contient du seigle. Traces possibles de lait.', verdict: contains }
+- { text: 'Cacao, sucre. Fabriqué dans un atelier qui utilise : lait, céréales contenant du gluten, soja.', verdict: caution }
+- { text: 'Colin (peut contenir des arêtes), farine de blé, sel.', verdict: contains }
+- { text: 'Ingrédients : lentilles, eau, sel. Sans lait, sans blé ni gluten.', verdict: noGluten }
+- { text: 'Ingrédients : tomates, basilic, sel. Délicieux sur du pain grillé.', verdict: noGluten }
+- { text: 'Ingrédients : sucre, farinedeble, beurre', verdict: contains }
+- { text: 'Ingrédients : sucre, extrait dorge, beurre', verdict: contains }
+- { text: 'Ingrédients : sucre, son de bl�, beurre', verdict: contains }
+- { text: 'Ingrédients : sucre, germe de bié, beurre', verdict: caution, reason: misread }
+- { text: 'À conserver au sec et à consommer rapidement après ouverture.', verdict: unknown }

@@ -1,0 +1,13 @@
+- { text: 'Ingredienti: farina di grano tenero, segale, orzo, spelta, acqua.', verdict: contains, marks: [farina di grano, segale, orzo, spelta] }
+- { text: 'Ingredienti: latte, semolino, estratto di malto, glutine.', verdict: contains, marks: [semolino, malto, glutine] }
+- { text: 'Ingredienti: pollo, pangrattato, fusilli, birra, sale.', verdict: contains, marks: [pangrattato, fusilli, birra] }
+- { text: 'Ingredienti: farina, amido, sciroppo di glucosio, salsa di soia.', verdict: caution, marks: [farina, amido, sciroppo, salsa] }
+- { text: 'Ingredienti: farina di riso, acqua, lievito di birra, sale.', verdict: caution, reason: usuallyGluten }
+- { text: "Ingredienti: fiocchi d'avena, miele, uvetta.", verdict: caution, strict: contains }
+- { text: 'Ingredienti: grano saraceno, pasta di nocciole, pepe in grani, Grana Padano, ferro, fragola.', verdict: noGluten }
+- { text: 'Ingredienti: acqua, amido di frumento deglutinato, farina di mais.', verdict: caution, reason: exemptDerivative }
+- { text: 'Ingredienti: cacao, zucchero. Può contenere tracce di latte, cereali contenenti glutine e soia.', verdict: caution }
+- { text: 'Ingredienti: cacao, zucchero. Non contiene glutine.', verdict: noGluten }
+- { text: 'Ingredienti: pomodoro, basilico, sale. Ideale per condire spaghetti e gnocchi.', verdict: noGluten }
+- { text: 'zucchero farina di frurnento burro', verdict: caution, reason: misread }
+- { text: 'Conservare in frigorifero dopo l’apertura.', verdict: unknown }

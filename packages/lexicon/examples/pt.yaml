@@ -1,0 +1,11 @@
+- { text: 'Ingredientes: centeio, água, sal', verdict: contains, marks: [centeio] }
+- { text: 'Ingredientes: farinha de trigo, cevada, espelta, água.', verdict: contains, marks: [farinha de trigo, cevada, espelta] }
+- { text: 'Ingredientes: leite, sêmola, extrato de malte, glúten.', verdict: contains, marks: [sêmola, malte, glúten] }
+- { text: 'Ingredientes: frango, pão ralado, macarrão, cerveja, sal.', verdict: contains, marks: [pão ralado, macarrão, cerveja] }
+- { text: 'Ingredientes: farinha, amido, xarope de glicose, molho de soja.', verdict: caution, marks: [farinha, amido, xarope, molho] }
+- { text: 'Ingredientes: farelo de aveia, mel, banana.', verdict: caution, strict: contains }
+- { text: 'Ingredientes: farinha de mandioca, massa de cacau, avelã, mel. NÃO CONTÉM GLÚTEN.', verdict: noGluten }
+- { text: 'Ingredientes: leite, açúcar, coco. N�O CONTEM GLUTEN.', verdict: noGluten }
+- { text: 'Ingredientes: leite, açúcar, coco. CONTÉM GLÚTEN.', verdict: contains }
+- { text: 'Ingredientes: cacau, açúcar. Pode conter vestígios de leite, glúten e soja.', verdict: caution }
+- { text: 'Manter em local seco, ao abrigo da luz.', verdict: unknown }

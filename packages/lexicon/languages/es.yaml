@@ -1,0 +1,92 @@
+name: Spanish
+sourceSide: after
+terms:
+  wheat: trigo, trigos, candeal
+  spelt: espelta{|s}, escanda, escaña
+  ancientWheat: kamut, khorasan, farro
+  barley: cebada{|s}
+  rye: centeno{|s}, centeo
+  hybridGrain: triticale, tritordeum
+  gluten: '*gluten*'
+  oats: avena{|s}, avea
+  malt: malta{|s}, maltead{o|a|os|as}
+  semolina: sémola{|s}, semolina
+  wheatProduct: bulgur, cuscús, couscous, cous cous, seitán, gofio, graham
+  brewersYeast: levadura de cerveza
+  bread: >-
+    pan, panes, pan {rallado|molido|tostado}, panko, picatoste{|s}, crutones, rebozado, empanado, empanizado{|r}, biscote{|s}, tempura, hojaldre, masa {quebrada|brisa|filo|de pizza},
+    miga{|s} de pan, panecillo{|s}, colines, bollo{|s}
+  pasta: >-
+    pasta{|s} {alimenticia{|s}|cocida|fresca|seca|al huevo}, fideo{|s}, macarr{ón|ones}, espagueti{|s}, spaghetti, tallarines, lasaña, canelones, ravioli{|s}, tortellini{|s}, ñoquis, noodles
+  bakery: galleta{|s}, galletita{|s}, barquillo{|s}, oblea{|s}, bizcocho{|s}, cookie{|s}, brownie, magdalena{|s}, gofre{|s}, wafer
+  beer: cerveza{|s}
+  flour: harina{|s}
+  cereal: cereal{|es}, salvado, masa madre, muesli, proteína{|s} vegetal{|es} hidrolizada{|s}, cucurucho, afrecho
+  soySauce: salsa {|de }so{j|y}a, shoyu, teriyaki, sillao
+  starch: almid{ón|ones}, fécula{|s}
+  glucoseSyrup: '{jarabe|jarabes|sirope} {|de }glucosa, jarabe de glucosa{-| y | y de }fructosa, jarabe de fructosa{-| y }glucosa, glucosa líquida'
+  dextrin: dextrina{|s}
+  yeastExtract: extracto{|s} de levadura{|s}, levadura autolizada
+  notForCoeliacs: no {|es }{apto|apta|recomendado|adecuado} para {|personas }cel{í|i}ac{os|as}
+  veryLowGluten: muy bajo en gluten
+  glutenFree: >-
+    sin tacc, sin t.a.c.c, libre de tacc, apto para {|personas }intolerantes al gluten, {apto|adecuado} para personas con intolerancia al gluten
+lookalikes: >-
+  trigo {sarraceno|serraceno|negro|morisco}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol, maltosa, isomalt*, ciclodextrina, tortitas de {arroz|maíz}, tratamiento de {|la }harina,
+  {sabor|aroma} {|a |de }{galleta|cookie|brownie|bizcocho}, fideos de {chocolate|azúcar|colores}, cebad{o|os}, centro, arena, amena, marina{|s}, trio, trago, cereza{|s},
+  certeza, corteza{|s}, esbelta, espelette, cerveza de jengibre, pan de {higo|higos}, mata
+staples: arroz, maíz, trigo sarraceno, sarraceno, alforfón, mijo, quin{o|u}a, sorgo, teff, amaranto, tapioca, mandioca, yuca, lenteja{|s}, garbanzo{|s}, konjac, maicena
+sources: >-
+  patata{|s}, papa{|s}, boniato, batata, guisante{|s}, arveja{|s}, chícharo{|s}, haba{|s}, alubia{|s}, frijol{|es}, so{j|y}a, almendra{|s}, coco, avellana{|s}, castaña{|s}, cacahu{e|a}te{|s}, maní, altramuz,
+  algarroba{|s}, garrofín, algarrobo, guar, cáñamo, lino, linaza, chía, sésamo, girasol, calabaza, mostaza, plátano, chufa, psyllium, pescado, legumbres, manzana, uva, remolacha, caña, konjac
+refined: dextrosa, maltodextrina{|s}, malto dextrina{|s}, glucosa, alcohol, vodka, whisky, sorbitol, maltitol
+allergens: >-
+  leche, lactosa, lácteo{|s}, huevo{|s}, so{j|y}a, frutos {secos|de cáscara|con cáscara}, cacahu{e|a}te{|s}, maní, nuez, nueces, almendra{|s}, avellana{|s}, pistacho{|s}, anacardo{|s}, sésamo, ajonjolí, mostaza,
+  apio, altramu{z|ces}, pescado{|s}, crustáceo{|s}, molusco{|s}, marisco{|s}, sulfito{|s}, dióxido de azufre, alérgeno{|s}
+joiners: y, e, o, u
+linkers: de, del, a base de, procedente{|s} de, derivado{|s} de{|l}, origen
+qualifiers: >-
+  el, la, los, las, modificad{o|a|os|as}, nativo, integral{|es}, ecológic{o|a|os|as}, orgánic{o|a}, bio, eco, pregelatinizad{o|a}, precocid{o|a}, tostad{o|a|os|as}, nixtamalizad{o|a}, desgrasad{o|a}, semilla{|s}, otr{o|a|os|as},
+  alimentici{o|a}, deshidratad{o|a|os|as}, en polvo, etc, resistente
+cues:
+  heading: ingrediente{|s}, lngredientes, composición, lista de ingredientes, ingr
+  contains: contiene, contienen, alérgenos
+  mayContain:
+    before: >-
+      {puede|pueden|podría|pudiera} {contener|tener|presentar}, traza{|s}, posible{|s} {presencia|contaminación}, vestigios, {en|una|un} {fábrica|planta|línea|líneas|instalación|instalaciones|equipo|equipos|obrador|establecimiento|maquinaria},
+      {también|donde|que} {|se }{procesa|procesan|manipula|manipulan|utiliza|utilizan|elabora|elaboran}, contaminación cruzada, no {|es }{apto|apta} para, no podemos garantizar
+    after: en trazas
+  freeFrom:
+    before: sin, ni, libre{|s} de, exent{o|a} de, no {contiene|contienen|lleva}, ausencia de, cero
+  negation: no es, no podemos garantizar, no garantizado
+  serving: >-
+    servir, sirva, sírvase, {ideal|ideales|perfecto|perfecta|delicioso|deliciosa} {para|con|en|sobre}, acompañar, acompañe, disfrut*, untar {en|sobre}, sugerencia de presentación, modo de {empleo|preparación|uso}
+  nutrition: '{información|valor|valores|declaración} nutri*, valor energético, energía, hidratos de carbono, carbohidratos, de l{a|o}s cuales, saturadas'
+  menu: menú, entrantes, primeros, segundos, postres, raciones, tapas, carta
+dishes: >-
+  croqueta{|s}, empanada{|s}, empanadilla{|s}, bocadillo{|s}, bocata, montadito{|s}, tosta{|s}, calamares, a la romana, a la andaluza, fideuá, salmorejo, gazpacho, migas, albóndigas, milanesa, cachopo, flamenquín,
+  san jacobo, churros, porras, torrija{|s}, tarta, buñuelo{|s}, pizza, hamburguesa{|s}, burrito{|s}, bechamel, pescaíto, alfajor{|es}
+foods: >-
+  azúcar, sal, agua, aceite{|s}, azúcares, sales, aceituna{|s}, acelga{|s}, acesulfam*, acet*, acidez, acidific*, ácido{|s}, acidul*, aditivo{|s}, agar, agave, agente{|s}, ahumad*, ají, ajo{|s}, albahaca, albaricoque{|s}, albúmina,
+  alcachofa{|s}, alcaparra{|s}, alga{|s}, alginato, almíbar, amarg*, amarill*, amónico, amonio, anchoa{|s}, anhidr*, anís, anti, antiaglomerante{|s}, antioxidante{|s}, antocian*, arábiga, arándano{|s}, aroma{|s}, aromat*, artificial{|es},
+  asad*, ascorb*, aspartam*, atún, aguacate, azafrán, azul, bacalao, bacterias, balsámico, bebida, benzoato, berenjena{|s}, beta, betacaroteno{|s}, bicarbonato{|s}, biotina, blanc{o|a|os|as}, bonito, brandy, brócoli, caballa, cabra, cacao, café, cafeína,
+  calabacín, calamar, calci*, caldo, canela, canola, caramel*, carb{onato|ónico}*, carboximetil*, cardamomo, carmín*, carnauba, carne{|s}, carot*, carragen*, casein*, cáscara, cayena, cebolla{|s}, cebollino, celulosa, cera, cerdo,
+  champiñ*, chile{|s}, chocolate{|s}, chorizo, cilantro, ciruela{|s}, citr*, clara{|s}, clavo{|s}, clor*, coagulante, cobertura, cochinilla, cocid*, col, colágeno, coliflor, color, colorante{|s}, colza, comino, concentrad*, condimento{|s},
+  conserva{dor|nte}*, corrector{|es}, crema, crud*, cuajo, cultivo{|s}, cúrcum*, curad*, curry, dátil{|es}, descremad*, desnatad*, difosfato{|s}, diglicérido{|s}, dióxido, disódico, dulce{|s}, durazno, edulcorante{|s}, emulgente{|s}, emulsi*, endurecedor,
+  eneldo, enter{o|a|os|as}, enzima{|s}, eritorbato, esencia*, espárrago{|s}, especia{|s}, espesante{|s}, espinaca{|s}, estabiliza*, ésteres, estevia, esteviol, extra, extracto{|s}, ferment*, fibra{|s}, filete{|s}, fólico, fosf*, frambuesa{|s}, fresa{|s},
+  fresc*, frit*, fructosa, fruta{|s}, fruto{|s}, frutilla, fundente{|s}, gallina, gamba{|s}, gas, gasifica*, gelatina, gelificante{|s}, gellan, glicer*, glucósido{|s}, goma{|s}, granada, gras{a|as|o|os}, grenetina, grosella{|s}, guanilato, guayaba, guindilla,
+  hidrogen*, hidroliz*, hidroxi*, hierba{|s}, hierbabuena, hierro, hígado, higo{|s}, hinojo, hoja{|s}, hortaliza{|s}, humectante{|s}, humo, ibéric*, inosinato, inulina, invertido, jalapeño{|s}, jamón, jarabe{|s}, jengibre, jerez, jitomate, judía{|s}, jugo{|s},
+  karité, kiwi, lact*, langostino{|s}, laurel, lecitina{|s}, lechuga, levadura{|s}, licor, lima, limón, líquid*, lomo, lúpulo, magnesio, magr*, málico, mandarina, mango, manteca, mantequilla, manzanilla, maracuyá, margarina, masa, materia, mayonesa,
+  mejill{ón|ones}, melaza, melocotón, menta, merluza, metabisulfito, mezcla, miel, mineral{|es}, molid*, mono, monosódico, monoglicérido{|s}, mora{|s}, moreno, moscada, mosto, mozzarella, nabina, naranja{|s}, nata, natamicina, natural{|es}, negr{o|a|os|as}, niacina, nitrato{|s},
+  nitrito{|s}, oleico, oleorresina, oliva{|s}, orégano, oveja, óxido{|s}, paleta, palma, palmiste, panceta, panela, paprika, pasa{|s}, pasteuriza*, pasta{|s}, grano{|s}, pato, pavo, pechuga{|s}, pectina{|s}, pelad*, pepin*, pepitas, pera{|s}, perejil, piel,
+  pimentón, pimienta, pimiento{|s}, piña, piñones, pipas, polidextrosa, polifosfato{|s}, pollo, polvo, potasio, potásico, potenciador{|es}, preparado, proteína{|s}, puerro, pulpa, pulpo, puré, queso{|s}, rallad*, recubrimiento, refinad*, regaliz,
+  regulador{|es}, relleno, remolachas, res, riboflavina, roj{o|a|os|as}, romero, ron, sabor{|es}, saborizante{|s}, sacarina, sacarosa, salmón, salmuera, salsa, sardina{|s}, sec{o|a|os|as}, semidesnatada, seta{|s}, silicio, sirope, sodio, sódico{|s}, sólidos,
+  sorb{ato|ico}, sucralosa, suero, sulfato, tart{árico|rato|razina}, taurina, té, ternera, tiamina, tocino, tocoferol{|es}, tofu, tomate{|s}, tomillo, trifosfato{|s}, tripa, trozo{|s}, trufa, vaca, vacuno, vainill*, vegetal{|es}, verde{|s}, verdura{|s},
+  vinagre, vino, virgen, vitamina{|s}, xantana, xilitol, yema{|s}, yodad*, yodato, yogur{|t}, zanahoria{|s}, zinc, zumo{|s}
+fillers: >-
+  a, al, en, con, para, como, por, mínimo, mín, proporción, proporciones, variable{|s}, contenido, parcialmente, totalmente, alto, alta, agricultura, cultivo ecológico, españa, ue, idéntic*, añadid*, partir, base, tipo, calidad,
+  primera, presión, frío, mecánicamente, separada, incluid*, total, derivados, productos
+prose: >-
+  abierto, abrir, agitar, alimento, antes, atmósfera, bien, bolsa, cada, calentar, calor, conserv{ar|e|ación|ese}, consum*, cocinar, después, día{|s}, directa, durante, elaborado{|s}, entre, envas*, es, esta, este, fabricado, fecha, frigorífico,
+  hasta, hecho, lote, lugar, luz, manten*, más, meses, minutos, muy, neto, niños, no, nuestr*, parte, peso, porción, preferentemente, producto, protectora, protegido, que, ración, receta, recomienda, refriger*, se, ser, si, sobre, son, su,
+  sus, tapa, temperatura, todo, un, una, usar, ver, vez

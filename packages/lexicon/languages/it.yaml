@@ -1,0 +1,84 @@
+name: Italian
+sourceSide: after
+terms:
+  wheat: '*frumento*, frumenti, grano, grani antichi, grani {duri|teneri}, granoduro, manitoba, senatore cappelli, saragolla, timilia'
+  spelt: spelta
+  ancientWheat: farro, farri, kamut, khorasan, monococco, dicocco
+  barley: orzo, orzi
+  rye: segale, segala
+  hybridGrain: triticale, tritordeum
+  gluten: '*glutine*'
+  oats: avena
+  malt: malto, malti, maltat{o|a|i|e}
+  semolina: semola, semole, semolino, rimacinata
+  wheatProduct: bulgur, cuscus, couscous, cous cous, seitan, fregola
+  brewersYeast: lievito di birra {inattivo|disattivato|in scaglie}
+  beerYeast: lievito di birra
+  bread: >-
+    pane, pani, pangrattato, pan grattato, pancarré, panatura, impanatura, impanat{o|a|i|e}, mollica, crostini, grissini, fette biscottate, focaccia, piadina, pastella, taralli, panko,
+    pasta {sfoglia|frolla|brisée|fillo}, pastafrolla
+  pasta: >-
+    pasta {all'uovo|alimentare|fresca|secca|cotta|precotta}, spaghetti, maccheroni, penne, fusilli, tagliatelle, lasagn{a|e}, ravioli, tortell{i|ini|oni}, cappelletti, gnocchi, orecchiette, ditalini, noodles, pastina, trofie, rigatoni
+  bakery: biscott{o|i|ini}, wafer, ciald{a|e}, savoiard{o|i}, pan di spagna, frollin{o|i}, cracker{|s}, cookie{|s}, panettone, pandoro, brioche
+  beer: birra
+  flour: farin{a|e}, sfarinat{o|i}
+  cereal: cereal{e|i}, crusca, cruschello, lievito madre, pasta madre, pasta acida, muesli, proteine vegetali idrolizzate, ostia, ostie
+  soySauce: salsa {|di }so{i|j}a, shoyu, teriyaki
+  starch: amid{o|i}, fecol{a|e}
+  glucoseSyrup: sciropp{o|i} {|di }glucosio, sciroppo di glucosio{-| e }fruttosio, sciroppo di fruttosio-glucosio
+  dextrin: destrin{a|e}
+  yeastExtract: estratt{o|i} di lievito
+  notForCoeliacs: non {|è }{adatto|adatta|idoneo|indicato} {ai|a|per|per i} celiaci
+  veryLowGluten: contenuto di glutine molto basso
+  glutenFree: deglutinat{o|a|i|e}, aglutinat{o|a}, {adatto|formulato} {alle|per|per le} persone intolleranti al glutine
+lookalikes: >-
+  grano {saraceno|sareceno|turco}, granoturco, granturco, melograno, {pepe|caffè|senape|sale} {|nero |verde |rosa |bianco }in grano, grana, ferro, glutam*, glutinoso, maltodestrin{a|e}, malto destrin{a|e}, maltitolo, maltosio, isomalt*, molto, molti,
+  zucchero semolato, gallette di {riso|mais}, {aroma|gusto} {|di |al }{biscotto|panettone}, trattamento della farina, segnale, legale, regale, faro, marin{a|e}, orto, fermento, aumento, strumento, momento, arena, salto, smalto, carro
+staples: riso, mais, granoturco, granturco, grano saraceno, saraceno, miglio, quinoa, sorgo, teff, amaranto, tapioca, manioca, lenticchi{a|e}, ceci, konjac
+sources: >-
+  patat{a|e}, pisell{o|i}, fav{a|e}, fagiol{o|i}, so{i|j}a, mandorl{a|e}, cocco, nocciol{a|e}, castagn{a|e}, arachid{e|i}, lupin{o|i}, carrub{a|e}, guar, tara, canapa, lino, chia, sesamo, girasole, zucca, senape, banana, psillio, psyllium,
+  pesce, legumi, pistacchi{|o}, noci, mela, uva, barbabietola, canna, vinaccioli
+refined: destrosio, maltodestrin{a|e}, malto destrin{a|e}, glucosio, alcol, alcool, vodka, whisky, sorbitolo, maltitolo
+allergens: >-
+  latte, lattosio, latticini, uov{o|a}, so{i|j}a, frutta {a|in|con} guscio, frutta secca, arachid{e|i}, noc{e|i}, nocciol{a|e}, mandorl{a|e}, pistacchi{|o}, anacardi, sesamo, senape, sedano, lupin{o|i}, pesc{e|i}, crostacei, molluschi, solfiti,
+  anidride solforosa, allergeni
+joiners: e, ed, o, od
+linkers: di, d, da, del, della, dal, a base di, derivat{o|i} {da|dal|del}, origine
+qualifiers: >-
+  il, la, i, le, lo, gli, l, modificat{o|a|i}, nativo, integral{e|i}, biologic{o|a|i|he}, bio, pregelatinizzat{o|a}, precott{o|a}, tostat{o|a|i|e}, termotrattata, sem{e|i}, altr{o|a|i|e}, alimentare, disidratat{o|a|i|e}, in polvere, anche, fioretto, bramata, ecc
+cues:
+  heading: ingredient{i|e}, lngredienti, composizione, ingr
+  contains: contiene, contengono, allergeni
+  mayContain:
+    before: >-
+      {può|puo'|possono|potrebbe|potrebbero} {contenere|essere presenti|presentare}, tracc{ia|e}, {possibile|eventuale} presenza, stabilimento, stabilimenti, laboratorio, impianto, impianti, {linea|linee} {che|dove|in cui|produttiva|produttive|di},
+      {che|dove si|in cui si} {utilizza|utilizzano|lavora|lavorano|tratta|usa}, contaminazion*, non {|è }{adatto|adatta} {a|ai|per}, non {possiamo|si può} {garantire|escludere}
+    after: in tracce
+  freeFrom:
+    before: senza, né, priv{o|a|i|e} di, non {contiene|contengono}, esente da, assenza di, zero
+  negation: non è, non garantito, non {possiamo|si può} garantire
+  serving: >-
+    servire, servite, {ideale|ideali|ottimo|ottima|ottimi|perfetto|perfetta} {per|con|su|sul|sulla|come}, gustare, accompagnare, condire, spalmare {su|sul}, suggerimento di presentazione, {modalità|consigli} {d'uso|di preparazione}
+  nutrition: '{valori|dichiarazione|informazioni} nutrizional*, valore energetico, energia, carboidrati, di cui {zuccheri|acidi grassi saturi|saturi}'
+  menu: menù, antipasti, primi, secondi, contorni, dolci del giorno, coperto
+dishes: >-
+  pizz{a|e}, calzone, bruschett{a|e}, arancin{o|i|a|e}, supplì, cotoletta, milanese, scaloppin{a|e}, polpett{a|e}, fritto misto, frittura, carbonara, amatriciana, cacio e pepe, parmigiana, ossobuco, saltimbocca, besciamella, tiramisù,
+  cannol{o|i}, crostata, torta, panin{o|i}, tramezzin{o|i}, panzanella, ribollita, canederli, pizzoccheri, cannelloni, linguine, bucatini, pappardelle
+foods: >-
+  zucchero, sale, acqua, olio, zuccheri, sali, oli, acciug*, acesulfame, acet*, acid*, addensant*, affumicat*, agar, agave, agent{e|i}, aglio, agrumi, albicocc*, albume, alg{a|he}, alginato, alici, alloro, amar{o|a|e|ene}, ammonio, ananas, anice, anidr*,
+  antiagglomerant*, antiossidant*, antocian*, arabica, aranc{ia|e|io}, arom*, ascorb*, asparagi, aspartame, bacche, balsamico, banane, basilico, benzoato, beta, bevanda, bianc*, bicarbonato, bietol*, bovin*, broccoli, brodo, budello, bufala, burro,
+  cacao, caffè, caffeina, caglio, calcio, candit*, cannella, capperi, capra, caramell*, carbonat*, carciof*, carn{e|i}, carnauba, carot*, carragenin*, casein*, cavol*, cellulosa, cera, chiodi, cilieg*, cioccolat*, cipoll*, citr*, clor*, cocciniglia, colorant*,
+  coltur{a|e}, colza, concentrat*, condensato, condimento, confettura, conservant*, copertura, coriandolo, correttor*, coscia, cott{o|a|i|e}, crema, crud*, cumino, curcum*, datteri, difosfat*, digliceridi, diossido, disodico, dolc{e|i}, dolcificant*,
+  edulcorant*, emulsionant*, enzim*, erb{a|e|ette}, esaltator*, essenzial*, essiccat*, esteri, estratt{o|i}, extra, extravergine, fagiolini, farcitura, fermenti, fermentat*, fibr{a|e}, fichi, filett{o|i}, finocchi*, fiocchi, fior{e|i}, fogli{a|e},
+  fondente, formagg*, fosfat*, fragol*, fresc*, frutt{a|o|i}, fruttosio, fung{o|hi}, gamber*, garofano, gelatina, gelificant*, ginepro, glassa, glicer*, gomma, gorgonzola, granella, grani, grass{o|a|i|e}, gusto, idrogenat*, idrolizzat*, inter{o|a|i|e}, inulina,
+  invertito, iodato, karité, lampon*, lardo, latt{ici|ico|ato|asi|iero}, lecitin*, lievit*, lime, limon*, liquirizia, liquore, lisozima, luppolo, macinat*, maggiorana, magnesio, magr{o|a}, maiale, mango, manzo, margarina, marino, marsala, mascarpone, massa,
+  melanzan*, melassa, mele, menta, merluzzo, metabisolfito, microbico, miele, mineral*, mirtill*, miscela, mono, monosodico, moscata, mosto, mozzarella, natural*, ner{o|a|i|e}, nitrat*, nitrit*, oliv{a|e}, origano, ortaggi, ossido, padano, palma, palmisto,
+  pancetta, panna, paprika, parmigiano, passata, pasta, pastorizzat*, pecor*, pectin*, pelati, pepe, peperon*, per{a|e}, pesc{a|he}, petto, pezz{i|etti}, piante, piccante, pinoli, pollo, polpa, polvere, pomodor*, pompelmo, porcini, porr{o|i}, potassio, prezzemolo,
+  preparat{o|i}, preparazione, prosciutto, protein*, prugn*, purea, raffinato, reggiano, regolator*, ribes, riboflavina, ricotta, ripieno, rivestimento, rosmarino, ross{o|a|i|e}, rucola, rum, saccarosio, salamoia, salat*, salmone, salsa, salvia, sambuco, sapidità,
+  scalogno, sciropp*, scorz{a|e}, scremat*, secc*, sgombro, siero, sodio, sorbato, sorbico, speck, spezie, spinaci, stabilizzant*, stagionat*, stevi*, strutto, succ{o|hi}, sucralosio, suin*, tacchino, tart{ufo|arico|rato}, tè, timo, tocoferol*, tonno, tuorl{o|i},
+  umettant*, uvetta, vaccino, vanigli*, vanillina, vegetal{e|i}, verd{e|i}, verdur*, vergine, vino, vitamin*, vitello, vivi, xantano, xanthan, yogurt, zafferano, zenzero, zucchin*
+fillers: >-
+  a, al, alla, allo, ai, in, con, per, degli, dei, delle, minimo, min, proporzion*, variabil*, contenent{e|i}, contenuto, parzialmente, agricoltura, allevat*, terra, italia, italian*, ue, tipo, qualità, totale, base, derivati, prodotti, aggiunt*, finito, sul, pari, cui
+prose: >-
+  agitare, alcuni, aperto, aperta, apertura, asciutto, atmosfera, calore, che, come, confezion*, conserv{are|azione|arsi}, consum*, cottura, cuocere, dalla, data, dopo, entro, essere, fonti, frigo*, giorn{o|i}, indicat*, lontano, lotto, luce, luogo, minuti, nel, nella,
+  netto, non, nostr*, ogni, peso, più, porzione, preferibilmente, prima, prodotto, protettiva, quest*, retro, ricetta, riparo, si, sono, su, sulla, temperatura, tenere, un, una, uno, uso, utilizz*, vedi, vedere, via, volta

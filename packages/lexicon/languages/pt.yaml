@@ -1,0 +1,76 @@
+name: Portuguese
+sourceSide: after
+terms:
+  wheat: trigo, trigos, triguilho
+  spelt: espelta
+  ancientWheat: kamut, khorasan, farro
+  barley: cevada{|s}, cevadinha
+  rye: centeio{|s}
+  hybridGrain: triticale, tritordeum
+  gluten: '*glúten*'
+  oats: aveia{|s}
+  malt: malte{|s}, maltad{o|a|os|as}
+  semolina: sêmola{|s}, semolina
+  wheatProduct: bulgur, cuscuz, couscous, seitan
+  brewersYeast: '{levedura|levedo} de cerveja'
+  bread: pão, pães, pão ralado, farinha de {rosca|pão}, panado{|s}, empanado{|s}, tosta{|s}, torradas, crouton{|s}, panko, polme, massa {folhada|quebrada}
+  pasta: macarrão, massa{|s} {alimentícia{|s}|cozida|fresca|com ovos}, espaguete, esparguete, talharim, lasanha, ravioli, nhoque, aletria, noodles
+  bakery: bolacha{|s}, biscoito{|s}, wafer{|s}, waffer, bolo{|s}, pão de ló, cookie{|s}, brownie, obreia, hóstia
+  beer: cerveja{|s}
+  flour: farinha{|s}
+  cereal: cereal, cereais, farelo, massa {mãe|madre}, muesli, granola, proteína vegetal hidrolisada
+  soySauce: molho {|de }soja, shoyu, teriyaki
+  starch: amido{|s}, fécula{|s}
+  glucoseSyrup: xarope{|s} {|de }gl{i|u}cose, xarope de gl{i|u}cose{-| e }frutose, xarope de frutose-glucose
+  dextrin: dextrina{|s}
+  yeastExtract: extra{c|}to{|s} de levedura{|s}
+  notForCoeliacs: não {|é }{adequado|indicado|recomendado} {para|a} celíacos
+  veryLowGluten: teor muito baixo de glúten
+lookalikes: >-
+  trigo {sarraceno|mourisco|serraceno}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol, maltose, isomalt*, {bolacha|bolachas|biscoito|tortitas} de {arroz|polvilho}, pão de queijo, {tratamento|melhorador} d{a|e} farinha,
+  {sabor|aroma} {|de |a }{biscoito|bolacha|bolo}, avelã{|s}, areia, ameixa{|s}, cereja{|s}, centro, marinha{|s}, sardinha{|s}, galinha, rainha, levada, elevada, nevada, mate, cavala
+staples: arroz, milho, trigo {sarraceno|mourisco}, sarraceno, painço, millet, quinoa, sorgo, teff, amaranto, tapioca, mandioca, polvilho, fubá, lentilha{|s}, grão de bico, konjac, araruta
+sources: >-
+  batata{|s}, ervilha{|s}, fava{|s}, feijão, soja, amêndoa{|s}, coco, avelã{|s}, castanha{|s}, amendoim, tremoço, alfarroba, guar, cânhamo, linhaça, chia, sésamo, gergelim, girassol, abóbora, mostarda, banana, inhame, psyllium, peixe,
+  maçã, uva, beterraba, cana, maracujá, caju, berinjela
+refined: dextrose, maltodextrina{|s}, malto dextrina{|s}, gl{i|u}cose, álcool, vodka, whisky, sorbitol, maltitol
+allergens: >-
+  leite{|s}, lactose, ovo{|s}, soja, frutos {secos|de casca rija}, amendoi{m|ns}, noz, nozes, amêndoa{|s}, avelã{|s}, castanha{|s}, castanha {de caju|do pará|do brasil}, pistache{|s}, pistácio{|s}, macadâmia{|s}, pecã{|s}, pinoli, sésamo, gergelim,
+  mostarda, aipo, tremoço{|s}, peixe{|s}, crustáceo{|s}, molusco{|s}, sulfito{|s}, látex, alergénios, alérgenos
+joiners: e, ou
+linkers: de, do, da, dos, das, à base de, derivado{|s} d{e|o|a}, origem
+qualifiers: >-
+  o, a, os, as, modificad{o|a|os|as}, nativo, integra{l|is}, biológic{o|a|os|as}, orgânic{o|a|os|as}, bio, pré gelatinizad{o|a}, pré cozid{o|a}, torrad{o|a|os}, semente{|s}, outr{o|a|os|as}, desidratad{o|a|os|as}, em pó, desengordurada, etc
+cues:
+  heading: ingrediente{|s}, lngredientes, composição, ingr
+  contains: contém, contêm, alérgicos, alergénios, alergênicos
+  mayContain:
+    before: >-
+      {pode|podem|poderá} {|ainda |também }conter, vestígio{|s}, traço{|s}, possível presença, {numa|em|em uma|na mesma|no mesmo} {fábrica|linha|linhas|unidade|instalação|instalações|equipamento|equipamentos|local|ambiente},
+      {que|onde se|também} {processa|processam|utiliza|utilizam|manipula}, contaminação cruzada, não podemos garantir
+  freeFrom:
+    before: sem, nem, isent{o|a|os|as} de, livre{|s} de, não {contém|contêm|possui}, zero, ausência de
+  negation: não é, não podemos garantir
+  serving: sirva, servir, {ideal|ideais|ótimo|perfeito|delicioso} {para|com|em}, acompanhar, sugestão de {apresentação|consumo}, modo de {preparo|preparação|usar|utilização}
+  nutrition: '{informação|declaração|valor|valores|tabela} nutriciona*, valor energético, energia, hidratos de carbono, carboidratos, lípidos, dos quais, gorduras {totais|saturadas|trans}, valores diários'
+  menu: ementa, cardápio, entradas, pratos, sobremesas, petiscos, prato do dia
+dishes: >-
+  pastel, pastéis, coxinha{|s}, rissol, rissóis, croquete{|s}, empada{|s}, francesinha, bifana, prego, açorda, migas, alheira, farinheira, patanisca{|s}, à milanesa, quibe, esfiha, pizza, hambúrguer, sanduíche, sandes, torta, rabanada{|s}
+foods: >-
+  açúcar, sal, água, óleo{|s}, açúcares, sais, abacaxi, açafrão, açaí, acerola, acessulfame, acet*, acidez, acidific*, ácido{|s}, acidulante{|s}, aditivo{|s}, ágar, agente{|s}, alecrim, alga{|s}, alginato, alho{|s}, amarel*, amarg*, amóni{o|a}, amora{|s}, ananás, anidr*,
+  anti, antiaglomerante{|s}, antioxidante{|s}, antiumectante{|s}, arábica, aroma{|s}, aromat*, artificia{l|is}, ascorb*, aspartam*, atum, azeite, azeitona{|s}, azul, bacalhau, bacon, bactérias, baunilha, bebida, benzoato, beta, betacaroteno, bicarbonato{|s}, biotina,
+  bovin*, branc*, brócol*, cabra, cacau, café, cafeína, calci*, caldo, camarão, canela, canola, caramel*, carbon*, carboximetil*, carmim, carnaúba, carne{|s}, carot*, carragen*, casca, casein*, cebola{|s}, cebolinha, celulose, cenoura{|s}, cera, chá, chocolate{|s},
+  citr*, clara{|s}, clor*, coalho, coagulante, cobertura, cochonilha, coentro{|s}, cogumelo{|s}, colágeno, colza, cominho{|s}, concentrad*, condensado, condimento{|s}, conserva{dor|nte}*, corante{|s}, couve, cozid*, cravo, creme, cristal, cultura{|s}, cúrcum*,
+  defumad*, desnatad*, difosfato{|s}, diglic*, dióxido, dissódico, doce{|s}, edulcorante{|s}, emulsi*, enzima{|s}, eritorbato, erva{|s}, especiaria{|s}, espessante{|s}, espinafre{|s}, essência*, estabiliza*, ésteres, esteviol, extra, extra{c|}to{|s}, ferment*,
+  ferro, fibra{|s}, figo{|s}, filé, filete{|s}, floco{|s}, fólico, folha{|s}, fosf*, framboesa{|s}, frango, fresc*, fruta{|s}, fruto{|s}, frutose, fumad*, fumaça, fumo, gás, gaseific*, gelatina, gel{i|ei}ficante{|s}, gema{|s}, gengibre, glaceante{|s}, glicer*, goiaba, goma{|s},
+  gord*, grão{|s}, graxos, guanilato, guaraná, hidrogen*, hidrolisad*, hortelã, inosinato, inteir*, intensificador{|es}, inulina, invertido, iodad*, iodato, iogurte, ketchup, láct*, laranja{|s}, lecitina{|s}, legume{|s}, levedante{|s}, levedura{|s}, licor, limão, líquid*,
+  lombo, louro, lúpulo, magnésio, magr*, málico, manga, manjericão, manteiga, margarina, marinho, mascavo, massa, mel, melaço, menta, metabissulfito, minera{l|is}, mirtilo{|s}, mistura, moíd*, molho, mono, monossódico, morango{|s}, moscada, mosto, nata{|s}, natura{l|is},
+  negr*, niacina, nitrato{|s}, nitrito{|s}, oliva, orégano, orégãos, ovelha, óxido{|s}, palma, palmiste, páprica, passa{|s}, pasta, pasteuriza*, pectina{|s}, pedaço{|s}, peito, pele, pepino{|s}, pera{|s}, peru, pêssego{|s}, pimenta{|s}, pimentão, pimento{|s}, pirofosfato, pó,
+  polidextrose, polifosfato{|s}, polpa{|s}, porco, potássio, potável, preparado, presunto, pret{o|a}, proteína{|s}, puré, queijo{|s}, químico{|s}, ralad*, realçador{|es}, recheio, reconstituíd*, refinad*, regulador{|es}, requeijão, revestimento, riboflavina, sabor{|es},
+  sacarina, sacarose, salmão, salmoura, salsa, sec{o|a|os|as}, sequestrante{|s}, silício, sintético, sódi{o|ca|co}, sorb{ato|ico}, soro, stevia, suco{|s}, sucralose, suín*, sulfato, sumo{|s}, tâmara{|s}, tart{árico|razina}, taurina, tempero{|s}, tiamina, tocofer*,
+  tomate{|s}, tomilho, toucinho, tripa, tripolifosfato, umectante{|s}, humidificante{|s}, urucum, vaca, vanilina, vegeta{l|is}, verde{|s}, vermelh*, vinagre, vinho, virgem, vitamina{|s}, xantana, xarope{|s}, xilitol, zinco
+fillers: >-
+  em, com, para, ao, no, na, por, mínimo, proporç*, variáve*, contendo, teor, parcialmente, agricultura, portugal, brasil, ue, idêntico, enriquecid*, adicionad*, tipo, base, total, derivados, mecanicamente, separada, reino, partir
+prose: >-
+  aberto, abertura, abrigo, abrir, agite, alimento, antes, após, até, atmosfera, bem, calor, cada, conserv{ar|e|ação}, consum*, data, depois, deve, dia{|s}, embala*, entre, esta, este, fabricad*, frigorífico, geladeira, indústria, local, lote, luz, mais, mant{er|enha},
+  minutos, muito, não, noss*, os, pela, pelo, peso, porção, preferência, produto{|s}, produzido, protetora, que, receita, refriger*, se, ser, seu, sob, sol, sua, tampa, temperatura, um, uma, validade, ver, vide
