@@ -135,6 +135,11 @@ test.describe('on a static host', () => {
       .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null))
       .toBe(true);
 
+    const secondTab = await page.context().newPage();
+    await secondTab.goto('/');
+    await expect(secondTab.getByText('Open in another tab')).toBeVisible();
+    await secondTab.close();
+
     const statuses = await page.evaluate(
       (urls) => Promise.all(urls.map(async (url) => (await fetch(url, { cache: 'no-store' })).status)),
       oldScripts,

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type JSHandle, type Locator, type Page } from '@playwright/test';
 import type { FakeCamera } from './fake-camera';
 import { drawBarcode, drawBlank } from './pictures';
 
@@ -56,6 +56,12 @@ export class App {
   async waitUntilReadyOffline(): Promise<void> {
     const isServedByWorker = () => this.page.evaluate(() => navigator.serviceWorker.controller !== null);
     await expect.poll(isServedByWorker, READING_TIMEOUT).toBe(true);
+  }
+
+  async cameraTrack(): Promise<JSHandle<MediaStreamTrack>> {
+    await expect(this.liveCamera).toBeVisible();
+    const video = this.page.locator('video');
+    return video.evaluateHandle(({ srcObject }: HTMLVideoElement) => (srcObject as MediaStream).getTracks()[0]!);
   }
 
   async goOffline(): Promise<void> {

@@ -70,7 +70,7 @@ export function ScanScreen(): ReactElement {
         shape={mode}
         hint={t(`scan.hints.${mode}`)}
         problem={mode === 'photo' ? capture.problem : dictionaryProblem}
-        onRead={mode === 'barcode' ? lookup.checkRead : undefined}
+        onRead={mode === 'barcode' && lookup.state !== 'busy' ? lookup.checkRead : undefined}
         onLiveChange={capture.setCameraLive}
         banners={target.scan ? <LabelTargetBanner scan={target.scan} onClear={target.clear} /> : <ConnectionBanner />}
       />

@@ -1,5 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, type Ref, useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useDeferredValue,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { AppState, ScrollView, StyleSheet, View } from 'react-native';
 import type { CameraRead } from '@/core';
 import { useTranslation } from '@/i18n';
@@ -27,7 +35,9 @@ function watchAppState(onChange: () => void): () => void {
 /** The live picture, or the reason that there is none. The camera is held only while the user can see it. */
 export function Viewfinder({ banners, problem, ...picture }: ViewfinderProps): ReactElement {
   const permission = useCameraPermission();
+  // Closing the camera takes a moment, so it waits until the next screen has been drawn.
   const isFocused = useIsFocused();
+  const wasFocused = useDeferredValue(isFocused);
   // iOS is also "inactive" under a permission question or Control Centre, which should not restart the camera.
   const isAppVisible = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
   const notices = (
@@ -45,7 +55,7 @@ export function Viewfinder({ banners, problem, ...picture }: ViewfinderProps): R
       </Explanation>
     );
   }
-  return isFocused && isAppVisible ? <LivePicture {...picture} notices={notices} /> : notices;
+  return (isFocused || wasFocused) && isAppVisible ? <LivePicture {...picture} notices={notices} /> : notices;
 }
 
 function Explanation({ notices, children }: { notices: ReactNode; children: ReactNode }): ReactElement {

@@ -36,19 +36,23 @@ addPlugins([
   },
 ]);
 
+let isHandingOver = false;
+
 /** A reload of the only tab is a safe moment for a waiting version, but the browser does not treat it as one. */
-async function handOverToUpdate(): Promise<Response | undefined> {
+async function handOverToUpdate(navigation: Request): Promise<Response | undefined> {
   const update = self.registration.waiting;
   if (!update) return undefined;
+  // A tab that is being opened is not counted yet, so only its cache mode tells a reload from a second tab.
   const tabs = await self.clients.matchAll({ type: 'window' });
-  if (tabs.length > 1) return undefined;
+  isHandingOver ||= tabs.length === 1 && navigation.cache === 'no-cache';
+  if (!isHandingOver) return undefined;
   update.postMessage(TAKE_OVER);
   return new Response('', { headers: { 'Content-Type': 'text/html', Refresh: '0' } });
 }
 
 registerRoute(
   new NavigationRoute(
-    async (context) => (await handOverToUpdate()) ?? createHandlerBoundToURL('/index.html')(context),
+    async (context) => (await handOverToUpdate(context.request)) ?? createHandlerBoundToURL('/index.html')(context),
     { denylist: NOT_SCREENS },
   ),
 );

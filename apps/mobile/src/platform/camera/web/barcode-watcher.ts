@@ -1,11 +1,11 @@
 import { transfer, wrap } from 'comlink';
 import type { DecodedCode } from './decode-frame';
-import type { Decode } from './decoder-worker';
+import type { Decode, Frame } from './decoder-worker';
 
 /** A rest after a frame with no code, to spare the battery. A frame with one is followed up at once. */
 const IDLE_PAUSE_MS = 60;
 
-type Decoder = (frame: ImageBitmap) => Promise<DecodedCode | null>;
+type Decoder = (frame: Frame) => Promise<DecodedCode | null>;
 
 /** Kept between scans, so that "Scan next" reads at once. */
 let decoder: Decoder | undefined;
@@ -24,16 +24,33 @@ function startDecoder(): Decoder {
   return (frame) =>
     new Promise((resolve, reject) => {
       rejectPending = reject;
-      decode(transfer(frame, [frame])).then(resolve, discard);
+      decode(transfer(frame, [frame.picture])).then(resolve, discard);
     });
 }
 
-/** Only what the preview shows: a code outside it belongs to some other product on the shelf. */
-function grabVisibleFrame(video: HTMLVideoElement): Promise<ImageBitmap> {
-  const scale = Math.max(video.clientWidth / video.videoWidth, video.clientHeight / video.videoHeight);
-  const width = video.clientWidth / scale;
-  const height = video.clientHeight / scale;
-  return createImageBitmap(video, (video.videoWidth - width) / 2, (video.videoHeight - height) / 2, width, height);
+/** A VideoFrame moves to the worker as it is. A bitmap is converted here first, which takes tens of milliseconds. */
+async function grabPicture(video: HTMLVideoElement): Promise<Frame['picture'] | null> {
+  try {
+    return new VideoFrame(video);
+  } catch {
+    // Some browsers lack VideoFrame, and Chromium refuses a stream's first frames.
+    return createImageBitmap(video).catch(() => null);
+  }
+}
+
+/** Null while the view has no size or no picture, as during a transition. */
+async function grabFrame(video: HTMLVideoElement): Promise<Frame | null> {
+  const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
+  if (!videoWidth || !clientWidth || !clientHeight) return null;
+  const picture = await grabPicture(video);
+  const scale = Math.max(clientWidth / videoWidth, clientHeight / videoHeight);
+  return (
+    picture && {
+      picture,
+      size: { width: videoWidth, height: videoHeight },
+      visible: { width: clientWidth / scale, height: clientHeight / scale },
+    }
+  );
 }
 
 function nextFrame(video: HTMLVideoElement): Promise<unknown> {
@@ -52,9 +69,9 @@ export function watchForBarcodes(
     while (isWatching) {
       const decode = (decoder ??= startDecoder());
       await nextFrame(video);
-      // There is no picture while the view has no size, as during a transition.
-      const frame = await grabVisibleFrame(video).catch(() => null);
+      if (!isWatching) return;
       if (decode !== decoder) throw new Error('The barcode decoder could not be loaded.');
+      const frame = await grabFrame(video);
       const code = frame && (await decode(frame));
       if (code && isWatching) onRead(code);
       else await new Promise((resolve) => setTimeout(resolve, IDLE_PAUSE_MS));
