@@ -64,6 +64,9 @@ export function Screen(props: ScreenProps): ReactElement {
           {scroll ? (
             <ScrollView
               key={props.page}
+              // A page with no control on it can still be scrolled by keyboard.
+              tabIndex={0}
+              style={styles.scroller}
               onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > 0)}
               scrollEventThrottle={100}
               keyboardShouldPersistTaps="handled"
@@ -103,6 +106,7 @@ function TitleBar({ title, onBack, action }: { title: string; onBack?: () => voi
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scroller: { outlineOffset: -2 },
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.xl, paddingTop: space.sm },
   titleBar: {
