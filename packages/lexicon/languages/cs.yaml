@@ -53,5 +53,5 @@ foods: >-
   protlak*, přírodn*, pyré, rajč*, regulátor*, rostlinn*, rozink*, řepk*, sádlo, semen*, semín*, sirup*, skořic*, slunečnic*, smetan*, směs*, sodn*, sorb*,
   stabilizátor*, sušen{á|é|ý|ého}, sušin*, sýr*, syrovátk*, syřidl*, šťáv*, tuk*, tvaroh*, uhličitan*, hydrogenuhličitan*, vanil*, vápenat*, vepřov*, vín{o|a},
   vitam*, vláknin*, vločk*, xanthan*, zahušťovad*, zahuštěn*, zelen*, zelí, zvýrazňovač*, želatin*, želírující, žlout*
-fillers: s, se, v, ve, na, nejméně, obsah, obsahující, podíl*, původ*
+fillers: s, se, v, ve, na, nejméně, obsah, obsahující, podíl*, kontrolovan*, ekologick*, zemědělství, max, min, původ*
 prose: sklad*, uchovávejte, teplot*, suchu, chladu, minimální, trvanlivost*, spotřebujte, otevření, výrob*, vyroben*, obal*, hmotnost, datum, viz, po, při, do, od, je, pro, chraňte

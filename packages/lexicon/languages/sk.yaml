@@ -51,5 +51,5 @@ foods: >-
   pitn*, plnotučn*, polev*, pomaranč*, práš*, pražen*, pretlak*, prírodn*, pyré, rasc*, rastlinn*, regulátor*, repkov*, semen*, sirup*, slnečnic*, smotan*, sodn*,
   sorb*, srvátk*, stabilizátor*, sušen{á|é|ý|ého}, sušin*, syr*, škoric*, šťav*, tuk*, tvaroh*, uhličitan*, uhork*, vanil*, vápenat*, vitamín*, vláknin*, vločk*,
   xantán*, zahusťovad*, zahusten*, zelen*, zmes*, zvýrazňovač*, želatín*, žĺtk*
-fillers: s, so, v, vo, na, najmenej, obsah, obsahujúc*, podiel*, pôvod*
+fillers: s, so, v, vo, na, najmenej, obsah, obsahujúc*, podiel*, kontrolovan*, ekologick*, poľnohospodárstva, pôvod*
 prose: skladujte, uchovávajte, teplot*, suchu, chlade, minimálna, trvanlivos*, spotrebujte, otvorení, výrob*, vyroben*, obal*, hmotnosť, dátum, po, pri, do, od, je, pre

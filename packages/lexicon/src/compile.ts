@@ -33,13 +33,15 @@ export function compileLexicon(files: LanguageFile[]): Lexicon {
   const languages = files.map((file, language): LexiconLanguage => {
     const patterns = patternsOf(file);
     for (const { spelling, role, concept, openStart, openEnd } of patterns) {
-      const table = openStart ? fragments : words;
+      const tables = openStart ? [words, fragments] : [words];
       for (const variant of role & ORDINARY ? [spelling] : [spelling, ...withLostAccents(spelling)]) {
         const { key, spaces } = keyOf(variant);
-        const entry = table.get(key) ?? { senses: [], spaces: 0 };
-        entry.senses.push({ language, role, concept, openEnd });
-        entry.spaces |= spaces;
-        table.set(key, entry);
+        for (const table of tables) {
+          const entry = table.get(key) ?? { senses: [], spaces: 0 };
+          entry.senses.push({ language, role, concept, openEnd });
+          entry.spaces |= spaces;
+          table.set(key, entry);
+        }
       }
     }
     return { code: file.code, sourceSide: file.sourceSide, grainStems: grainStemsOf(patterns) };

@@ -31,10 +31,10 @@ function subListOf(tokens: Token[], name: number): Token[] {
 }
 
 /** The sub-list names what the food is made of, so that is judged in its place. */
-function isSpelledOut(food: Mention, subList: Token[]): boolean {
+function isSpelledOut({ dictionary }: Label, food: Mention, subList: Token[]): boolean {
   const mentions = subList.flatMap(({ mention }) => mention ?? []);
   const isList = subList.some(({ roles }) => roles & (Role.Comma | Role.Joiner));
-  if (mentions.some(({ concept }) => concept === food.concept)) return true;
+  if (mentions.some(({ concept, language }) => concept === food.concept && language !== dictionary.sharedLanguage)) return true;
   if (food.kind === 'derivative') return false;
   if (mentions.some(({ kind, status }) => isGrain(kind) && status === 'present' && (kind === 'grain' || isList)))
     return true;
@@ -67,7 +67,7 @@ export function applySubLists(label: Label): void {
   label.tokens.forEach(({ mention }, index) => {
     if (!mention || !isAsserted(mention) || isGrain(mention.kind) || mention.kind === 'warning') return;
     if (mention.concept === 'malt' || mention.concept === 'brewersYeast') return;
-    if (repeatsName(label, index, mention) || isSpelledOut(mention, subListOf(label.tokens, index))) {
+    if (repeatsName(label, index, mention) || isSpelledOut(label, mention, subListOf(label.tokens, index))) {
       mention.status = 'harmless';
     }
   });

@@ -18,7 +18,7 @@ export interface LexiconLanguage {
 export interface Lexicon {
   version: string;
   languages: LexiconLanguage[];
-  /** Patterns that start at a word edge. */
+  /** Every pattern, to be looked for where a word starts. */
   words: string;
   /** Patterns that may start inside a word. */
   fragments: string;

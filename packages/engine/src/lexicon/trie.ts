@@ -17,21 +17,35 @@ export interface TrieNode {
   /** What it means where the word runs on. */
   open: Meaning | null;
   spaces: number;
+  parent: TrieNode | null;
 }
 
-function createNode(table: string, from: number, to: number, depth: number): TrieNode {
-  const node: TrieNode = { table, from, to, depth, children: new Map(), closed: null, open: null, spaces: 0 };
+const LONGEST_ENDING = 3;
+const SHORTEST_STEM = 5;
+
+/** Dutch lists "tomaten" and German only "tomate*", yet the word is evidence for both. */
+function addLanguagesOfStems(node: TrieNode, { languages }: Meaning): void {
+  for (let stem = node.parent; stem && stem.depth >= node.depth - LONGEST_ENDING; stem = stem.parent) {
+    const meaning = stem.depth >= SHORTEST_STEM && stem.depth === node.depth - 1 ? stem.closed : stem.open;
+    for (const { language } of meaning?.senses ?? []) if (!languages.includes(language)) languages.push(language);
+  }
+}
+
+function createNode(table: string, from: number, to: number, parent: TrieNode | null): TrieNode {
+  const depth = parent ? parent.depth + 1 : 0;
+  const node: TrieNode = { table, from, to, depth, children: new Map(), closed: null, open: null, spaces: 0, parent };
   if (table[from + depth] === KEY_END) {
     const { senses, spaces } = unpackEntry(table.slice(from + depth + 1, table.indexOf(LINE_END, from)));
     node.closed = meaningOf(senses);
     node.open = narrow(node.closed, (sense) => sense.openEnd);
     node.spaces = spaces;
+    addLanguagesOfStems(node, node.closed);
   }
   return node;
 }
 
 export function createTrie(table: string): TrieNode {
-  return createNode(table, 0, table.length, 0);
+  return createNode(table, 0, table.length, null);
 }
 
 /** The start of the first line in the range whose letter at the node's depth is `code` or later. */
@@ -51,7 +65,7 @@ function firstLineFrom({ table, to, depth }: TrieNode, from: number, code: numbe
 export function growChild(node: TrieNode, code: number): TrieNode | null {
   const from = firstLineFrom(node, node.from, code);
   const exists = from < node.to && node.table.charCodeAt(from + node.depth) === code;
-  const child = exists ? createNode(node.table, from, firstLineFrom(node, from, code + 1), node.depth + 1) : null;
+  const child = exists ? createNode(node.table, from, firstLineFrom(node, from, code + 1), node) : null;
   node.children.set(code, child);
   return child;
 }

@@ -15,7 +15,7 @@ function endsMidWord({ dictionary, text }: ParsedLabel, last: Token): boolean {
   if (!(last.roles & Role.Unknown) || last.isAttached || isUnspaced(text.codes[last.start] as number)) return false;
   const letters = text.letters.slice(last.start, last.end);
   const followsNumber = /\d/.test(text.letters.charAt(last.start - 1));
-  return !followsNumber && (descend(dictionary.words, letters) ?? descend(dictionary.fragments, letters)) !== null;
+  return !followsNumber && descend(dictionary.words, letters) !== null;
 }
 
 function endsInsideBracket(tokens: Token[]): boolean {

@@ -130,7 +130,8 @@ function tryProbes(
       const isWholeWord = start === word.start && end === word.end;
       // "saláta" is no damaged "maláta": only a grain's own name is known without its first letter.
       const keepsItsStart = letters[start] === stem.letters[0] || CONCEPT_KINDS[stem.concept] === 'grain';
-      if (length >= SHORTEST_FOR_ANY_EDIT ? keepsItsStart : keepsItsEnds && isWholeWord) found.push({ start, end, stem });
+      if (length >= SHORTEST_FOR_ANY_EDIT ? keepsItsStart : keepsItsEnds && isWholeWord)
+        found.push({ start, end, stem });
     }
   }
 }

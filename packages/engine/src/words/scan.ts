@@ -33,7 +33,7 @@ export function scan(dictionary: Dictionary, text: FoldedText): ScannedText {
     const found: Hit[] = [];
     collectHits(dictionary.words, text, start, found);
     if (first > LAST_ASCII_NON_LETTER) {
-      for (let at = start; at < end; at++) collectHits(dictionary.fragments, text, at, found);
+      for (let at = start + 1; at < end; at++) collectHits(dictionary.fragments, text, at, found);
     }
     for (const hit of found) {
       if (hit.start === start && hit.end > explainedTo && gaps[hit.end] !== Gap.None && hit.split < Gap.Space) {

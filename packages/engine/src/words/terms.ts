@@ -30,7 +30,9 @@ function isWholeWord({ gaps }: FoldedText, { start, end }: Hit): boolean {
 
 /** "buck wheat" and "vegeta ble" are one word each, but "50 g oats" has no goat in it. */
 function canCancel(text: FoldedText, outer: Hit, inner: Hit): boolean {
-  if (!covers(outer, inner)) return false;
+  // "bovete|mjöl": the look-alike owns the grain at the start of a longer term.
+  const takesItsStart = outer.start < inner.start && outer.end - inner.start >= 4 && !outer.split;
+  if (!covers(outer, inner)) return takesItsStart && (outer.meaning.roles & Role.Lookalike) !== 0;
   return outer.split < Gap.Space || (isWholeWord(text, outer) && lengthOf(outer) - lengthOf(inner) >= 4);
 }
 
@@ -55,7 +57,7 @@ function isCancelled(
   const termLanguages = hit.meaning.senses.filter(({ concept }) => concept).map(({ language }) => language);
   return [hit, ...neighbours].some((outer) => {
     if (outer !== hit && !canCancel(text, outer, hit)) return false;
-    const isLonger = lengthOf(outer) > lengthOf(hit);
+    const isLonger = outer.start < hit.start || outer.end > hit.end;
     return outer.meaning.senses.some(({ role, language }) => {
       if (role === Role.Term) return false;
       if (isLonger && (role === Role.Lookalike || role & CUE)) return true;

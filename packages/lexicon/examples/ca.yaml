@@ -1,0 +1,7 @@
+- { text: 'Ingredients: farina de blat, sègol, ordi, espelta, aigua.', verdict: contains, marks: [blat, sègol, ordi, espelta] }
+- { text: 'Ingredients: llet, sèmola, extracte de malt, gluten.', verdict: contains, marks: [sèmola, malt, gluten] }
+- { text: 'Ingredients: pollastre, pa ratllat, fideus, cervesa, sal.', verdict: contains, marks: [pa ratllat, fideus, cervesa] }
+- { text: 'Ingredients: aigua, farina, midó, xarop de glucosa, salsa de soja.', verdict: caution, marks: [farina, midó, xarop, salsa] }
+- { text: 'Ingredients: flocs de civada, mel, poma.', verdict: caution, strict: contains }
+- { text: 'Ingredients: farina de blat de moro, aigua, oli, sal. Sense gluten.', verdict: noGluten }
+- { text: 'Ingredients: cacau, sucre. Pot contenir traces de llet i blat.', verdict: caution }

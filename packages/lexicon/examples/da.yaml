@@ -1,0 +1,7 @@
+- { text: 'Ingredienser: hvedemel, rug, bygflager, spelt, vand.', verdict: contains, marks: [hvedemel, rug, bygflager, spelt] }
+- { text: 'Ingredienser: mælk, semulje, maltekstrakt, gluten.', verdict: contains, marks: [semulje, maltekstrakt, gluten] }
+- { text: 'Ingredienser: kylling, rasp, nudler, øl, vand.', verdict: contains, marks: [rasp, nudler, øl] }
+- { text: 'Ingredienser: vand, mel, stivelse, glukosesirup, sojasauce.', verdict: caution, marks: [mel, stivelse, glukosesirup, sojasauce] }
+- { text: 'Ingredienser: havregryn, honning, rosiner.', verdict: caution, strict: contains }
+- { text: 'Ingredienser: rismel, kartoffelstivelse, karamel, vand. Uden gluten.', verdict: noGluten }
+- { text: 'Ingredienser: kakao, sukker. Kan indeholde spor af nødder og gluten.', verdict: caution }

@@ -1,0 +1,7 @@
+- { text: 'Koostis: nisujahu, rukkijahu, oder, spelta, vesi.', verdict: contains, marks: [nisujahu, rukkijahu, oder, spelta] }
+- { text: 'Koostis: piim, manna, linnaseekstrakt, gluteen.', verdict: contains, marks: [manna, linnaseekstrakt, gluteen] }
+- { text: 'Koostis: sealiha, riivsai, makaronid, õlu, sool.', verdict: contains, marks: [riivsai, makaronid, õlu] }
+- { text: 'Koostis: jahu, tärklis, glükoosisiirup, sojakaste.', verdict: caution, marks: [jahu, tärklis, glükoosisiirup, sojakaste] }
+- { text: 'Koostis: kaerahelbed, mesi, rosinad.', verdict: caution, strict: contains }
+- { text: 'Koostis: tatrajahu, kartulitärklis, vesi, sool. Gluteenivaba.', verdict: noGluten }
+- { text: 'Koostis: kakaomass, suhkur. Võib sisaldada pähkleid ja nisu.', verdict: caution }

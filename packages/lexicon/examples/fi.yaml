@@ -1,0 +1,7 @@
+- { text: 'Ainesosat: vehnäjauho, täysjyväruis, ohra, speltti, vesi.', verdict: contains, marks: [vehnäjauho, täysjyväruis, ohra, speltti] }
+- { text: 'Ainesosat: maito, mannasuurimo, mallasuute, gluteeni.', verdict: contains, marks: [mannasuurimo, mallasuute, gluteeni] }
+- { text: 'Ainesosat: broileri, korppujauho, makaroni, olut, suola.', verdict: contains, marks: [korppujauho, makaroni, olut] }
+- { text: 'Ainesosat: jauho, tärkkelys, glukoosisiirappi, soijakastike.', verdict: caution, marks: [jauho, tärkkelys, glukoosisiirappi, soijakastike] }
+- { text: 'Ainesosat: kaurahiutale, hunaja, rusina.', verdict: caution, strict: contains }
+- { text: 'Ainesosat: tattarijauho, perunatärkkelys, vesi, suola. Gluteeniton.', verdict: noGluten }
+- { text: 'Ainesosat: kaakaomassa, sokeri. Saattaa sisältää pieniä määriä pähkinää ja vehnää.', verdict: caution }

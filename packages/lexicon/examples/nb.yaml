@@ -1,0 +1,7 @@
+- { text: 'Ingredienser: hvetemel, rug, byggryn, spelt, vann.', verdict: contains, marks: [hvetemel, rug, spelt] }
+- { text: 'Ingredienser: melk, bygg, semulegryn, maltekstrakt, gluten.', verdict: contains, marks: [bygg, semulegryn, maltekstrakt, gluten] }
+- { text: 'Ingredienser: kylling, griljermel, nudler, øl, vann.', verdict: contains, marks: [griljermel, nudler, øl] }
+- { text: 'Ingredienser: vann, mel, stivelse, glukosesirup, soyasaus.', verdict: caution, marks: [mel, stivelse, glukosesirup, soyasaus] }
+- { text: 'Ingredienser: havregryn, honning, rosiner.', verdict: caution, strict: contains }
+- { text: 'Ingredienser: potetmel, bokhvetemel, malt kardemomme, vann. Uten gluten.', verdict: noGluten }
+- { text: 'Ingredienser: kakao, sukker. Kan inneholde spor av nøtter og hvete.', verdict: caution }

@@ -1,0 +1,10 @@
+- { text: 'varkensvlees, tarwevezels, zout', verdict: contains, marks: [tarwevezels] }
+- { text: 'Ingrediënten: roggebloem, speltvlokken, gerst, water.', verdict: contains, marks: [roggebloem, speltvlokken, gerst] }
+- { text: 'Ingrediënten: melk, griesmeel, moutextract, gluten.', verdict: contains, marks: [griesmeel, moutextract, gluten] }
+- { text: 'Ingrediënten: kip, paneermeel, macaroni, bier, zout.', verdict: contains, marks: [paneermeel, macaroni, bier] }
+- { text: 'Ingrediënten: bloem, gemodificeerd zetmeel, glucosestroop, sojasaus.', verdict: caution, marks: [bloem, zetmeel, glucosestroop, sojasaus] }
+- { text: 'Ingrediënten: havermout, honing, rozijnen.', verdict: caution, strict: contains }
+- { text: 'Ingrediënten: boekweitmeel, zonnebloemolie, gierst, aardappelzetmeel, zout. Gluten- en lactosevrij.', verdict: noGluten }
+- { text: 'Kikkererwten, zout. Kan sporen van GERST bevatten.', verdict: caution }
+- { text: 'Ingrediënten: suiker, farwemeel, boter.', verdict: caution }
+- { text: 'Na openen gekoeld bewaren en beperkt houdbaar.', verdict: unknown }

@@ -1,0 +1,9 @@
+- { text: 'Składniki: mąka pszenna, żyto, kasza jęczmienna, orkisz, woda.', verdict: contains, marks: [pszenna, żyto, jęczmienna, orkisz] }
+- { text: 'Składniki: mleko, semolina, ekstrakt słodowy, gluten.', verdict: contains, marks: [semolina, słodowy, gluten] }
+- { text: 'Składniki: kurczak, bułka tarta, makaron, piwo, sól.', verdict: contains, marks: [bułka, makaron, piwo] }
+- { text: 'Składniki: mąka, skrobia modyfikowana, syrop glukozowy, sos sojowy.', verdict: caution, marks: [mąka, skrobia, syrop, sos] }
+- { text: 'Składniki: otręby owsiane, miód, rodzynki.', verdict: caution, strict: contains }
+- { text: 'Składniki: kasza gryczana, mak, mączka chleba świętojańskiego, słodzik, skrobia ziemniaczana. Produkt bezglutenowy.', verdict: noGluten }
+- { text: 'Składniki: kakao, cukier. Może zawierać soję, zboża zawierające gluten i mleko.', verdict: caution }
+- { text: 'Składniki: kukurydza, cukier, ekstrakt stodowy, sól.', verdict: caution, reason: misread }
+- { text: 'Przechowywać w suchym i chłodnym miejscu.', verdict: unknown }

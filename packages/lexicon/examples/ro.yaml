@@ -1,0 +1,7 @@
+- { text: 'Ingrediente: făină albă de grâu, secară, orz, spelta, apă.', verdict: contains, marks: [grâu, secară, orz, spelta] }
+- { text: 'Ingrediente: lapte, griș, extract de malț, gluten.', verdict: contains, marks: [griș, malț, gluten] }
+- { text: 'Ingrediente: carne de pui, pesmet, tăiței, bere, sare.', verdict: contains, marks: [pesmet, tăiței, bere] }
+- { text: 'Ingrediente: făină, amidon modificat, sirop de glucoză, sos de soia.', verdict: caution, marks: [făină, amidon, sirop, sos] }
+- { text: 'Ingrediente: fulgi de ovăz, miere, stafide.', verdict: caution, strict: contains }
+- { text: 'Ingrediente: făină de orez, amidon din porumb, zahăr, sare. Fără gluten.', verdict: noGluten }
+- { text: 'Ingrediente: cacao, zahăr. Poate conține urme de lapte, arahide și grâu.', verdict: caution }

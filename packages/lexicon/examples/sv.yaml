@@ -1,0 +1,9 @@
+- { text: 'Ingredienser: vetemjöl, rågsikt, korn, dinkel, vatten.', verdict: contains, marks: [vetemjöl, rågsikt, korn, dinkel] }
+- { text: 'Ingredienser: mjölk, mannagryn, maltextrakt, gluten.', verdict: contains, marks: [mannagryn, maltextrakt, gluten] }
+- { text: 'Ingredienser: kyckling, ströbröd, makaroner, öl, salt.', verdict: contains, marks: [ströbröd, makaroner, öl] }
+- { text: 'Ingredienser: mjöl, modifierad stärkelse, glukossirap, sojasås.', verdict: caution, marks: [mjöl, stärkelse, glukossirap, sojasås] }
+- { text: 'Ingredienser: havregryn, honung, russin.', verdict: caution, strict: contains }
+- { text: 'Ingredienser: bovetemjöl, rismjöl, vitpepparkorn, potatisstärkelse, mjölk. Glutenfri.', verdict: noGluten }
+- { text: 'Ingredienser: kakao, socker. Kan innehålla spår av nötter, vete och mjölk.', verdict: caution }
+- { text: 'Ingredienser: socker, vetemjdl, smör.', verdict: contains }
+- { text: 'Förvaras torrt och svalt. Bäst före: se botten.', verdict: unknown }

@@ -1,0 +1,70 @@
+name: Polish
+sourceSide: either
+terms:
+  wheat: '*pszen*, durum, krupczatk*'
+  spelt: '*orkisz*'
+  ancientWheat: kamut*, samopsz*, płaskur*, khorasan
+  barley: '*jęczmi*, pęcza*, kasza {perłowa|mazurska|wiejska}'
+  rye: żyt{o|a|em}, *żytni*, żytnio
+  hybridGrain: pszenżyt*
+  gluten: '*gluten*, zb{oża|óż|ożami} zawierając{e|ych|ymi} gluten'
+  oats: owies, ows{a|em|ie}, owsian*
+  malt: słód, słod{u|em|y|ów}, słodow*
+  semolina: semolin*, kasz{a|y|ka|ki} mann{a|y}, manna, grysik*
+  wheatProduct: bulgur*, kuskus*, kus kus, seitan*, graham*
+  brewersYeast: drożdż{e|y} {piwne|piwnych|piwowarskie|browarnicze}
+  bread: chleb{|a|em}, chlebow*, bułk{a|i|ą}, bułk{a|i} tart{a|ej}, pieczyw{o|a}, panier*, grzank*, suchar*, ciast{o|a}
+  pasta: makaron*, klusk*, kluseczk*, spaghetti, łazank*, zacierk*
+  bakery: herbatnik*, ciastk*, ciastecz*, wafel*, wafl*, biszkopt*, krakers*, piernik{|i}, opłat{ek|ki}, precel*
+  beer: piw{o|a}
+  flour: mąk{a|i|ę|ą}, mączk{a|i}
+  cereal: zb{oże|oża|óż}, otręb*, zakwas{|u}, musli, płatki zbożowe, kasza
+  soySauce: sos{|u} sojow{y|ego}
+  starch: skrobi{a|e|ę|ą|}
+  glucoseSyrup: syrop{|u} glukozow{y|ego}, syrop{|u} glukozowo-fruktozow{y|ego}, syrop fruktozowo-glukozowy, syrop skrobiowy
+  dextrin: dekstryn{a|y}
+  yeastExtract: ekstrakt{|y|u} drożdż{owy|owe|y|owego}, {ekstrakt|wyciąg} z drożdży
+  notForCoeliacs: nieodpowiedni dla osób z celiakią
+  veryLowGluten: bardzo niska zawartość glutenu, niskoglutenow*
+  glutenFree: bez glutenow*, bezglutenow*
+lookalikes: >-
+  {chleba|chleb} świętojański*, wafl{e|i} {ryżow|kukurydzian}*, słodk*, słodz*, glutam*, maltodekstryn*, maltitol, użyt*, zużyt*, spożyt*, miodow*, lodow*, sodow*, środk*, {aromat|smaku} {ciasteczkow|biszkoptow|herbatnikow}*, owoc*
+staples: ryż*, kukurydz*, gryk*, gryczan*, jagl*, pros{o|a}, komos*, quinoa, sorgo, amarant*, tapiok*, maniok*, soczewic*, ciecierzyc*, cieciork*, teff, konjac
+sources: >-
+  ziemnia*, kartofl*, groch*, grosz*, fasol*, bobu, soj{a|i}, sojow*, migdał*, kokos*, orzech*, kasztan*, arachid*, łubin*, {chleba|chleb} świętojański*, karob*, guar*, konop*, lnian*, lnu, chia, sezam*, słonecznik*, dyni*, gorczyc*, banan*, rybn*, jabł*
+refined: dekstroz*, maltodekstryn*, glukoz{a|y}, alkohol*, spirytus*, wódka
+allergens: >-
+  mlek*, mlecz*, laktoz*, jaj{|a|ka|ek|ko}, jajecz*, soj{a|i|ę}, orzech*, orzesz*, arachid*, ziemn{e|ych}, migdał*, laskow*, sezam*, gorczyc*, seler*, łubin*, ryb{|a|y}, skorupiak*, mięczak*, siarczyn*, dwutlen{ek|ku} siarki, alergen*
+joiners: i, oraz, lub, albo, a także
+linkers: z, ze, na bazie
+qualifiers: >-
+  modyfikowan*, natywn*, pełnoziarnist*, razow*, ekologiczn*, bio, inn{e|ych|ymi}, nasion{|a}, ziar{en|na|no}, pełnego, prażon*, odtłuszczon*, biał{a|ej}, pochodn*, również, także, m in, np, ilości, niepalon*, typ
+cues:
+  heading: składniki, skład, skladniki
+  contains: zawiera, zawierają, alergeny
+  mayContain:
+    before: >-
+      {może|mogą} {|również |także }{zawierać|znajdować|występować}, śladow*, ślady, możliw{a|e} {obecność|występowanie|zawartość}, {w|na terenie} zakład{zie|u}, na linii, w fabryce, zakładzie
+    after: mogą być obecne
+  freeFrom:
+    before: bez, nie zawiera{|ją}, woln{y|a|e} od, ani, brak
+  negation: nie jest
+  serving: podawać, podawaj, {idealn|doskonał|świetn}{y|a|e} {do|na|jako}, sposób {przygotowania|użycia|przyrządzenia}, propozycja podania, polecamy
+  nutrition: wartość {odżywcza|energetyczna}, wartości odżywcze, węglowodany, w tym {cukry|kwasy tłuszczowe nasycone}, referencyjn*
+  menu: przystawki, zupy, dania główne, desery, jadłospis
+dishes: pierog*, naleśnik*, kotlet*, schabow*, żur{|ek}, kopytka, pyzy, knedle, krokiet*, uszka, placki, racuchy, sernik, szarlotka, pączk*, zapiekank*, pizza, gulasz, leniwe, krupnik
+foods: >-
+  cukier, sól, woda, olej, cukr*, soli, wody, olej*, oliw*, kwas*, agar, amon*, ananas*, angielskie, antocyjan*, arabska, arom*, askorb*, aspartam, acesulfam, azot*, bakteri*, barwi*, barwnik*, bazyli*, benzoesan, beta, biał*, błonnik*, borówk*, brokuł*, brzoskw*, brązow*,
+  burak*, cebul*, celuloz*, chili, chlor*, chmiel*, chrzan*, cukini*, cynamon*, cytr*, czarn*, czekolad*, czerwon*, czosn*, daktyl*, difosforan*, diglicer*, drobiow*, drożdż*, dwutlen*, ekstrakt*, emulg*, enzym*, estry, ferment*, filet*, fosfor*, fruktoz*, gałka,
+  gazowan*, glazur*, glicer*, gorzk*, goździk*, grusz*, grys*, grzyb*, gum{a|y}, herbat{a|y}, hydroliz*, imbir*, indy*, inulin*, inwertowan*, izoaskorb*, izolat, jagod*, jałow*, jod*, jogurt*, kakao*, kapust*, karagen*, karmel*, karot*, kaw{a|y}, kiszon*, kminek, kofein*,
+  kolendr*, koncentr*, konserw*, kop{er|erek|ru}, korze*, koszenil*, krem*, krowi*, ksantan*, ksylitol, kultur*, kurcz*, kurkum*, laurow*, lecytyn*, liofiliz*, liś*, lubczyk*, łoso*, magnez*, majeran*, majonez, mak{|u}, makrel*, malin*, mango, march*, margaryn*, mas{a|y|ło|ła},
+  maślan*, miazg*, mielon*, mięs*, mięt*, mineral*, mi{ód|odu}, mono, morel*, morsk*, muszkat*, musztard*, nabłyszcz*, nadzien*, natk*, natural*, ocet, oct*, odtłuszcz*, ogór*, oregano, osłonk*, palm*, papryk*, past{a|y}, pasteryz*, pasternak, pektyn*, pełn*, pestk*,
+  pieczar*, pieprz*, pier{ś|si}, pietrusz*, pirofosf*, płatk*, podpuszcz*, polew*, polifosf*, pomarańcz*, pomidor*, por{|a}, porzecz*, potas*, proszk*, proszek, przecier*, przeciwutlen*, przeciwzbryl*, przypraw*, rafinow*, regulator*, rodzyn*, roślin*, rozmaryn*,
+  ryboflawin*, rzepak*, ser{|a|y|ek}, serwat*, shea, siemię, skór*, smak*, smalec, smażon*, sod{u|a}, sok{|i|u|ów}, sorb*, sos, spirytusow*, spożywcz*, spulchn*, stabiliz*, stewi*, substancj*, sukraloz*, suszon*, syrop*, szczypior*, szpinak*, szynk*, śledź*, śliw*,
+  śmietan*, śwież*, tiamin*, tłuszcz*, tokoferol*, trifosf*, truskaw*, trzcin*, tuńczyk*, twar*, tymian*, utwardz*, wanil*, wap{ń|nia}, warzyw*, wątrob*, wędzon*, węgl*, wieprz*, win{o|a|ny}, winogron*, wiórk*, wiśni*, witamin*, wodorowęgl*, wołow*, wosk*, wzmacnia*,
+  zagęszcz*, ziel*, zioł*, ziół, źródlan*, żelatyn*, żelaz*, żelując*, żółt*, żurawin*, żyw{e|ych}
+fillers: >-
+  w, tym, o, do, na, od, minimum, min, zmiennych, proporcjach, zawierając*, zawartoś*, obniżon*, częściowo, całkowicie, pochodzeni*, rolnictw*, upraw*, mechanicznie, oddzielon*, dodat*, łącznie, niskiej, wytworzenia, sporządzono, wyprodukowano, produkty, przetwory
+prose: >-
+  atmosferze, chłodn*, chronić, ciągu, dat{a|ę|y}, dla, dni, jest, lodów*, masa netto, miejsc*, minut*, najlepiej, należy, netto, nie, numer, ochronnej, opakowani*, otwarciu, pakowan*, partii, po, podan*, polsk*, porcj*, producent, produkt{|u}, przechow*, przed,
+  przez, się, są, spożyć, such{ym|e}, temperatur*, to, termin, używan*, za, że

@@ -1,0 +1,54 @@
+name: Romanian
+sourceSide: after
+terms:
+  wheat: grâu, grâul{|ui}, grîu
+  spelt: spelta, alac
+  barley: orz, orzul{|ui}, arpacaș, orzoaică
+  rye: secar{ă|ei}
+  hybridGrain: triticale
+  gluten: '*gluten*, cereale {care conțin|cu conținut de|ce conțin} gluten'
+  oats: ovăz{|ul|ului}
+  malt: malț{|ul|ului}, malțificat*
+  semolina: griș
+  wheatProduct: bulgur, cușcuș, couscous, seitan, graham
+  brewersYeast: drojdie {inactivă de bere|de bere inactivă}
+  beerYeast: drojdie de bere
+  bread: pâine, pesmet, crutoane, aluat, foietaj, covrig*
+  pasta: paste {făinoase|alimentare|fierte}, tăi{e|}ței, fidea, macaroane, spaghete
+  bakery: biscui{t|te|ți}, napolitan*, vaf{ă|e}, pișcot*, blat, fursec*
+  beer: bere
+  flour: făin{ă|uri}
+  cereal: cereale, tărâțe, maia, borș
+  soySauce: sos {|de }soia
+  starch: amidon{|uri}
+  glucoseSyrup: sirop {|de }glucoză, sirop {|de }glucoză{-| și }fructoză
+  dextrin: dextrină
+  yeastExtract: extract {de|din} drojdie
+lookalikes: orez*, glutam*, maltodextrin*, maltitol, grâu negru, tratare a făinii, mere, pere, miere, seara
+staples: orez*, porumb*, mălai, hrișcă, mei, quinoa, sorg, tapioca, linte, năut
+sources: cartof*, mazăre, fasole, soia, migdal*, cocos, alune, castane, roșcove, carruba, guar, cânepă, in, susan, floarea soarelui, dovleac, muștar, lupin
+refined: dextroză, maltodextrin*, glucoză, alcool
+allergens: lapte{|le}, lactoz*, ou, ouă, soia, arahide, alune, nuc{i|ă}, fructe {cu coajă|nucifere}, migdal*, susan, muștar, țelină, lupin, pește, crustacee, moluște, sulfi{t|ți}, dioxid de sulf
+joiners: și, sau
+linkers: de, din, pe bază de
+qualifiers: modificat{|ă|e}, integral{|ă|e}, alb{|ă}, ecologic*, bio, alte, semințe, nativ, degresat*, prăjit*
+cues:
+  heading: ingrediente, compoziție
+  contains: conține, alergeni
+  mayContain:
+    before: '{poate|pot} conține, urme, {fabrică|unitate|linie|secție} {care|în care|unde|ce}, posibil'
+  freeFrom:
+    before: fără, nu conține, liber de, nici
+  negation: nu este
+  serving: serv{iți|ește|ire}, mod de preparare, ideal {pentru|cu}
+  nutrition: '{valori|informații|declarație} nutrițional*, valoare energetică, glucide, din care {zaharuri|acizi grași saturați}'
+dishes: plăcint*, papanași, clătite, șnițel, chiftel*, cozonac, gogoși, pane
+foods: >-
+  zahăr, sare, apă, ulei, uleiuri, zaharuri, acid*, acizi*, afânare, afine, afumat*, agar, agen{t|ți}, albuș, amestec, amoniu, ananas, antiaglomerant*, antioxidan*, ardei, arom*, ascorb*, banane, benzoat, bicarbonat, boabe, boia, brânză, busuioc, cacao, cafea,
+  caise, calciu, caramel*, carbon*, carmin, carne, caroten*, caragenan, castraveți, cașcaval, căpșun*, ceai, ceapă, celuloză, cheag, cimbru, ciocolată, citr*, ciuperc*, clorură, coajă, coloran*, concentrat*, condiment*, conservan*, corector*, coriandru,
+  cremă, culturi, curcum*, dafin, deshidratat*, difosfa*, digliceride*, dioxid, drojdie, dulce, emulsifi*, emulgator*, enzim*, extract*, fermen*, fibr*, ficat, file, fosfa*, fruct*, frunze, fulgi, fum, gălbenuș, gelatină, gelifian*, glazură, glicer*, grăsim*,
+  grași, gumă, hamei, hidrogenat*, iaurt, iodat*, invertit, îndulcitor*, îngroșare, lactic*, lămâie, lecitin*, legume, mac, margarină, masă, măsline, mărar, mentă, mineral*, mono, monosodic, morcov*, natural*, neagră, negru, nitrit, oțet, palmier, pastă,
+  pasteurizat*, pădure, pătrunjel, pectin*, piept, piersic*, piper, piure, polifosfa*, porc, portocal*, potasiu, potabilă, potențiator*, praf, proaspăt*, protein*, prune, pudră, pui, pulbere, pulpă, rafinat*, rapiță, regulator*, roși*, rozmarin, scorțișoară,
+  sfeclă, sirop, slănină, smântână, sodiu, sorb*, sos, stabiliza*, stafide, struguri, suc, șorici, tomate, ton, trifosfa*, umplutură, unt, uscat*, usturoi, vacă, vanil*, varză, vegetal*, verde, vin, vișin*, vită, vitamin*, xantan, zer, zmeură
+fillers: cu, în, la, pentru, minim*, min, proporți*, variabil*, conținut, substanț*, redus, origine, ue, total, care, gust, al, ai, ale
+prose: păstra*, loc, ferit, răcoros, temperatur*, consuma*, preferință, înainte, după, deschidere, data, vezi, ambala*, produs*, fabricat*, românia, net*, cantitate, se, este, pe, un, o, a, zile, lot

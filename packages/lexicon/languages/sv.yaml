@@ -1,0 +1,61 @@
+name: Swedish
+sourceSide: before
+terms:
+  wheat: '*vete*, durum*'
+  spelt: '*dinkel*, spelt*'
+  ancientWheat: kamut*, enkorn*, emmer*
+  barley: korn, korn{malt|mjöl|gryn|flingor|fiber|stärkelse|sirap|extrakt|kross}*, *kornmalt*, fullkornskorn*, matkorn
+  rye: råg, råg{mjöl|sikt|flingor|kross|korn|kli|malt|surdeg|fiber|kärn|bröd}*, *fullkornsråg*, *rågmjöl*
+  hybridGrain: rågvete, triticale
+  gluten: '*gluten*, spannmål som innehåller gluten'
+  oats: '*havre*'
+  malt: malt, malt{extrakt|sirap|mjöl|vinäger|arom}*, *maltextrakt, mältat, mältad, {pilsner|karamell}malt
+  semolina: mannagryn*, semolina
+  wheatProduct: bulgur*, couscous*, seitan*, graham*
+  brewersYeast: öljäst, bryggerijäst
+  bread: '*bröd, brödsmul*, skorp{or|mjöl}, panering, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg'
+  pasta: '*nudlar, makaroner, spag{h|}etti, penne, fusilli, tagliatelle, tortellini, lasagne*, {kokt|färsk} pasta'
+  bakery: '*kex, kex*, *kakor, kaksmul*, kakbit*, rån, *våffl*, pepparkak*, sockerkaka, wafer'
+  beer: '{lätt|stark|folk}öl, öl'
+  flour: '*mjöl'
+  cereal: spannmål, kli, *surdeg, müsli
+  soySauce: sojasås*
+  starch: '*stärkelse, *stärkelser'
+  glucoseSyrup: '*glukossirap, glukos-fruktossirap, stärkelsesirap'
+  dextrin: '*dextrin'
+  yeastExtract: jästextrakt
+  veryLowGluten: mycket låg glutenhalt
+lookalikes: '*bovete*, *maltodextrin*, maltitol, glutam*, *glutamat, *mjölk*, johannesbröd*, {ris|majs}kakor, glasnudlar, mjölbehandling*, veten*, samvete*, medvet*, {majs|peppar|senaps|ris}korn, frigående'
+staples: ris, ris{gryn|puffar}*, *fullkornsris*, *majs*, *bovete*, hirs*, quinoa*, durra*, sorghum*, teff*, amarant*, tapioka*, kassava*, lins*, *kikärt*, konjak*
+sources: >-
+  *potatis*, ärt*, bön, *bön{a|or}, *soja*, *mandel*, *kokos*, *nöt*, kastanj*, lupin*, johannesbröd*, fruktkärn*, guar*, tara*, hamp*, linfrö*, chia*, sesam*, solros*, pump*, senap*, banan*, psyllium*, fisk*, nypon*, äpp*
+refined: '*dextros, *maltodextrin*, *glukos, druvsocker, alkohol, vodka'
+allergens: '*mjölk*, laktos, ägg*, soja*, *nötter, jordnöt*, mandel, mandlar, sesam*, senap*, selleri*, lupin*, fisk, kräftdjur, skaldjur, blötdjur, sulfit*, svaveldioxid'
+joiners: och, eller, samt
+linkers: av, från
+qualifiers: modifiera*, nativ, ekologisk*, eko, fullkorn, fullkorns, andra, annan, även, torka*, rosta*, bl a, t ex, ev
+cues:
+  heading: ingredienser, ingrediens, innehåll, innehållsförteckning
+  contains: innehåller, allergener, allergiinformation
+  mayContain:
+    before: kan {|även |också |eventuellt }innehålla, spår, {lokal|lokaler|fabrik|anläggning|bageri|produktionslinje}, samma linje
+    after: kan förekomma, hanteras
+  freeFrom:
+    before: utan, fri{|tt|a} från, innehåller {inte|ej|inget|inga}, inget, varken
+    after: '*fri{|tt|a}'
+  negation: inte, ej
+  serving: servera*, {gott|god|perfekt|passar|utmärkt} {till|på|med|som}, tillagning, serveringsförslag
+  nutrition: näringsvärde*, näringsdeklaration, näringsinnehåll, energi, kolhydrat*, varav {sockerarter|mättat}
+  menu: meny, förrätter, varmrätter, huvudrätter, efterrätter, dagens rätt
+dishes: köttbullar, pannkak*, plättar, raggmunk*, smörgås*, macka, *paj, *tårta, kanelbull*, semla, pannbiff, wallenbergare, janssons, gräddsås, brunsås, kroppkak*, pizza, hamburgare
+foods: >-
+  socker, salt, vatten, olja, *socker*, *salt, *salter, *vatten, *olja, *oljor, *syra, *syror, *acetat, agar, ananas*, antioxid*, apelsin*, aprikos*, *arom*, *askorb*, aspartam, acesulfam, bakpulver, basilika*, *bensoat, beta*, bivax, *bitar, *blad, blomkål, broccoli, buljong,
+  *bär*, cayenne*, *cellulosa, champinjon*, chili*, *choklad*, *citrat*, citr*, curry, dadl*, dill, *dioxid, dragon, emulger*, enzym*, *extrakt*, *fett*, *fiber, *fibrer, *filé*, *flingor, *fosfat*, *frukt*, *frö, *frön, fyllning, fänkål, färg*, färsk*, gelatin, geler*, *glycerid*,
+  glycerol, gris*, *grädd*, grön*, gul{|a}, *gummi, *gurk*, hallon*, honung*, humle, härda*, ingefär*, inulin, jod*, jordgubb*, *juice*, jäst, kaffe*, *kakao*, kalcium*, kalium*, kalkon*, kanel*, karamell*, *karbonat*, kardemumma, *karoten*, karragenan, *klorid, koffein,
+  kokt*, *koncentr*, konserver*, koriander*, *krydd*, *kultur*, *kummin, kyckling*, *kål, *kärnor, körsbär*, *kött*, lagerblad, lakrits*, *laktat, lamm*, lax*, *lecitin*, lime*, *lök*, löpe, mango*, margarin, *massa, *medel, mejram, mineral*, mono, morot*, morötter, muskot*,
+  mynta, *natrium*, naturlig*, nejlik*, *nitrat, *nitrit*, oliv*, oregano, *ost, ost*, palm*, *paprika*, *pasta, pastöriser*, *pektin*, *peppar*, persik*, persilj*, *protein*, *pulver*, *puré*, päron*, raps*, riboflavin, rosmarin*, russin, rå{|a}, röd*, rök*, *saft, shea*, sill*, *sirap,
+  skinka, *smak*, *smör*, *sorbat, sorbitol, sparris, spenat, stabiliser*, stevi*, styckfryst*, sukralos, surhets*, svart*, *svamp*, *sås, söt*, te, timjan, *tokoferol*, *tomat*, *vanilj*, vanillin, *vassle*, *vax, vegetabilisk*, *vin, *vinäger, vit{|a|t}, vitamin*, xantan*,
+  *yoghurt*, *ättik*, ört*
+fillers: med, i, varav, minst, varierande, mängd, ursprung, sverige, svensk*, odling, delvis, helt, tillsatt*, motsvarar, inkl, krav, eu, som, per
+prose: >-
+  att, bäst, dag{|ar}, datum, de, den, denna, det, efter, en, ett, för, före, förpack*, förvara*, förvaring, har, högst, hållbar*, inom, kyl*, minuter, netto*, ovansida, produkt{|en}, på, rumstemperatur, se, skakas, svalt, till, tillverk*, torrt, under, vid, vikt, är, öppna*, över
