@@ -3,7 +3,7 @@ import type { App } from './app';
 import { drawLabel } from './pictures';
 
 /** Called on each screen and state, once it is showing. */
-export type Visit = (name: string) => Promise<void>;
+type Visit = (name: string) => Promise<void>;
 
 async function onboardingAndSettings(app: App, visit: Visit): Promise<void> {
   const { page } = app;

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactElement } from 'react';
 import { Modal, StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -66,6 +67,7 @@ export function PhotoViewer({ photo, onClose }: { photo: Photo; onClose: () => v
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={photo.label} onRequestClose={onClose}>
+      <StatusBar style="light" />
       <OnDark>
         <View style={styles.viewer} {...{ onKeyDown }}>
           <View

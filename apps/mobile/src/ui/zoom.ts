@@ -10,7 +10,7 @@ export interface Position {
   y: number;
 }
 
-export interface Zoom extends Position {
+interface Zoom extends Position {
   scale: number;
 }
 
