@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
-import { Button, Dialog, EmptyState, Loading, Notice, Screen, space, Text } from '@/ui';
+import { Button, Dialog, EmptyState, Loading, Notice, Screen, space, Text, useLargeText } from '@/ui';
 import { Alarm } from './alarm';
 import { IngredientSection } from './ingredient-section';
 import { PhotoSection } from './photo-section';
@@ -43,6 +43,8 @@ function DraftEditor({ onBack }: { onBack: () => void }): ReactElement {
   const router = useRouter();
   const targetName = useDraft(({ target }) => target?.productName || target?.barcode);
   const hasInput = useDraft(({ text, reading }) => text.trim() !== '' || reading !== null);
+  // In large text, a pinned alarm would leave no room for the rest.
+  const isAlarmPinned = !useLargeText();
   const leave = useLeaveQuestion();
   const { saving, analyse } = useAnalyse((id) =>
     leave.withoutAsking(() => router.dismissTo({ pathname: '/result/[id]', params: { id, fresh: '1' } })),
@@ -57,7 +59,7 @@ function DraftEditor({ onBack }: { onBack: () => void }): ReactElement {
           message={t('common.dictionaryUnavailable.message')}
         />
       )}
-      <Alarm />
+      {isAlarmPinned && <Alarm />}
       <Button label={t('review.analyse')} onPress={analyse} disabled={!hasInput} busy={saving === 'busy'} />
     </>
   );
@@ -65,6 +67,7 @@ function DraftEditor({ onBack }: { onBack: () => void }): ReactElement {
   return (
     <Screen title={t('review.title')} onBack={onBack} footer={footer}>
       <View style={styles.source}>
+        {!isAlarmPinned && <Alarm />}
         {targetName ? (
           <Text variant="label" tone="quiet">
             {t('review.labelFor', { name: targetName })}

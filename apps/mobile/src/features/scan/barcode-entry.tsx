@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { BarcodeOutcome } from '@/core';
 import { useTranslation } from '@/i18n';
-import { Field, IconButton, size, useTheme } from '@/ui';
+import { Field, IconButton, size, useLargeText, useTheme } from '@/ui';
 
 /** Fourteen digits, with a space or a dash after each. */
 const LONGEST_ENTRY = 28;
@@ -15,6 +15,7 @@ interface BarcodeEntryProps {
 export function BarcodeEntry({ onSubmit, busy }: BarcodeEntryProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const isLargeText = useLargeText();
   const [digits, setDigits] = useState('');
   const [isInvalid, setInvalid] = useState(false);
   const canSubmit = digits.trim() !== '' && !busy;
@@ -32,8 +33,8 @@ export function BarcodeEntry({ onSubmit, busy }: BarcodeEntryProps): ReactElemen
     <Field
       label={t('scan.entry.label')}
       hideLabel
-      icon="keypad"
-      placeholder={t('scan.entry.placeholder')}
+      icon={isLargeText ? undefined : 'keypad'}
+      placeholder={isLargeText ? t('scan.modes.barcode') : t('scan.entry.placeholder')}
       value={digits}
       onChangeText={(text) => {
         setDigits(text);

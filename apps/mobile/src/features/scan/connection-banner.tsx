@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useTranslation } from '@/i18n';
 import { useOfflineReadiness } from '@/platform/web-shell';
 import { useServices } from '@/services';
-import { Icon, Notice, size, space, Text, useTheme } from '@/ui';
+import { Icon, Notice, size, space, Text, useLargeText, useTheme } from '@/ui';
 
 const READY_SHOWN_MS = 4_000;
 
@@ -14,6 +14,7 @@ export function ConnectionBanner(): ReactElement {
   const { connection, packs } = useServices();
   const status = useStore(connection, (state) => state.status);
   const hasPacks = useStore(packs.store, (state) => state.packs.some((pack) => pack.installed));
+  const isLargeText = useLargeText();
   const isWhole = useOfflineReadiness().state === 'ready';
 
   useEffect(() => {
@@ -24,7 +25,10 @@ export function ConnectionBanner(): ReactElement {
     if (!isWhole)
       return { title: t('scan.connection.offlineWithoutReader'), message: t('scan.connection.typeInstead') };
     if (hasPacks) return { title: t('scan.connection.offlineWithPacks') };
-    return { title: t('scan.connection.offline'), message: t('scan.connection.savedStillWork') };
+    return {
+      title: t('scan.connection.offline'),
+      message: isLargeText ? undefined : t('scan.connection.savedStillWork'),
+    };
   }
 
   return (

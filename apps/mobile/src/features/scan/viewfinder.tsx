@@ -12,7 +12,7 @@ import { AppState, ScrollView, StyleSheet, View } from 'react-native';
 import type { CameraRead } from '@/core';
 import { useTranslation } from '@/i18n';
 import { Camera, type CameraHandle, useCameraPermission } from '@/platform/camera';
-import { Column, IconButton, Notice, size, space, Text, useTheme } from '@/ui';
+import { Column, IconButton, Notice, size, space, Text, useLargeText, useTheme } from '@/ui';
 import { AimingFrame, type FrameShape } from './aiming-frame';
 import { CameraUnavailable } from './camera-unavailable';
 
@@ -73,6 +73,8 @@ function LivePicture({ cameraRef, shape, hint, notices, onRead, onLiveChange }: 
   const { t } = useTranslation();
   const theme = useTheme();
   const [camera, setCamera] = useState<'starting' | 'failed' | { hasTorch: boolean }>('starting');
+  // Large text would cover the picture, and the mode switch says much the same as the hint.
+  const showsHint = !useLargeText();
   const [isTorchOn, setTorchOn] = useState(false);
 
   const isLive = typeof camera === 'object';
@@ -115,9 +117,11 @@ function LivePicture({ cameraRef, shape, hint, notices, onRead, onLiveChange }: 
             />
           )}
         </View>
-        <Text variant="label" style={[styles.hint, { backgroundColor: theme.scrim }]}>
-          {hint}
-        </Text>
+        {showsHint && (
+          <Text variant="label" style={[styles.hint, { backgroundColor: theme.scrim }]}>
+            {hint}
+          </Text>
+        )}
         <View style={styles.side} />
       </Column>
     </View>
