@@ -114,9 +114,31 @@ async function labelPhoto(app: App, visit: Visit): Promise<void> {
   await visit('explanation');
 }
 
+async function eatingOut(app: App, visit: Visit): Promise<void> {
+  await app.onboard();
+  await app.openTab('Eating out');
+  await app.button(/^Language of the card/).click();
+  await visit('card languages');
+  await app.page.getByRole('radio', { name: /^Arabic/ }).click();
+  await visit('eating out');
+  await app.button('Show the dining card').click();
+  await visit('dining card');
+  await app.button('Back').click();
+  await app.button('Check a menu').click();
+  await app.page
+    .getByRole('textbox', { name: 'Menu text' })
+    .fill('Soup with rye bread 6\nTiramisu 5\nGrilled trout 14');
+  await expect(app.text('Names gluten')).toBeVisible();
+  await visit('menu check');
+  await app.button('Photograph the menu').click();
+  await expect(app.liveCamera).toBeVisible();
+  await visit('menu camera');
+}
+
 /** Between them, these walk a fresh install through every screen. */
 export const TOURS = {
   'onboarding and settings': onboardingAndSettings,
   'results and history': resultsAndHistory,
   'a label photo': labelPhoto,
+  'eating out': eatingOut,
 };

@@ -35,6 +35,8 @@ export interface Settings {
   mode: Mode;
   /** ISO 639-1, or null to follow the device. */
   uiLanguage: string | null;
+  /** The dining card's language tag, or null for the interface's language. */
+  cardLanguage: string | null;
   onboarded: boolean;
   haptics: boolean;
 }

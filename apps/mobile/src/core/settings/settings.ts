@@ -14,6 +14,7 @@ const StoredSettings = v.looseObject({
   mode: v.fallback(v.picklist(MODES), 'strict'),
   modeChangedAt: v.fallback(v.nullable(v.pipe(v.string(), v.isoTimestamp())), null),
   uiLanguage: v.fallback(v.nullable(v.string()), null),
+  cardLanguage: v.fallback(v.nullable(v.string()), null),
   onboarded: v.fallback(v.boolean(), false),
   haptics: v.fallback(v.boolean(), true),
 });

@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
-import { CameraScreen } from './camera-screen';
-import { PhotoControls } from './photo-controls';
-import { usePhotoCapture } from './use-photo-capture';
-import { Viewfinder } from './viewfinder';
+import { PhotoScreen } from './photo-screen';
 
 /** The camera, opened from Review text. With `retake`, the new photo replaces all that the draft holds. */
 export function AddPhotoScreen(): ReactElement {
@@ -21,26 +18,19 @@ export function AddPhotoScreen(): ReactElement {
     else router.replace('/review');
   }
 
-  const [cameraRef, capture] = usePhotoCapture((uri) => {
+  function addPhoto(uri: string): void {
     if (isRetake) draft.start(draft.store.getState().target?.id);
     void draft.addPhoto(uri);
     backToReview();
-  });
+  }
 
   const addTitle = continuesList ? t('scan.addPhoto.title') : t('review.photos.addFirst');
   return (
-    <CameraScreen
+    <PhotoScreen
       title={isRetake ? t('scan.addPhoto.retakeTitle') : addTitle}
+      hint={continuesList ? t('scan.addPhoto.hint') : t('scan.hints.photo')}
+      onPhoto={addPhoto}
       onBack={backToReview}
-      controls={<PhotoControls capture={capture} />}
-    >
-      <Viewfinder
-        cameraRef={cameraRef}
-        shape="photo"
-        hint={continuesList ? t('scan.addPhoto.hint') : t('scan.hints.photo')}
-        problem={capture.problem}
-        onLiveChange={capture.setCameraLive}
-      />
-    </CameraScreen>
+    />
   );
 }

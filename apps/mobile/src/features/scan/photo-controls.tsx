@@ -10,16 +10,18 @@ interface PhotoControlsProps {
   capture: PhotoCapture;
   /** Offers typing in place of a photo. */
   onType?: () => void;
+  /** For a photo of something other than ingredients. */
+  shutterLabel?: string;
 }
 
-export function PhotoControls({ capture, onType }: PhotoControlsProps): ReactElement {
+export function PhotoControls({ capture, onType, shutterLabel }: PhotoControlsProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   return (
     <View style={styles.row}>
       <SideButton icon="image" label={t('scan.choosePhoto')} onPress={capture.choose} />
       <Touchable
-        aria-label={t('scan.shutter')}
+        aria-label={shutterLabel ?? t('scan.shutter')}
         aria-busy={capture.isBusy}
         onPress={capture.take}
         disabled={!capture.isCameraLive}

@@ -1,6 +1,7 @@
 import '@formatjs/intl-pluralrules/locale-data/en';
 import { appFrame } from './app-frame';
 import { common } from './common';
+import { dining } from './dining';
 import { doubts } from './doubts';
 import { conceptNotes, concepts, findings, localCatches, rules } from './findings';
 import { history } from './history';
@@ -21,6 +22,7 @@ export const messages = {
   common,
   conceptNotes,
   concepts,
+  dining,
   doubts,
   findings,
   history,

@@ -23,9 +23,9 @@ export const review = {
     tooManyBytes: { title: 'This file is too large', message: 'Use one of at most {{megabytes, number}} MB.' },
     readerUnavailable: {
       title: 'The text reader has not been downloaded yet',
-      message: 'Connect to the internet once, or type the ingredients.',
+      message: 'Connect to the internet once, or type the text.',
     },
-    readerFailed: { title: 'This photo could not be read', message: 'Retake it, or type the ingredients.' },
+    readerFailed: { title: 'This photo could not be read', message: 'Retake it, or type the text.' },
     tooManyPhotos: { title: 'This scan has all the photos it can hold', message: 'Remove one to add another.' },
   },
 

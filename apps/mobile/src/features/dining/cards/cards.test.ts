@@ -1,0 +1,34 @@
+import { createEngine, MODES } from '@gluten/engine';
+import { lexicon } from '@gluten/lexicon';
+import { expect, it } from 'vitest';
+import { languageNames } from '@/i18n/messages/en/language-names';
+import { cardLines, CARDS, findCard, languageOf } from '.';
+
+const engine = createEngine(lexicon);
+const conceptsIn = (text: string, language: string) =>
+  engine.analyse({ text, languageHints: [language] }, 'strict').matches.map((match) => match.concept);
+
+it('has a card and a name for each of the 36 languages', () => {
+  const languages = [...new Set(CARDS.map(languageOf))].sort();
+  expect(languages).toHaveLength(36);
+  expect(languages).toEqual(Object.keys(languageNames).sort());
+  expect(languages).toEqual(expect.arrayContaining([...engine.languages]));
+});
+
+it('never repeats a line, within a card or from another', () => {
+  const lines = CARDS.flatMap((card) => [card.grains, card.hiddenSources, card.crossContact, card.question]);
+  expect(new Set(lines).size).toBe(lines.length);
+  for (const card of CARDS) expect(new Set(MODES.flatMap((mode) => cardLines(card, mode))).size).toBe(7);
+});
+
+// The cards and the word lists were written apart, so each checks the other.
+it.each(CARDS.filter((card) => engine.languages.includes(languageOf(card))))('$tag names the grains', (card) => {
+  const language = languageOf(card);
+  expect(conceptsIn(card.grains, language)).toEqual(expect.arrayContaining(['wheat', 'barley', 'rye']));
+  expect(conceptsIn(card.oats.strict, language)).toContain('oats');
+});
+
+it('falls back to the next language, and then to English', () => {
+  expect(findCard(null, 'de').tag).toBe('de');
+  expect(findCard('xx').tag).toBe('en');
+});

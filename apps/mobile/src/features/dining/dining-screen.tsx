@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { Button, Screen, Section, size, space, Text, useTheme } from '@/ui';
+import { CardLanguageRow } from './card-language-row';
+import { CardLine } from './card-line';
+import { Questions } from './questions';
+
+export function DiningScreen(): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return (
+    <Screen
+      title={t('dining.title')}
+      footer={<Button label={t('dining.card.show')} icon="card" onPress={() => router.push('/dining-card')} />}
+      inTabs
+    >
+      <Section title={t('dining.card.title')}>
+        <View style={styles.body}>
+          <Text tone="quiet">{t('dining.card.intro')}</Text>
+          <View style={[styles.preview, { backgroundColor: theme.raised }]}>
+            <CardLine index={0} />
+          </View>
+          <CardLanguageRow />
+        </View>
+      </Section>
+      <Section title={t('dining.menu.title')}>
+        <View style={styles.body}>
+          <Text tone="quiet">{t('dining.menu.intro')}</Text>
+          <Button label={t('dining.menu.open')} icon="list" variant="secondary" onPress={() => router.push('/menu')} />
+        </View>
+      </Section>
+      <Questions />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.md },
+  preview: { padding: space.lg, borderRadius: size.radius },
+});
