@@ -1,0 +1,1 @@
+export { DiningScreen as default } from '@/features/dining/dining-screen';
