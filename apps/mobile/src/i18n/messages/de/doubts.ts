@@ -1,0 +1,109 @@
+import type { Translation } from '../../translation';
+
+export const doubts: Translation<'doubts'> = {
+  noText: { reason: 'Keine Zutaten zum Prüfen', advice: 'Fotografiere die Zutatenliste oder tippe sie ein.' },
+  tooShort: {
+    reason: 'Zu wenig Text für ein Ergebnis',
+    advice: 'Fotografiere die ganze Zutatenliste oder tippe sie ein.',
+  },
+  tooLong: { reason: 'Dieser Text ist zu lang zum Prüfen', advice: 'Behalte nur die Zutatenliste und prüfe erneut.' },
+  notAList: {
+    reason: 'Das sieht nicht nach einer Zutatenliste aus',
+    advice: 'Suche die Zutaten auf der Packung und fotografiere sie.',
+  },
+  menu: {
+    reason: 'Das sieht nach einer Speisekarte aus',
+    advice: 'Eine Speisekarte nennt nicht alle Zutaten. Nutze den Speisekarten-Check unter „Auswärts“.',
+  },
+  nutritionTable: {
+    reason: 'Das ist die Nährwerttabelle',
+    advice: 'Die Zutaten stehen meist daneben. Fotografiere diese.',
+  },
+  cutOff: { reason: 'Die Liste scheint abgeschnitten', advice: 'Fotografiere sie vom ersten bis zum letzten Wort.' },
+  garbled: {
+    reason: 'Zu viele Wörter waren nicht lesbar',
+    advice: 'Mach ein näheres, schärferes Foto oder korrigiere den Text.',
+  },
+  unknownLanguage: {
+    reason: 'Die App kennt diese Sprache nicht',
+    advice: 'Suche auf der Packung die Zutaten in einer anderen Sprache.',
+  },
+  runsOffFrame: {
+    reason: 'Die Liste ragt aus dem Foto',
+    advice: 'Geh weiter weg, bis alles hineinpasst, oder füge ein Foto hinzu.',
+  },
+  wrapsRoundPack: {
+    reason: 'Die Liste läuft um die Packung herum',
+    advice: 'Dreh die Packung und füge ein Foto vom Rest hinzu.',
+  },
+  glare: {
+    reason: 'Eine Spiegelung verdeckt einen Teil der Liste',
+    advice: 'Kippe die Packung vom Licht weg und fotografiere erneut.',
+  },
+  blurred: {
+    reason: 'Ein Teil der Liste ist unscharf',
+    advice: 'Geh näher heran, halte still und fotografiere erneut.',
+  },
+  unsupportedScript: {
+    reason: 'Diese Schrift lässt sich nicht vom Foto lesen',
+    advice: 'Tippe die Zutaten ein, füge sie ein oder suche eine andere Sprache auf der Packung.',
+  },
+  photosDoNotJoin: {
+    reason: 'Die Fotos überlappen sich nicht',
+    advice: 'Dazwischen fehlt vielleicht etwas. Füge ein Foto der Lücke hinzu.',
+  },
+  notFound: {
+    reason: 'Produkt nicht gefunden',
+    advice: 'Fotografiere die Zutaten. Die App merkt sie sich für diesen Barcode.',
+  },
+  couldNotAsk: { reason: 'Produktdatenbank nicht erreichbar', advice: 'Fotografiere die Zutaten. Das geht ohne Netz.' },
+  busy: { reason: 'Suche ausgelastet, versuche ein Etikettfoto', advice: 'Oder warte kurz und suche erneut.' },
+  badReply: {
+    reason: 'Die Produktdatenbank gab keine brauchbare Antwort',
+    advice: 'Dieses WLAN verlangt vielleicht eine Anmeldung. Ein Etikettfoto geht auch ohne.',
+  },
+  noCatalogue: {
+    reason: 'Diese App hat keine Produktdatenbank',
+    advice: 'Fotografiere die Zutaten. Die App merkt sie sich für diesen Barcode.',
+  },
+  shopCode: {
+    reason: 'Das ist ein ladeneigener Barcode',
+    advice: 'Er bedeutet in jedem Laden etwas anderes. Fotografiere die Zutaten.',
+  },
+  weightCode: {
+    reason: 'Das ist ein Preis- oder Waagenetikett',
+    advice: 'Es sagt nicht, um welches Lebensmittel es geht. Fotografiere die Zutaten oder frag an der Theke.',
+  },
+  notFood: {
+    reason: 'Dieser Barcode gehört zu einem Buch oder einer Zeitschrift',
+    advice: 'Falls es ein Lebensmittel ist, fotografiere die Zutaten.',
+  },
+  noIngredients: {
+    reason: 'Produkt gefunden, aber ohne Zutaten',
+    advice: 'Fotografiere die Zutaten. Die App merkt sie sich für diesen Barcode.',
+  },
+  oldRecord: {
+    reason: 'Dieser Eintrag ist über zwei Jahre alt',
+    advice: 'Die Rezeptur kann sich geändert haben. Fotografiere die Zutaten.',
+  },
+  undatedRecord: {
+    reason: 'Dieser Eintrag hat kein Datum',
+    advice: 'Die Rezeptur kann sich geändert haben. Fotografiere die Zutaten.',
+  },
+  truncatedRecord: {
+    reason: 'Die Liste im Eintrag ist unvollständig',
+    advice: 'Fotografiere die ganze Liste auf der Packung.',
+  },
+  unconfirmedShopCode: {
+    reason: 'Andere Produkte haben denselben Barcode',
+    advice: 'Prüfe, ob es das Produkt in deiner Hand ist.',
+  },
+  oldLabel: {
+    reason: 'Dein gespeichertes Etikett ist über zwei Jahre alt',
+    advice: 'Die Rezeptur kann sich geändert haben. Fotografiere die Zutaten erneut.',
+  },
+  otherProduct: {
+    reason: 'Der Eintrag gehört zu einem anderen Produkt',
+    advice: 'Fotografiere die Zutaten des Produkts in deiner Hand.',
+  },
+};

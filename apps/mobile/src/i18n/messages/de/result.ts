@@ -1,0 +1,78 @@
+import type { Translation } from '../../translation';
+
+export const result: Translation<'result'> = {
+  title: 'Ergebnis',
+  checking: 'Zutaten werden geprüft…',
+  gone: { title: 'Dieser Scan ist nicht mehr da', message: 'Er wurde vielleicht gelöscht.' },
+  scanNext: 'Weiter scannen',
+  photograph: 'Zutaten fotografieren',
+  addPhoto: 'Foto ergänzen oder Text korrigieren',
+  lookUpAgain: 'Erneut suchen',
+  stillNoAnswer: 'Noch immer keine Antwort der Produktdatenbank',
+  star: 'Als Favorit markieren',
+  notSaved: {
+    title: 'Dieser Scan wurde nicht gespeichert',
+    message: 'Das Ergebnis gilt, ist aber weg, wenn du die App schließt. Vielleicht ist der Speicher voll.',
+  },
+  worsened: { title: 'Dieses Ergebnis hat sich verschlechtert', message: 'Beim letzten Mal lautete es „{{verdict}}“.' },
+  claimConflict: {
+    title: 'Die Packung widerspricht sich',
+    message: 'Sie sagt glutenfrei, nennt aber auch eine glutenhaltige Zutat. Richte dich nach der Zutat.',
+  },
+  labelSetAside: {
+    title: 'Dein Etikett ergab keine Antwort',
+    message: 'Die Warnung aus dem Produkteintrag gilt weiter, daher stehen hier dessen Zutaten.',
+  },
+  recipeChanged: {
+    title: 'Die Rezeptur hat sich geändert',
+    message: 'Bemerkt am {{date}}. Dieses Ergebnis gilt für die neue Liste.',
+    show: 'Frühere Liste zeigen',
+    earlier: 'Frühere Zutaten',
+  },
+  shopCode: {
+    named: 'Ist das {{name}}?',
+    unnamed: 'Ist das das Produkt, das du schon gespeichert hast?',
+    yes: 'Ja',
+    no: 'Nein',
+  },
+  ingredients: 'Das steht auf dem Etikett',
+  photo: 'Etikettfoto {{number, number}}',
+  groups: {
+    ingredients: 'In den Zutaten gefunden',
+    traces: 'Kann enthalten',
+    warnings: 'Weitere Warnungen',
+    claims: 'Angaben der Packung',
+  },
+  origins: {
+    allergens: 'Aus den Allergenen im Produkteintrag',
+    traces: 'Aus den Spuren im Produkteintrag',
+    surroundingText: 'Steht außerhalb der Liste',
+  },
+  explanation: { action: 'Was tun?', local: 'Gut zu wissen' },
+  about: 'Zu diesem Ergebnis',
+  source: 'Quelle',
+  recordDate: 'Eintrag vom',
+  fetched: 'Abgerufen',
+  labelDate: 'Etikett gelesen',
+  noDate: 'Ohne Datum',
+  scanned: 'Gescannt',
+  actions: 'Diesen Scan ändern',
+  editDetails: 'Name und Notizen',
+  editText: 'Text bearbeiten',
+  typeText: 'Zutaten eintippen',
+  retake: 'Neu fotografieren',
+  correctWithPhoto: 'Mit einem Foto korrigieren',
+  removeWarnings: {
+    action: 'Zusätzliche Warnungen entfernen',
+    title: 'Diese Warnungen entfernen?',
+    message:
+      'Sie stammen aus dem Produkteintrag oder aus Text außerhalb der Liste. Entferne sie nur, wenn du geprüft hast, dass sie für diese Packung nicht gelten.',
+    confirm: 'Geprüft, entfernen',
+  },
+  details: {
+    name: 'Produktname',
+    notes: 'Notizen',
+    discardQuestion: 'Deine Änderungen sind noch nicht gespeichert.',
+    discard: 'Änderungen verwerfen',
+  },
+};
