@@ -16,28 +16,36 @@ terms:
   bread: >-
     *brot, *brote, brot{krum|würfel|brösel|chips|stück}*, *brötchen*, *brösel, *semmel*, paniermehl*, panade, *panierung, paniert*, *zwieback*, croûton*, toast, baguette*,
     *brezel*, panko, mehlschwitze, {blätter|mürbe|mürb|hefe|pizza|back|bier|strudel|nudel|filo}teig*, teig
-  pasta: '*nudel, *nudeln, *teigwaren, *spätzle, spaghetti, makkaroni, penne, fusilli, tagliatelle, tortellini, ravioli, lasagne*, maultasche*, gnocchi, knöpfle'
+  pasta: >-
+    *nudel, *nudeln, *teigwaren, *spätzle, spaghetti, makkaroni, penne, fusilli, tagliatelle, tortellini, ravioli,
+    lasagne*, maultasche*, gnocchi, knöpfle, *teigware, pasta
   bakery: '*keks*, *waffel*, *biskuit*, *gebäck*, *kuchen, *oblate*, spekulatius*, cookie*, cracker*, kräcker*, brownie*, amarettini, printen'
   beer: '*bier, pils, pilsener'
   flour: '*mehl, *mehle'
   cereal: '*getreide, getreide{flocken|erzeugnis|crispies|extrudat|mischung}*, cerealien, zerealien, *kleie, *sauerteig*, vollkornschrot, müsli, tortilla*'
   soySauce: '*soja{sauce|soße}*, soja {sauce|soße}, shoyu, teriyaki*'
-  starch: '*stärke, *stärken'
+  starch: >-
+    *stärke, *stärken, *stärkemehl
   glucoseSyrup: '*glu{k|c}osesirup*, *glu{k|c}ose-fru{k|c}tose-sirup, *fru{k|c}tose-glu{k|c}ose-sirup, stärkesirup'
-  dextrin: '*dextrin, *dextrine'
+  dextrin: dextrin{|e}
   yeastExtract: '*hefeextrakt*, hefeautolysat'
   notForCoeliacs: nicht {|geeignet }{für|bei} {|menschen mit |personen mit }zöliakie*
   veryLowGluten: sehr geringer glutengehalt, glutenarm*, glutenreduziert*
   glutenFree: '{bei|für menschen mit} glutenunverträglichkeit'
 lookalikes: >-
-  *buchweizen*, *schmalz*, schäfer*, *dunkel*, winkel*, *rogen, erste{|r|n|s}, heizen, reizen, beizen, mahlzeit, glutam*, *glutamat*, guten, gluco{n|no}*, *maltodextrin*, malto dextrin,
-  cyclodextrin, maltit*, {reis|mais}waffel*, glasnudel{|n}, {ingwer|wurzel}bier, {johannis|affen}brot*, {press|öl}kuchen, lebkuchengewürz*, spekulatiusgewürz*, {keks|waffel|kuchen|biskuit}{aroma|geschmack},
-  {zucker|kakao|mandel|haselnuss}grieß, {geschmacks|schärfe|röst|kaffee}stärke, mehlbehandlung*, freiland*, *walze*, hafen, käfer
+  *buchweizen*, *schmalz*, schäfer*, *dunkel*, winkel*, *rogen, erste{|r|n|s}, heizen, reizen, beizen, mahlzeit,
+  glutam*, *glutamat*, guten, gluco{n|no}*, *maltodextrin*, malto dextrin, cyclodextrin, maltit*, {reis|mais}waffel*,
+  glasnudel{|n}, {ingwer|wurzel}bier, {johannis|affen}brot*, {press|öl}kuchen, lebkuchengewürz*, spekulatiusgewürz*,
+  {keks|waffel|kuchen|biskuit}{aroma|geschmack}, {zucker|kakao|mandel|haselnuss}grieß,
+  {geschmacks|schärfe|röst|kaffee}stärke, mehlbehandlung*, freiland*, *walze*, hafen, käfer, *gebacken*, *kernmehl,
+  *lagerste*, seetang*, seite{|n}, seiten*, bulgari*, {erdbeer|himbeer|frucht}grieß, ofengebacken*, johannesbrot*
 staples: >-
   *reis*, *mais*, *buchweizen*, *hirse*, *quinoa*, sorghum*, teff*, *amarant*, *tapioka*, *maniok*, *linsen*, *kichererbse*, konjak*, mungo*, sago*, pfeilwurzel*, polenta, cassava*
 sources: >-
-  *kartoffel*, *erbse*, *bohne*, *soja*, *mandel*, *kokos*, *nuss*, nüsse{|n}, *kastanie*, marone*, *lupine*, *johannisbrot*, carob*, guar*, tara, tarakern*, hanf*, lein*, *leinsa*, chia*, sesam*,
-  *sonnenblume*, kürbis*, *senf*, banane*, trauben*, flohsamen*, fisch*, *pilz*, apfel*, erdmandel*, raps*, zwiebel*, rüben*, kakao*, mohn*, bambus*, hagebutte*
+  *kartoffel*, *erbse*, *bohne*, *soja*, *mandel*, *kokos*, *nuss*, nüsse{|n}, *kastanie*, marone*, *lupine*,
+  *johannisbrot*, carob*, guar*, tara, tarakern*, hanf*, lein*, *leinsa*, chia*, sesam*, *sonnenblume*, kürbis*, *senf*,
+  banane*, trauben*, flohsamen*, fisch*, *pilz*, apfel*, erdmandel*, raps*, zwiebel*, rüben*, kakao*, mohn*, bambus*,
+  hagebutte*, johannesbrot*
 refined: '*dextrose, *maltodextrin*, *glu{k|c}ose, traubenzucker, *alkohol, *destillat, wodka, whisky, *branntwein'
 allergens: >-
   *milch*, la{k|c}tose*, eier*, ei, *eiern, hühnerei*, soja*, *nüsse{|n}, *nuss, schalenfrucht*, schalenfrücht*, erdnu*, mandel{|n}, pistazie{|n}, cashew*, sesam*, senf*, sellerie*, lupine{|n}, fisch{|e|en},
@@ -66,26 +74,55 @@ dishes: >-
   *schnitzel, *knödel, *klöße, frikadelle*, bulette*, fleischpflanzerl, *strudel, *torte, kaiserschmarrn, palatschinken, döner, pizza, burger, cordon bleu, backfisch, kroketten,
   rahmsoße, bratensoße, jägersoße, gulasch, sauerbraten, kartoffelpuffer, backhendl, currywurst, leberkäse
 foods: >-
-  zucker, salz, wasser, öl, *zucker*, *salz*, *wasser*, *öl, *öle, korn, *säure*, *acetat*, acerola*, acesulfam, agar, agave*, alge{|n}, alginat, ammonium*, ananas*, anis, anthocyan*, antioxid*, *äpfel, aprikose*, *aroma*, *aromen,
-  aronia*, artischocke*, ascorb*, *ascorbat, aspartam, aubergine*, backpulver, *triebmittel, *bakterien*, baldrian, balsam*, bärlauch, basilikum*, *beere*, *benzoat, beta, bienen*, biotin, *birne*, bitter*, *blatt, *blätter,
-  blumenkohl, *blüte*, bockshornklee*, bourbon*, braun*, brennnessel*, bro{kk|cc}oli*, *brühe, *brust*, *butter*, calcium*, *carbonat*, carnauba*, *carotin*, carrageen, cayenne*, *cellulose, champignon*, chili*,
-  *chlorid, chlorophyll*, citr*, *citrat*, cranberr*, *creme*, cumin, curcum*, curry*, cyclamat, *darm, dattel*, dill*, *dioxid, *eigelb*, eisen*, *eiweiß*, *vollei*, emmentaler, emulgator*, ente{|n}, entrahmt*, enzym*,
-  *erzeugnis*, *essig*, *ester, estragon, *extrakt*, farbstoff*, färbend*, *faser*, feige*, fenchel*, ferment*, *fett*, *feuchthalte*, *filet*, *fleisch*, *flocken, forelle*, frisch*, *frucht*, *früchte*, fru{k|c}tose*, *füllung,
-  garnele*, *gehärtet*, gelatine, *gelatine, geliermittel, gellan, *gemüse*, gekocht*, geräuchert*, *geschmack*, gesalzen*, gezuckert*, *gewürz*, *glasur, *glycerid*, glycerin, *glycosid*, gouda, granat*, grapefruit*, grün{|e|er|es},
-  gummi*, arabicum, *gurke*, hähnchen*, *hefe, hering*, hibiskus*, holunder*, *honig*, *hopfen*, huhn, hühner*, hydroly*, ingwer*, inulin, *jodat, jodiert*, *joghurt*, *kaffee*, kalb*, kalium*, kamille*, kapern, karamell*, kardamom,
-  karmin, karotte*, *käse*, kerbel, *kern, *kerne, *kirsch*, knoblauch*, koffein, *kohl, kohlen*, kondens*, konservierung*, *konzentr*, koriander*, *körner, *kraut, *kräuter*, *krokant, *kultur*, *kümmel, kurkum*, *kuvertüre, lab,
-  labaustauschstoff, lachs*, *la{c|k}tat, lamm*, lauch*, *leber, *le{c|z}ithin*, liebstöckel*, likör, limette*, lorbeer*, macis, mager*, magnesium*, majoran, mandarine*, mango*, maracuja*, margarine, *mark, marzipan*, *masse,
-  mayonnaise, meerrettich, melisse, mikrobiell*, mineral*, *minze*, *mischung, *mittel, *möhre*, *molke*, mono, *most, mozzarella, muskat*, *natrium*, natron, natürlich*, nelke*, niacin, *nitrat, *nitrit*, *nougat*, olive*,
-  orange*, oregano, *oxid, palm*, *paprika*, passionsfrucht*, *paste, pasteurisiert*, pastinake*, *pektin*, peperoni, petersilie*, *pfeffer*, pfirsich*, pflanz*, pflaume*, phenylalanin*, *phosphat*, piment, porree, *protein*,
-  *pulver*, *püree, pute{|n}, *quark*, *rahm*, *rauch, *regulator*, rhabarber*, riboflavin, *rind*, roh{|e|er|es}, rohr*, rooibos, rosine*, rosmarin*, rot{|e|er|es}, rote bete, rum, *saat, *saaten, saccharin, *saft*, *säfte, *sahne*,
-  salat*, salbei, *samen, sardelle*, *sauce, sauer*, säuerung*, *schale*, schellack, *schinken*, *schmelz*, schnittlauch, *schoko*, *schote*, schwarte*, schwarz*, schwein*, shea*, *sirup*, *sorbat, sorbit*, *soße, spargel*, *speck, speise*,
-  spinat*, spirulina*, stabilisator*, stevi*, *stoff, *stoffe, *stück*, sucralose, *sulfat, sultanine*, süß*, taurin, *tee, thiamin*, thunfisch*, thymian, *tocopherol*, tofu, *tomate*, trennmittel, trocken*, überzug*, *vanill*,
-  verdickung*, *verstärker, vitamin*, wacholder*, *wachs, *wein, weiß{|e|er|es}, *wurst*, *wurzel*, *würze, xanthan, xylit, *zimt*, *zitron*, zink*, *zubereitung, zucchini, *zwiebel*
+  zucker, salz, wasser, öl, *zucker*, *salz*, *wasser*, *öl, *öle, korn, *säure*, *acetat*, acerola*, acesulfam, agar,
+  agave*, alge{|n}, alginat, ammonium*, ananas*, anis, anthocyan*, antioxid*, *äpfel, aprikose*, *aroma*, *aromen,
+  aronia*, artischocke*, ascorb*, *ascorbat, aspartam, aubergine*, backpulver, *triebmittel, *bakterien*, baldrian,
+  balsam*, bärlauch, basilikum*, *beere*, *benzoat, beta, bienen*, biotin, *birne*, bitter*, *blatt, *blätter,
+  blumenkohl, *blüte*, bockshornklee*, bourbon*, braun*, brennnessel*, bro{kk|cc}oli*, *brühe, *brust*, *butter*,
+  calcium*, *carbonat*, carnauba*, *carotin*, carrageen, cayenne*, *cellulose, champignon*, chili*, *chlorid,
+  chlorophyll*, citr*, *citrat*, cranberr*, *creme*, cumin, curcum*, curry*, cyclamat, *darm, dattel*, dill*, *dioxid,
+  *eigelb*, eisen*, *eiweiß*, *vollei*, emmentaler, emulgator*, ente{|n}, entrahmt*, enzym*, *erzeugnis*, *essig*,
+  *ester, estragon, *extrakt*, farbstoff*, färbend*, *faser*, feige*, fenchel*, ferment*, *fett*, *feuchthalte*,
+  *filet*, *fleisch*, *flocken, forelle*, frisch*, *frucht*, *früchte*, fru{k|c}tose*, *füllung, garnele*, *gehärtet*,
+  gelatine, *gelatine, geliermittel, gellan, *gemüse*, gekocht*, geräuchert*, *geschmack*, gesalzen*, gezuckert*,
+  *gewürz*, *glasur, *glycerid*, glycerin, *glycosid*, gouda, granat*, grapefruit*, grün{|e|er|es}, gummi*, arabicum,
+  *gurke*, hähnchen*, *hefe, hering*, hibiskus*, holunder*, *honig*, *hopfen*, huhn, hühner*, hydroly*, ingwer*, inulin,
+  *jodat, jodiert*, *joghurt*, *kaffee*, kalb*, kalium*, kamille*, kapern, karamell*, kardamom, karmin, karotte*,
+  *käse*, kerbel, *kern, *kerne, *kirsch*, knoblauch*, koffein, *kohl, kohlen*, kondens*, konservierung*, *konzentr*,
+  koriander*, *körner, *kraut, *kräuter*, *krokant, *kultur*, *kümmel, kurkum*, *kuvertüre, lab, labaustauschstoff,
+  lachs*, *la{c|k}tat, lamm*, lauch*, *leber, *le{c|z}ithin*, liebstöckel*, likör, limette*, lorbeer*, macis, mager*,
+  magnesium*, majoran, mandarine*, mango*, maracuja*, margarine, *mark, marzipan*, *masse, mayonnaise, meerrettich,
+  melisse, mikrobiell*, mineral*, *minze*, *mischung, *mittel, *möhre*, *molke*, mono, *most, mozzarella, muskat*,
+  *natrium*, natron, natürlich*, nelke*, niacin, *nitrat, *nitrit*, *nougat*, olive*, orange*, oregano, *oxid, palm*,
+  *paprika*, passionsfrucht*, *paste, pasteurisiert*, pastinake*, *pektin*, peperoni, petersilie*, *pfeffer*, pfirsich*,
+  pflanz*, pflaume*, phenylalanin*, *phosphat*, piment, porree, *protein*, *pulver*, *püree, pute{|n}, *quark*, *rahm*,
+  *rauch, *regulator*, rhabarber*, riboflavin, *rind*, roh{|e|er|es}, rohr*, rooibos, rosine*, rosmarin*, rot{|e|er|es},
+  rote bete, rum, *saat, *saaten, saccharin, *saft*, *säfte, *sahne*, salat*, salbei, *samen, sardelle*, *sauce, sauer*,
+  säuerung*, *schale*, schellack, *schinken*, *schmelz*, schnittlauch, *schoko*, *schote*, schwarte*, schwarz*,
+  schwein*, shea*, *sirup*, *sorbat, sorbit*, *soße, spargel*, *speck, speise*, spinat*, spirulina*, stabilisator*,
+  stevi*, *stoff, *stoffe, *stück*, sucralose, *sulfat, sultanine*, süß*, taurin, *tee, thiamin*, thunfisch*, thymian,
+  *tocopherol*, tofu, *tomate*, trennmittel, trocken*, überzug*, *vanill*, verdickung*, *verstärker, vitamin*,
+  wacholder*, *wachs, *wein, weiß{|e|er|es}, *wurst*, *wurzel*, *würze, xanthan, xylit, *zimt*, *zitron*, zink*,
+  *zubereitung, zucchini, *zwiebel*, voll*, hasel*, trink*, *holz*, koch*, fettarm*, reif*, stark, zart*, *beer*,
+  natur*, kreuz*, tierisch*, pantothen*, ziege*, schaf*, kuh*, stein*, festig*, *saitling, lysozym, edel*, schalotte*,
+  pinien*, galgant, gelb*, geflügel*, *kollagen*, traube*, mannit, *getränk*, blut*, *hülle, zitrus*, chinin, kresse,
+  saflor*, raffiniert*, truthahn*, *schimmel*, treibgas, stickstoff, gepufft*, obst*, konfitüre, zichorie*, lavendel,
+  ketchup, krakauer, weinstein, *zellulose, *auszüge, *auszug, eiklar, *raspel*, nicotin*, *granulat, aufguss, gegart*,
+  *scheibe*, guave*, korinthen, mandarin*, kiwi*, melone*, papaya*, quitte*, kapuziner*, spirituose*, salami,
+  mascarpone, ricotta, feta, parmesan, edamer, camembert, kefir, schmand, pute*, hirsch*, makrele*, sardine*, kabeljau*,
+  krabbe*, muschel*, radieschen, rettich*, rucola, wirsing, mangold, safran, kaper*, weingeist*
 fillers: >-
-  mit, in, im, mindestens, mind, min, veränderlich*, gewichtsanteil*, anteil*, teilweise, ganz, extra, kontrolliert*, biologisch*, ökologisch*, anbau, landwirtschaft, herkunft, eu, insgesamt, gesamt*,
-  zusatz, davon, entspricht, je, pro, hergestellt aus, essbar*, wärmebehandelt*, ultrahocherhitzt*, homogenisiert*, gehackt*, geschält*, gerieben*
+  mit, in, im, mindestens, mind, min, veränderlich*, gewichtsanteil*, anteil*, teilweise, ganz, extra, kontrolliert*,
+  biologisch*, ökologisch*, anbau, landwirtschaft, herkunft, eu, insgesamt, gesamt*, zusatz, davon, entspricht, je, pro,
+  hergestellt aus, essbar*, wärmebehandelt*, ultrahocherhitzt*, homogenisiert*, gehackt*, geschält*, gerieben*, einfach,
+  zweifach, doppelt, halb*, teil*, schweiz*, italien*, deutsch*, landbau, fair, gehandelt*, zertifiziert*, bodenhaltung,
+  löslich*, geschnitten*, entsteint*, kalt*, lebensmittel*, gewonnen*, anteil, bestandteile, direkt*
 prose: >-
-  ab, aber, alle, als, am, an, angegeben*, auf, aufbewahr*, aufdruck, bei, beim, bis, bitte, boden, das, datum, deckel, dem, den, der, des, deutschland, die, diese{|s|r|m}, durch, ein, eine{|m|n|r|s}, empfehl*, ende,
-  erhitzen, ernährung, es, etwa, flasche, füllmenge, für, gebrauch, geeignet, gekühlt, geöffnet*, geschützt, gewicht, gmbh, gut, haltbar*, hergestellt, hinweis*, ihr{|e}, innerhalb, ist, kinder*, kochen, kühl*, lager*, lassen,
-  licht*, mehr, minute{|n}, nach, nur, öffnen, packung, portion*, produkt{|e|es}, qualität, rasch, schütteln, schützen, schutzatmosphäre, sehr, sich, sie, siehe, sind, sofort, tag{|e|en}, temperatur*, über, um, unser*, unter,
-  verbrauchen, verpack*, verwend*, verzehr*, vor, wärme, werden, wie, wir, wird, wurde{|n}, zu, zum, zur
+  ab, aber, alle, als, am, an, angegeben*, auf, aufbewahr*, aufdruck, bei, beim, bis, bitte, boden, das, datum, deckel,
+  dem, den, der, des, deutschland, die, diese{|s|r|m}, durch, ein, eine{|m|n|r|s}, empfehl*, ende, erhitzen, ernährung,
+  es, etwa, flasche, füllmenge, für, gebrauch, geeignet, gekühlt, geöffnet*, geschützt, gewicht, gmbh, gut, haltbar*,
+  hergestellt, hinweis*, ihr{|e}, innerhalb, ist, kinder*, kochen, kühl*, lager*, lassen, licht*, mehr, minute{|n},
+  nach, nur, öffnen, packung, portion*, produkt{|e|es}, qualität, rasch, schütteln, schützen, schutzatmosphäre, sehr,
+  sich, sie, siehe, sind, sofort, tag{|e|en}, temperatur*, über, um, unser*, unter, verbrauchen, verpack*, verwend*,
+  verzehr*, vor, wärme, werden, wie, wir, wird, wurde{|n}, zu, zum, zur, kühlschrank, ungeöffnet, durchschnittlich*,
+  übermäßig*, abführend, wirken, info*, inhalt, abtropfgewicht, glas, oben, fragen, täglich, herstell*, gestellt

@@ -30,8 +30,7 @@ terms:
   flour: flour, flours, wholemeal, whole meal
   cereal: >-
     cereal{|s}, bran, sourdough, sour dough, multigrain, mixed grains, whole grains, granola, muesli,
-    tortilla{|s}, crust, cone{|s}, wrapper{|s},
-    hydroly{s|z}ed {vegetable|plant} protein{|s}
+    tortilla{|s}, crust, cone{|s}, wrapper{|s}
   soySauce: soy{|a} sauce{|s}, soy{|a} bean sauce, shoyu, teriyaki, hoisin
   starch: '*starch, *starches'
   glucoseSyrup: glucose syrup{|s}, glucose fructose syrup, fructose glucose syrup, liquid glucose
@@ -45,12 +44,13 @@ terms:
 lookalikes: >-
   *buckwheat*, wheatear, cornflour, ginger {beer|ale}, root beer, birch beer, rice cake{|s}, corn cake{|s}, rice paper,
   {cake|cookie|biscuit|brownie|waffle|cookie dough|cake batter|beer|bread} flavo{|u}r{|s|ing|ings|ed}, st john's bread,
-  glass noodle{|s}, cellophane noodle{|s}, {konjac|shirataki|kelp} noodle{|s}, spaghetti squash, {press|seed|yeast} cake,
-  {chocolate|milk|cocoa|cheese} crumb{|s}, {chocolate|cocoa} wafer{s}, {chocolate|sugar} vermicelli, wafer thin,
-  {pasta|spaghetti|pancake} {sauce|syrup|seasoning}, free range, free run, free flow{|ing}, free roaming, free running,
-  glutinous, glutamate, glutamine, glutamic, gluconate, lutein, trace {mineral|element}{|s}, smelt, spent, parley, burley, barkey, malic, dunkel, sugar beet,
-  maltodextrin{|s|e}, malto dextrin{|s|e}, maltitol, maltose, maltol, isomalt{|ulose}, cyclodextrin, single malt,
-  malt whisk{y|ey}, melting, mated, bailey{|s}, flour {treatment|processing} agent{|s}, flour improver{|s}, pine cone{|s}
+  glass noodle{|s}, cellophane noodle{|s}, {konjac|shirataki|kelp} noodle{|s}, spaghetti squash,
+  {press|seed|yeast} cake, {chocolate|milk|cocoa|cheese} crumb{|s}, {chocolate|cocoa} wafer{s},
+  {chocolate|sugar} vermicelli, wafer thin, {pasta|spaghetti|pancake} {sauce|syrup|seasoning}, free range, free run,
+  free flow{|ing}, free roaming, free running, glutinous, glutamate, glutamine, glutamic, gluconate, lutein,
+  trace {mineral|element}{|s}, smelt, spent, parley, burley, barkey, malic, dunkel, sugar beet, maltodextrin{|s|e},
+  malto dextrin{|s|e}, maltitol, maltose, maltol, isomalt{|ulose}, cyclodextrin, single malt, malt whisk{y|ey}, melting,
+  mated, bailey{|s}, flour {treatment|processing} agent{|s}, flour improver{|s}, pine cone{|s}, tomato pasta
 staples: >-
   rice, corn, maize, *buckwheat, millet, quinoa, sorghum, teff, amaranth, tapioca, cassava, manioc, lentil{|s},
   chickpea{|s}, chick pea{|s}, garbanzo{|s}, gram, mung, mung bean{|s}, konjac, sago, arrowroot, polenta, masa, fonio,

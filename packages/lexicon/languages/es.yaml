@@ -21,7 +21,8 @@ terms:
   bakery: galleta{|s}, galletita{|s}, barquillo{|s}, oblea{|s}, bizcocho{|s}, cookie{|s}, brownie, magdalena{|s}, gofre{|s}, wafer
   beer: cerveza{|s}
   flour: harina{|s}
-  cereal: cereal{|es}, salvado, masa madre, muesli, proteína{|s} vegetal{|es} hidrolizada{|s}, cucurucho, afrecho
+  cereal: >-
+    cereal{|es}, salvado, masa madre, muesli, cucurucho, afrecho, pasta
   soySauce: salsa {|de }so{j|y}a, shoyu, teriyaki, sillao
   starch: almid{ón|ones}, fécula{|s}
   glucoseSyrup: '{jarabe|jarabes|sirope} {|de }glucosa, jarabe de glucosa{-| y | y de }fructosa, jarabe de fructosa{-| y }glucosa, glucosa líquida'
@@ -32,13 +33,17 @@ terms:
   glutenFree: >-
     sin tacc, sin t.a.c.c, libre de tacc, apto para {|personas }intolerantes al gluten, {apto|adecuado} para personas con intolerancia al gluten
 lookalikes: >-
-  trigo {sarraceno|serraceno|negro|morisco}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol, maltosa, isomalt*, ciclodextrina, tortitas de {arroz|maíz}, tratamiento de {|la }harina,
-  {sabor|aroma} {|a |de }{galleta|cookie|brownie|bizcocho}, fideos de {chocolate|azúcar|colores}, cebad{o|os}, centro, arena, amena, marina{|s}, trio, trago, cereza{|s},
-  certeza, corteza{|s}, esbelta, espelette, cerveza de jengibre, pan de {higo|higos}, mata
+  trigo {sarraceno|serraceno|negro|morisco}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol,
+  maltosa, isomalt*, ciclodextrina, tortitas de {arroz|maíz}, tratamiento de {|la }harina,
+  {sabor|aroma} {|a |de }{galleta|cookie|brownie|bizcocho}, fideos de {chocolate|azúcar|colores}, cebad{o|os}, centro,
+  arena, amena, marina{|s}, trio, trago, cereza{|s}, certeza, corteza{|s}, esbelta, espelette, cerveza de jengibre,
+  pan de {higo|higos}, mata, pasta{|s} de, en pasta
 staples: arroz, maíz, trigo sarraceno, sarraceno, alforfón, mijo, quin{o|u}a, sorgo, teff, amaranto, tapioca, mandioca, yuca, lenteja{|s}, garbanzo{|s}, konjac, maicena
 sources: >-
-  patata{|s}, papa{|s}, boniato, batata, guisante{|s}, arveja{|s}, chícharo{|s}, haba{|s}, alubia{|s}, frijol{|es}, so{j|y}a, almendra{|s}, coco, avellana{|s}, castaña{|s}, cacahu{e|a}te{|s}, maní, altramuz,
-  algarroba{|s}, garrofín, algarrobo, guar, cáñamo, lino, linaza, chía, sésamo, girasol, calabaza, mostaza, plátano, chufa, psyllium, pescado, legumbres, manzana, uva, remolacha, caña, konjac
+  patata{|s}, papa{|s}, boniato, batata, guisante{|s}, arveja{|s}, chícharo{|s}, haba{|s}, alubia{|s}, frijol{|es},
+  so{j|y}a, almendra{|s}, coco, avellana{|s}, castaña{|s}, cacahu{e|a}te{|s}, maní, altramuz, algarroba{|s}, garrofín,
+  algarrobo, guar, cáñamo, lino, linaza, chía, sésamo, girasol, calabaza, mostaza, plátano, chufa, psyllium, pescado,
+  legumbres, manzana, uva, remolacha, caña, konjac, cacao, tomate, carne, huevo, vainilla, pollo
 refined: dextrosa, maltodextrina{|s}, malto dextrina{|s}, glucosa, alcohol, vodka, whisky, sorbitol, maltitol
 allergens: >-
   leche, lactosa, lácteo{|s}, huevo{|s}, so{j|y}a, frutos {secos|de cáscara|con cáscara}, cacahu{e|a}te{|s}, maní, nuez, nueces, almendra{|s}, avellana{|s}, pistacho{|s}, anacardo{|s}, sésamo, ajonjolí, mostaza,
@@ -67,26 +72,58 @@ dishes: >-
   croqueta{|s}, empanada{|s}, empanadilla{|s}, bocadillo{|s}, bocata, montadito{|s}, tosta{|s}, calamares, a la romana, a la andaluza, fideuá, salmorejo, gazpacho, migas, albóndigas, milanesa, cachopo, flamenquín,
   san jacobo, churros, porras, torrija{|s}, tarta, buñuelo{|s}, pizza, hamburguesa{|s}, burrito{|s}, bechamel, pescaíto, alfajor{|es}
 foods: >-
-  azúcar, sal, agua, aceite{|s}, azúcares, sales, aceituna{|s}, acelga{|s}, acesulfam*, acet*, acidez, acidific*, ácido{|s}, acidul*, aditivo{|s}, agar, agave, agente{|s}, ahumad*, ají, ajo{|s}, albahaca, albaricoque{|s}, albúmina,
-  alcachofa{|s}, alcaparra{|s}, alga{|s}, alginato, almíbar, amarg*, amarill*, amónico, amonio, anchoa{|s}, anhidr*, anís, anti, antiaglomerante{|s}, antioxidante{|s}, antocian*, arábiga, arándano{|s}, aroma{|s}, aromat*, artificial{|es},
-  asad*, ascorb*, aspartam*, atún, aguacate, azafrán, azul, bacalao, bacterias, balsámico, bebida, benzoato, berenjena{|s}, beta, betacaroteno{|s}, bicarbonato{|s}, biotina, blanc{o|a|os|as}, bonito, brandy, brócoli, caballa, cabra, cacao, café, cafeína,
-  calabacín, calamar, calci*, caldo, canela, canola, caramel*, carb{onato|ónico}*, carboximetil*, cardamomo, carmín*, carnauba, carne{|s}, carot*, carragen*, casein*, cáscara, cayena, cebolla{|s}, cebollino, celulosa, cera, cerdo,
-  champiñ*, chile{|s}, chocolate{|s}, chorizo, cilantro, ciruela{|s}, citr*, clara{|s}, clavo{|s}, clor*, coagulante, cobertura, cochinilla, cocid*, col, colágeno, coliflor, color, colorante{|s}, colza, comino, concentrad*, condimento{|s},
-  conserva{dor|nte}*, corrector{|es}, crema, crud*, cuajo, cultivo{|s}, cúrcum*, curad*, curry, dátil{|es}, descremad*, desnatad*, difosfato{|s}, diglicérido{|s}, dióxido, disódico, dulce{|s}, durazno, edulcorante{|s}, emulgente{|s}, emulsi*, endurecedor,
-  eneldo, enter{o|a|os|as}, enzima{|s}, eritorbato, esencia*, espárrago{|s}, especia{|s}, espesante{|s}, espinaca{|s}, estabiliza*, ésteres, estevia, esteviol, extra, extracto{|s}, ferment*, fibra{|s}, filete{|s}, fólico, fosf*, frambuesa{|s}, fresa{|s},
-  fresc*, frit*, fructosa, fruta{|s}, fruto{|s}, frutilla, fundente{|s}, gallina, gamba{|s}, gas, gasifica*, gelatina, gelificante{|s}, gellan, glicer*, glucósido{|s}, goma{|s}, granada, gras{a|as|o|os}, grenetina, grosella{|s}, guanilato, guayaba, guindilla,
-  hidrogen*, hidroliz*, hidroxi*, hierba{|s}, hierbabuena, hierro, hígado, higo{|s}, hinojo, hoja{|s}, hortaliza{|s}, humectante{|s}, humo, ibéric*, inosinato, inulina, invertido, jalapeño{|s}, jamón, jarabe{|s}, jengibre, jerez, jitomate, judía{|s}, jugo{|s},
-  karité, kiwi, lact*, langostino{|s}, laurel, lecitina{|s}, lechuga, levadura{|s}, licor, lima, limón, líquid*, lomo, lúpulo, magnesio, magr*, málico, mandarina, mango, manteca, mantequilla, manzanilla, maracuyá, margarina, masa, materia, mayonesa,
-  mejill{ón|ones}, melaza, melocotón, menta, merluza, metabisulfito, mezcla, miel, mineral{|es}, molid*, mono, monosódico, monoglicérido{|s}, mora{|s}, moreno, moscada, mosto, mozzarella, nabina, naranja{|s}, nata, natamicina, natural{|es}, negr{o|a|os|as}, niacina, nitrato{|s},
-  nitrito{|s}, oleico, oleorresina, oliva{|s}, orégano, oveja, óxido{|s}, paleta, palma, palmiste, panceta, panela, paprika, pasa{|s}, pasteuriza*, pasta{|s}, grano{|s}, pato, pavo, pechuga{|s}, pectina{|s}, pelad*, pepin*, pepitas, pera{|s}, perejil, piel,
-  pimentón, pimienta, pimiento{|s}, piña, piñones, pipas, polidextrosa, polifosfato{|s}, pollo, polvo, potasio, potásico, potenciador{|es}, preparado, proteína{|s}, puerro, pulpa, pulpo, puré, queso{|s}, rallad*, recubrimiento, refinad*, regaliz,
-  regulador{|es}, relleno, remolachas, res, riboflavina, roj{o|a|os|as}, romero, ron, sabor{|es}, saborizante{|s}, sacarina, sacarosa, salmón, salmuera, salsa, sardina{|s}, sec{o|a|os|as}, semidesnatada, seta{|s}, silicio, sirope, sodio, sódico{|s}, sólidos,
-  sorb{ato|ico}, sucralosa, suero, sulfato, tart{árico|rato|razina}, taurina, té, ternera, tiamina, tocino, tocoferol{|es}, tofu, tomate{|s}, tomillo, trifosfato{|s}, tripa, trozo{|s}, trufa, vaca, vacuno, vainill*, vegetal{|es}, verde{|s}, verdura{|s},
-  vinagre, vino, virgen, vitamina{|s}, xantana, xilitol, yema{|s}, yodad*, yodato, yogur{|t}, zanahoria{|s}, zinc, zumo{|s}
+  azúcar, sal, agua, aceite{|s}, azúcares, sales, aceituna{|s}, acelga{|s}, acesulfam*, acet*, acidez, acidific*,
+  ácido{|s}, acidul*, aditivo{|s}, agar, agave, agente{|s}, ahumad*, ají, ajo{|s}, albahaca, albaricoque{|s}, albúmina,
+  alcachofa{|s}, alcaparra{|s}, alga{|s}, alginato, almíbar, amarg*, amarill*, amónico, amonio, anchoa{|s}, anhidr*,
+  anís, anti, antiaglomerante{|s}, antioxidante{|s}, antocian*, arábiga, arándano{|s}, aroma{|s}, aromat*,
+  artificial{|es}, asad*, ascorb*, aspartam*, atún, aguacate, azafrán, azul, bacalao, bacterias, balsámico, bebida,
+  benzoato, berenjena{|s}, beta, betacaroteno{|s}, bicarbonato{|s}, biotina, blanc{o|a|os|as}, bonito, brandy, brócoli,
+  caballa, cabra, cacao, café, cafeína, calabacín, calamar, calci*, caldo, canela, canola, caramel*, carb{onato|ónico}*,
+  carboximetil*, cardamomo, carmín*, carnauba, carne{|s}, carot*, carragen*, casein*, cáscara, cayena, cebolla{|s},
+  cebollino, celulosa, cera, cerdo, champiñ*, chile{|s}, chocolate{|s}, chorizo, cilantro, ciruela{|s}, citr*,
+  clara{|s}, clavo{|s}, clor*, coagulante, cobertura, cochinilla, cocid*, col, colágeno, coliflor, color, colorante{|s},
+  colza, comino, concentrad*, condimento{|s}, conserva{dor|nte}*, corrector{|es}, crema, crud*, cuajo, cultivo{|s},
+  cúrcum*, curad*, curry, dátil{|es}, descremad*, desnatad*, difosfato{|s}, diglicérido{|s}, dióxido, disódico,
+  dulce{|s}, durazno, edulcorante{|s}, emulgente{|s}, emulsi*, endurecedor, eneldo, enter{o|a|os|as}, enzima{|s},
+  eritorbato, esencia*, espárrago{|s}, especia{|s}, espesante{|s}, espinaca{|s}, estabiliza*, ésteres, estevia,
+  esteviol, extra, extracto{|s}, ferment*, fibra{|s}, filete{|s}, fólico, fosf*, frambuesa{|s}, fresa{|s}, fresc*,
+  frit*, fructosa, fruta{|s}, fruto{|s}, frutilla, fundente{|s}, gallina, gamba{|s}, gas, gasifica*, gelatina,
+  gelificante{|s}, gellan, glicer*, glucósido{|s}, goma{|s}, granada, gras{a|as|o|os}, grenetina, grosella{|s},
+  guanilato, guayaba, guindilla, hidrogen*, hidroliz*, hidroxi*, hierba{|s}, hierbabuena, hierro, hígado, higo{|s},
+  hinojo, hoja{|s}, hortaliza{|s}, humectante{|s}, humo, ibéric*, inosinato, inulina, invertido, jalapeño{|s}, jamón,
+  jarabe{|s}, jengibre, jerez, jitomate, judía{|s}, jugo{|s}, karité, kiwi, lact*, langostino{|s}, laurel, lecitina{|s},
+  lechuga, levadura{|s}, licor, lima, limón, líquid*, lomo, lúpulo, magnesio, magr*, málico, mandarina, mango, manteca,
+  mantequilla, manzanilla, maracuyá, margarina, masa, materia, mayonesa, mejill{ón|ones}, melaza, melocotón, menta,
+  merluza, metabisulfito, mezcla, miel, mineral{|es}, molid*, mono, monosódico, monoglicérido{|s}, mora{|s}, moreno,
+  moscada, mosto, mozzarella, nabina, naranja{|s}, nata, natamicina, natural{|es}, negr{o|a|os|as}, niacina,
+  nitrato{|s}, nitrito{|s}, oleico, oleorresina, oliva{|s}, orégano, oveja, óxido{|s}, paleta, palma, palmiste, panceta,
+  panela, paprika, pasa{|s}, pasteuriza*, pastas, grano{|s}, pato, pavo, pechuga{|s}, pectina{|s}, pelad*, pepin*,
+  pepitas, pera{|s}, perejil, piel, pimentón, pimienta, pimiento{|s}, piña, piñones, pipas, polidextrosa,
+  polifosfato{|s}, pollo, polvo, potasio, potásico, potenciador{|es}, preparado, proteína{|s}, puerro, pulpa, pulpo,
+  puré, queso{|s}, rallad*, recubrimiento, refinad*, regaliz, regulador{|es}, relleno, remolachas, res, riboflavina,
+  roj{o|a|os|as}, romero, ron, sabor{|es}, saborizante{|s}, sacarina, sacarosa, salmón, salmuera, salsa, sardina{|s},
+  sec{o|a|os|as}, semidesnatada, seta{|s}, silicio, sirope, sodio, sódico{|s}, sólidos, sorb{ato|ico}, sucralosa, suero,
+  sulfato, tart{árico|rato|razina}, taurina, té, ternera, tiamina, tocino, tocoferol{|es}, tofu, tomate{|s}, tomillo,
+  trifosfato{|s}, tripa, trozo{|s}, trufa, vaca, vacuno, vainill*, vegetal{|es}, verde{|s}, verdura{|s}, vinagre, vino,
+  virgen, vitamina{|s}, xantana, xilitol, yema{|s}, yodad*, yodato, yogur{|t}, zanahoria{|s}, zinc, zumo{|s}, retinol,
+  piridoxina, annato, achiote, cianocobalamina, pantot*, yoduro, butíric*, rehidratad*, secuestrante{|s}, purificad*,
+  fumarato, propionato, polirricinoleato, elote, clorhidrato, cobre, fenilalanina, titanio, piquillo, copos, hojuelas,
+  texturizad*, ciclamato, sofrito, microbiano, helado, rodajas, nicotinamida, algodón, deshuesad*, exprimid*, sazonador,
+  lactilato, trocead*, baya{|s}, destilad*, uvas, álcali, fundid*, rábano, morrón, nopal, hibisco, saúco, evaporada,
+  filtrada, pierna, picante, flor{|es}, achicoria, muslo, cocoa, betabel, berros, camarón, almeja{|s}, pota, cordero,
+  conejo, sandía, melón, papaya, aderezo, preservante{|s}, potable, mejorana, jazmín, raíz, triturad*, adobad*,
+  escabeche, tinto, nabo, cebolleta, ejote{|s}, vaina, pomelo, toronja, brillante, eritrosina, maltodextrin, arrope,
+  antiaglutinante, aglutinante, largo, redondo
 fillers: >-
-  a, al, en, con, para, como, por, mínimo, mín, proporción, proporciones, variable{|s}, contenido, parcialmente, totalmente, alto, alta, agricultura, cultivo ecológico, españa, ue, idéntic*, añadid*, partir, base, tipo, calidad,
-  primera, presión, frío, mecánicamente, separada, incluid*, total, derivados, productos
+  a, al, en, con, para, como, por, mínimo, mín, proporción, proporciones, variable{|s}, contenido, parcialmente,
+  totalmente, alto, alta, agricultura, cultivo ecológico, españa, ue, idéntic*, añadid*, partir, base, tipo, calidad,
+  primera, presión, frío, mecánicamente, separada, incluid*, total, derivados, productos, categoría, clase, calibre,
+  equivalente{|s}, comestible{|s}, seleccionad*, certificad*, superior, bajo, medio, fin{o|a|os|as}, pur{o|a}, rico,
+  menos, procesad*, reducid*, cultivad*, méxico, zona, fao, sustancias
 prose: >-
-  abierto, abrir, agitar, alimento, antes, atmósfera, bien, bolsa, cada, calentar, calor, conserv{ar|e|ación|ese}, consum*, cocinar, después, día{|s}, directa, durante, elaborado{|s}, entre, envas*, es, esta, este, fabricado, fecha, frigorífico,
-  hasta, hecho, lote, lugar, luz, manten*, más, meses, minutos, muy, neto, niños, no, nuestr*, parte, peso, porción, preferentemente, producto, protectora, protegido, que, ración, receta, recomienda, refriger*, se, ser, si, sobre, son, su,
-  sus, tapa, temperatura, todo, un, una, usar, ver, vez
+  abierto, abrir, agitar, alimento, antes, atmósfera, bien, bolsa, cada, calentar, calor, conserv{ar|e|ación|ese},
+  consum*, cocinar, después, día{|s}, directa, durante, elaborado{|s}, entre, envas*, es, esta, este, fabricado, fecha,
+  frigorífico, hasta, hecho, lote, lugar, luz, manten*, más, meses, minutos, muy, neto, niños, no, nuestr*, parte, peso,
+  porción, preferentemente, producto, protectora, protegido, que, ración, receta, recomienda, refriger*, se, ser, si,
+  sobre, son, su, sus, tapa, temperatura, todo, un, una, usar, ver, vez, apenas, puede, pueden, caducidad, escurrido,
+  marca, registrada, información, cantidad

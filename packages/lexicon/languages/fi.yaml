@@ -47,5 +47,6 @@ foods: >-
   *marja*, *lesitiini*, *fosfaat*, *karbonaat*, *sitraat*, *sorbaat*, *natrium*, *kumi, *väri*, *vitamiini*, *suklaa*, *kaakao*, *etikka, *hapate, *hiutale*, ananas*, appelsiini*, askorbiini*, banaani*, broileri*, chili*, hedelm*, hera*, hiiva,
   humala*, hunaja*, jodioi*, juoksut*, kahvi*, kalium*, kalsium*, kana*, kaneli*, karamelli*, kasvi*, kurkku*, lakritsi*, liivate*, lohi*, luontai*, mansik*, mustik*, omena*, palmu*, paprika*, pastöroi*, pektiini*, persilja*, porkkana*, puoluk*,
   rapsi*, rypsi*, rusina*, sian*, naudan*, sitruuna*, tomaatti*, vadelm*, vanil*, voi, yrtti*, auringonkuk*, happamuuden*, hapettumisen*, antioksidant*, *karotiini, kofeiini, luonnolli*, stabilointi*
-fillers: vähintään, josta, alkuperä*, suomalai*, suomi, sis
+fillers: >-
+  vähintään, josta, alkuperä*, suomalai*, suomi, sis, luomuviljel*
 prose: säilyt*, parasta, ennen, avattuna, viileä*, kuiva{|ssa}, katso, pakkau*, valmist*, tuote*, päivä*, viimeinen, käyttö*, on, ei, netto*

@@ -17,15 +17,16 @@ terms:
     pain{|s}, chapelure{|s}, panure{|s}, pané{|e|s|es}, biscotte{|s}, croûton{|s}, brioche{|s}, baguette{|s}, toast{|s}, gressin{|s},
     bretzel{|s}, panko, roux, feuille{|s} de brick, pâte {feuilletée|brisée|sablée|filo|à pizza|à choux|à beignet|à frire|à crêpe{|s}|à tarte|levée}
   pasta: >-
-    pâtes {alimentaires|fraîches|cuites|sèches|aux oeufs|précuites|complètes}, nouille{|s}, spaghetti{|s}, macaroni{|s}, coquillette{|s},
-    tagliatelle{|s}, penne, fusilli{|s}, torsades, farfalle{|s}, ravioli{|s}, raviole{|s}, lasagne{|s}, tortellini{|s}, vermicelle{|s},
-    gnocchi{|s}, crozet{|s}, spaetzle, quenelle{|s}
+    pâtes {alimentaires|fraîches|cuites|sèches|aux oeufs|précuites|complètes}, nouille{|s}, spaghetti{|s}, macaroni{|s},
+    coquillette{|s}, tagliatelle{|s}, penne, fusilli{|s}, torsades, farfalle{|s}, ravioli{|s}, raviole{|s}, lasagne{|s},
+    tortellini{|s}, vermicelle{|s}, gnocchi{|s}, crozet{|s}, spaetzle, quenelle{|s}, pâtes
   bakery: >-
     biscuit{|s}, gaufrette{|s}, gaufre{|s}, génoise, sp{é|e}culo{o|}s, cookie{|s}, crêpe{|s}, brownie{|s}, cracker{|s}, crumble, feuilletine,
     boudoir{|s}, madeleine{|s}, croissant{|s}, gâteau{|x}, petit beurre, pain d'épice{|s}, feuilletage
   beer: bière{|s}
   flour: farine{|s}
-  cereal: céréale{|s}, levain, gruau, muesli, protéine{|s} végétale{|s} hydrolysée{|s}, cornet{|s}, tortilla{|s}
+  cereal: >-
+    céréale{|s}, levain, gruau, muesli, cornet{|s}, tortilla{|s}, pain azyme
   soySauce: sauce{|s} {|de |au |à base de }so{j|y}a, shoyu, teriyaki
   starch: amidon{|s}, fécule{|s}
   glucoseSyrup: sirop{|s} {de |}glucose, sirop{|s} {de |}glucose-fructose, sirop de fructose-glucose
@@ -36,11 +37,14 @@ terms:
   veryLowGluten: très faible teneur en gluten, déglutenisé*
   glutenFree: convient aux {|personnes }intolérant{s|es} au gluten, adapté aux {|personnes }intolérant{s|es} au gluten
 lookalikes: >-
-  blé{|s} noir{|s}, blé de sarrasin, sucre semoule, sucre en semoule, sucre {blanc|de canne} semoule, ail {|en }semoule, oignon{|s} {|en }semoule,
-  pain de {sucre|singe}, galette{|s} de {riz|maïs}, vermicelle{|s} {de|au|en} {chocolat|sucre|soja}, {arôme|goût|saveur} {|naturel }{|de }{biscuit|cookie|brownie|pain d'épices},
-  traitement de la farine, glutam*, gluant{|e}, maltodextrine{|s}, malto dextrine{|s}, maltitol, maltose, isomalt, cyclodextrine, gorge{|s}, sorgho, courge{|s}, ferment{|s},
-  forment, frottement, fraîchement, seiche{|s}, sigle, moine{|s}, pivoine, marine{|s}, famine, single malt, pur malt, semaine{|s}, roux de canne,
-  {sucre|sucre de canne|cassonade|sucres} roux, {sucre|canne} {complet|brut|bio|biologique} roux, canne roux
+  blé{|s} noir{|s}, blé de sarrasin, sucre semoule, sucre en semoule, sucre {blanc|de canne} semoule, ail {|en }semoule,
+  oignon{|s} {|en }semoule, pain de {sucre|singe}, galette{|s} de {riz|maïs},
+  vermicelle{|s} {de|au|en} {chocolat|sucre|soja},
+  {arôme|goût|saveur} {|naturel }{|de }{biscuit|cookie|brownie|pain d'épices}, traitement de la farine, glutam*,
+  gluant{|e}, maltodextrine{|s}, malto dextrine{|s}, maltitol, maltose, isomalt, cyclodextrine, gorge{|s}, sorgho,
+  courge{|s}, ferment{|s}, forment, frottement, fraîchement, seiche{|s}, sigle, moine{|s}, pivoine, marine{|s}, famine,
+  single malt, pur malt, semaine{|s}, roux de canne, {sucre|sucre de canne|cassonade|sucres} roux,
+  {sucre|canne} {complet|brut|bio|biologique} roux, canne roux, pâtes {de|d|pures|pressées|molles}, extra roux
 staples: >-
   riz, maïs, sarrasin, sarrazin, blé noir, millet, quinoa, sorgho, teff, amarante, tapioca, manioc, lentille{|s}, pois chiche{|s}, fonio, konjac, haricot{|s} mungo,
   arrow root, sagou
@@ -81,37 +85,68 @@ dishes: >-
   soupe à l'oignon, gratinée, beignet{|s}, profiterole{|s}, clafoutis, fondant au chocolat, moelleux, éclair{|s}, mille feuille, tatin, taboulé, vol au vent, bouchée à la reine,
   en croûte, feuilleté{|s}, croquette{|s}, nems, baba, flammekueche, tartine{|s}, fondue, far breton, charlotte, tiramisu
 foods: >-
-  sucre{|s}, sel{|s}, eau{|x}, huile{|s}, abricot*, acacia, acérola, acésulfame, acétate{|s}, acétique, acide{|s}, acidifi*, acidité, affiné*, agar, agave, agent{|s}, agneau, agrume{|s}, aigre,
-  ail, airelle{|s}, albumine, alcoolisé*, alginate{|s}, algue{|s}, amer, amère{|s}, ammoni*, ananas, anchois, aneth, anhydre, anis, anthocyane{|s}, anti, antiagglomérant{|s}, agglomérant{|s},
-  antioxydant{|s}, antioxygène{|s}, oxydant{|s}, arabique, aromate{|s}, aromati*, arôme{|s}, artichaut{|s}, artificiel*, ascorb*, aspartame, asperge{|s}, assaisonn*, aubergine{|s}, avocat{|s},
-  babeurre, bactérie{|s}, badiane, baie{|s}, balsamique, barde, basilic, basmati, benzoate, bêta, betteraves, beurre, bicarbonate{|s}, biotine, blanc{|s}, blanches, blette{|s}, bleu, boeuf,
-  bois, boisson, bolet{|s}, bouillon, bourbon, bovin{|e}, boyau{|x}, brebis, brisure{|s}, brocoli{|s}, brun{|e}, brut, bufflonne, cabillaud, cacao, café, caféine, caillé, calamar{|s}, calcium,
-  camomille, canard, canneberge{|s}, cannelle, câpre{|s}, caramel*, carbonate{|s}, carbonique, cardamome, carmin{|s}, carnauba, carot*, carragh*, caséin*, cassis, cassonade, cayenne, cellulose,
-  cèpe{|s}, cerfeuil, cerise{|s}, chair, champignon{|s}, charbon, cheddar, chèvre, chicorée, chloro*, chlorure, chocolat*, chorizo, chou{|x}, choucroute, ciboulette, cidre, cire, citr*,
-  clémentine{|s}, clou{|s}, coagulant, cochenille, cognac, coing{|s}, colin, collagène, colorant{|s}, colza, comté, concassé*, concentré*, concombre{|s}, condiment{|s}, confi{t|ts|te|tes|ture|serie},
-  conservateur{|s}, coprah, coquille{|s}, corail, coriandre, cornichon{|s}, correcteur{|s}, couenne{|s}, coulis, courgette{|s}, couverture, crabe, cranberr*, crème{|s}, cresson, crevette{|s},
-  cru{|e|s|es}, cuisse{|s}, cuit{|e|s|es}, cuivre, culture{|s}, cumin, curcum*, curry, datte{|s}, décor*, demi, dénoyauté*, dinde, dioxyde, diglycéride{|s}, diphosphate{|s}, disodique, disulfite,
-  doux, douce{|s}, échalote{|s}, éclat{|s}, écorce{|s}, écrémé*, édulcorant{|s}, emmental, émulsifiant{|s}, enrob*, entier{|s}, entière{|s}, enveloppe, enzyme{|s}, épaissi*, épaule, épice{|s},
-  épinard{|s}, érable, érythorbate, espelette, essence, essentielle{|s}, ester{|s}, estragon, exhausteur{|s}, extra, extrait{|s}, farce, fenouil, fenugrec, fer, fermenté*, feuille{|s}, fibre{|s},
-  figue{|s}, filet{|s}, flageolet{|s}, fleur{|s}, flocon{|s}, foie{|s}, folique, fondu{|s}, fonte, fourrage, frais, fraîche{|s}, fraise{|s}, framboise{|s}, frit{|e|s|es}, fromage*, fructose, fruit{|s},
-  fumé*, fumet, garniture, gaz, gazéifi*, gélatine{|s}, gelée, gélifi*, gellane, genièvre, germe{|s}, gésier{|s}, gingembre, girofle, glaçage, glace, glucono, glycér*, glycoside{|s}, gomme{|s},
-  gousse{|s}, goût, goyave, grain{|s}, graisse{|s}, gras, grasse{|s}, grenade, griotte{|s}, groseille{|s}, gruyère, guanylate, guérande, haché*, hareng{|s}, herbe{|s}, hêtre, hibiscus, homard,
-  houblon{|s}, humectant{|s}, hydrogén*, hydrolysé*, hydroxy*, infusion, inosinate, inuline, inverti, iodé, iodure, isolat, jambon{|s}, jaune{|s}, jus, karité, ketchup, kirsch, kiwi{|s}, lact*,
-  laitue, lapin, lard, lardon{|s}, laurier, lécithine{|s}, légume{|s}, lever, levant*, levure{|s}, liqueur, liquide, litchi{|s}, livèche, macis, madère, magnésium, magret, maigre{|s}, malique,
-  mandarine{|s}, mangue{|s}, maquereau{|x}, margarine, marinade, mariné*, marjolaine, mascarpone, masse, matière{|s}, mayonnaise, mélang*, mélasse, melon, menthe, mer, marin, merlu,
-  métabisulfite, miel{|s}, minéra*, mirabelle{|s}, mono, monosodique, monoglycéride{|s}, morceau{|x}, morille{|s}, morue, moule{|s}, moulu*, moût{|s}, mouton, mozzarella, mûre{|s}, muscade,
-  myrtille{|s}, nappage, natamycine, nature, naturel*, navet{|s}, nectar, niacine, nitrate{|s}, nitrite{|s}, noir{|e|s|es}, nougat*, oie, oignon{|s}, oléique, olive{|s}, orange*, origan, oseille,
-  oxyde{|s}, palme, palmier, palmiste, pamplemousse, panais, papaye, paprika, parmesan, passion, pasteurisé*, pâte{|s}, pavot, peau, pêche{|s}, pectine{|s}, pelé*, pépite{|s}, sirop{|s}, persil, pétale{|s},
-  petit{|s}, phénylalanine, phosph*, pignon{|s}, piment*, plante{|s}, plasma, poire{|s}, poireau{|x}, poitrine, poivre{|s}, poivron{|s}, polydextrose, polyphosphate{|s}, porc{|ine}, porto,
-  potassium, potiron, poudres, poule, poulet{|s}, praliné, préparation{|s}, pression, présure, protéine{|s}, provence, prune*, pulpe{|s}, pur{|e}, purée{|s}, pyrophosphate, radis, raffiné*, raifort,
-  raisin{|s}, râpé*, reblochon, reconstitué*, réglisse, régulateur{|s}, réhydraté*, rhubarbe, rhum, riboflavine, ricotta, rocou, romarin, roquefort, rose{|s}, rôti*, rouge{|s}, saccharose, safran,
-  saindoux, salade, salé*, salpêtre, sang, sardine{|s}, sarriette, sauce{|s}, saucis*, sauge, saumon, saumure, sauvage{|s}, sec{|s}, séché*, sèche{|s}, silic*, sodium, sorbate{|s}, sorbique, soufflé*,
-  source, spiruline, stabilis*, stéar*, stérilisé*, stévi*, sucralose, sucré*, sulfate, sureau, surimi, tartr*, taurine, thé{|s}, thiamine, thon, thym, titane, tocophérol{|s}, tofu, tomate{|s},
-  torréfié*, triphosphate{|s}, truffe{|s}, truite, vache{|s}, vanill*, veau, végétal*, végétaux, vert{|e|s|es}, verveine, viande{|s}, vierge, vin{|s}, vinaigre*, vitamine{|s}, volaille{|s},
-  xanthane, xylitol, yaourt{|s}, yogourt, zeste{|s}, zinc
+  sucre{|s}, sel{|s}, eau{|x}, huile{|s}, abricot*, acacia, acérola, acésulfame, acétate{|s}, acétique, acide{|s},
+  acidifi*, acidité, affiné*, agar, agave, agent{|s}, agneau, agrume{|s}, aigre, ail, airelle{|s}, albumine, alcoolisé*,
+  alginate{|s}, algue{|s}, amer, amère{|s}, ammoni*, ananas, anchois, aneth, anhydre, anis, anthocyane{|s}, anti,
+  antiagglomérant{|s}, agglomérant{|s}, antioxydant{|s}, antioxygène{|s}, oxydant{|s}, arabique, aromate{|s}, aromati*,
+  arôme{|s}, artichaut{|s}, artificiel*, ascorb*, aspartame, asperge{|s}, assaisonn*, aubergine{|s}, avocat{|s},
+  babeurre, bactérie{|s}, badiane, baie{|s}, balsamique, barde, basilic, basmati, benzoate, bêta, betteraves, beurre,
+  bicarbonate{|s}, biotine, blanc{|s}, blanches, blette{|s}, bleu, boeuf, bois, boisson, bolet{|s}, bouillon, bourbon,
+  bovin{|e}, boyau{|x}, brebis, brisure{|s}, brocoli{|s}, brun{|e}, brut, bufflonne, cabillaud, cacao, café, caféine,
+  caillé, calamar{|s}, calcium, camomille, canard, canneberge{|s}, cannelle, câpre{|s}, caramel*, carbonate{|s},
+  carbonique, cardamome, carmin{|s}, carnauba, carot*, carragh*, caséin*, cassis, cassonade, cayenne, cellulose,
+  cèpe{|s}, cerfeuil, cerise{|s}, chair, champignon{|s}, charbon, cheddar, chèvre, chicorée, chloro*, chlorure,
+  chocolat*, chorizo, chou{|x}, choucroute, ciboulette, cidre, cire, citr*, clémentine{|s}, clou{|s}, coagulant,
+  cochenille, cognac, coing{|s}, colin, collagène, colorant{|s}, colza, comté, concassé*, concentré*, concombre{|s},
+  condiment{|s}, confi{t|ts|te|tes|ture|serie}, conservateur{|s}, coprah, coquille{|s}, corail, coriandre,
+  cornichon{|s}, correcteur{|s}, couenne{|s}, coulis, courgette{|s}, couverture, crabe, cranberr*, crème{|s}, cresson,
+  crevette{|s}, cru{|e|s|es}, cuisse{|s}, cuit{|e|s|es}, cuivre, culture{|s}, cumin, curcum*, curry, datte{|s}, décor*,
+  demi, dénoyauté*, dinde, dioxyde, diglycéride{|s}, diphosphate{|s}, disodique, disulfite, doux, douce{|s},
+  échalote{|s}, éclat{|s}, écorce{|s}, écrémé*, édulcorant{|s}, emmental, émulsifiant{|s}, enrob*, entier{|s},
+  entière{|s}, enveloppe, enzyme{|s}, épaissi*, épaule, épice{|s}, épinard{|s}, érable, érythorbate, espelette, essence,
+  essentielle{|s}, ester{|s}, estragon, exhausteur{|s}, extra, extrait{|s}, farce, fenouil, fenugrec, fer, fermenté*,
+  feuille{|s}, fibre{|s}, figue{|s}, filet{|s}, flageolet{|s}, fleur{|s}, flocon{|s}, foie{|s}, folique, fondu{|s},
+  fonte, fourrage, frais, fraîche{|s}, fraise{|s}, framboise{|s}, frit{|e|s|es}, fromage*, fructose, fruit{|s}, fumé*,
+  fumet, garniture, gaz, gazéifi*, gélatine{|s}, gelée, gélifi*, gellane, genièvre, germe{|s}, gésier{|s}, gingembre,
+  girofle, glaçage, glace, glucono, glycér*, glycoside{|s}, gomme{|s}, gousse{|s}, goût, goyave, grain{|s}, graisse{|s},
+  gras, grasse{|s}, grenade, griotte{|s}, groseille{|s}, gruyère, guanylate, guérande, haché*, hareng{|s}, herbe{|s},
+  hêtre, hibiscus, homard, houblon{|s}, humectant{|s}, hydrogén*, hydrolysé*, hydroxy*, infusion, inosinate, inuline,
+  inverti, iodé, iodure, isolat, jambon{|s}, jaune{|s}, jus, karité, ketchup, kirsch, kiwi{|s}, lact*, laitue, lapin,
+  lard, lardon{|s}, laurier, lécithine{|s}, légume{|s}, lever, levant*, levure{|s}, liqueur, liquide, litchi{|s},
+  livèche, macis, madère, magnésium, magret, maigre{|s}, malique, mandarine{|s}, mangue{|s}, maquereau{|x}, margarine,
+  marinade, mariné*, marjolaine, mascarpone, masse, matière{|s}, mayonnaise, mélang*, mélasse, melon, menthe, mer,
+  marin, merlu, métabisulfite, miel{|s}, minéra*, mirabelle{|s}, mono, monosodique, monoglycéride{|s}, morceau{|x},
+  morille{|s}, morue, moule{|s}, moulu*, moût{|s}, mouton, mozzarella, mûre{|s}, muscade, myrtille{|s}, nappage,
+  natamycine, nature, naturel*, navet{|s}, nectar, niacine, nitrate{|s}, nitrite{|s}, noir{|e|s|es}, nougat*, oie,
+  oignon{|s}, oléique, olive{|s}, orange*, origan, oseille, oxyde{|s}, palme, palmier, palmiste, pamplemousse, panais,
+  papaye, paprika, parmesan, passion, pasteurisé*, pâte, pavot, peau, pêche{|s}, pectine{|s}, pelé*, pépite{|s},
+  sirop{|s}, persil, pétale{|s}, petit{|s}, phénylalanine, phosph*, pignon{|s}, piment*, plante{|s}, plasma, poire{|s},
+  poireau{|x}, poitrine, poivre{|s}, poivron{|s}, polydextrose, polyphosphate{|s}, porc{|ine}, porto, potassium,
+  potiron, poudres, poule, poulet{|s}, praliné, préparation{|s}, pression, présure, protéine{|s}, provence, prune*,
+  pulpe{|s}, pur{|e}, purée{|s}, pyrophosphate, radis, raffiné*, raifort, raisin{|s}, râpé*, reblochon, reconstitué*,
+  réglisse, régulateur{|s}, réhydraté*, rhubarbe, rhum, riboflavine, ricotta, rocou, romarin, roquefort, rose{|s},
+  rôti*, rouge{|s}, saccharose, safran, saindoux, salade, salé*, salpêtre, sang, sardine{|s}, sarriette, sauce{|s},
+  saucis*, sauge, saumon, saumure, sauvage{|s}, sec{|s}, séché*, sèche{|s}, silic*, sodium, sorbate{|s}, sorbique,
+  soufflé*, source, spiruline, stabilis*, stéar*, stérilisé*, stévi*, sucralose, sucré*, sulfate, sureau, surimi,
+  tartr*, taurine, thé{|s}, thiamine, thon, thym, titane, tocophérol{|s}, tofu, tomate{|s}, torréfié*, triphosphate{|s},
+  truffe{|s}, truite, vache{|s}, vanill*, veau, végétal*, végétaux, vert{|e|s|es}, verveine, viande{|s}, vierge,
+  vin{|s}, vinaigre*, vitamine{|s}, volaille{|s}, xanthane, xylitol, yaourt{|s}, yogourt, zeste{|s}, zinc, lactique{|s},
+  blond{|e}, affinage, microbien{|ne}, croûte, affermissant{|s}, ferreux, trisodique, carthame, noyau{|x}, décortiqu*,
+  fond, infusé*, armagnac, lutéine, harissa, pantothénique, filtré*, marc, citrouille, rondelle{|s}, citronnelle,
+  fumage, additif{|s}, cuisiné*, tonyu, argan, gazeuse, violette{|s}, butyrique, lysozyme, roquette, pin, tranche{|s},
+  lyophilisé*, cristaux, racine{|s}, cynorhodon, coeur{|s}, yuzu, carvi, rave, étuvé*, pousses, bambou, compote, jarret,
+  échine, dessert, crémeux, brie, camembert, feta, gouda, cantal, raclette, merguez, lieu, saint jacques, huître{|s},
+  gibier, sanglier, cerf, caille, potimarron, topinambour, salsifis, endive{|s}, mâche, pastèque, nectarine{|s},
+  abeille{|s}, calvados, muscat, xérès, pastis, eucalyptus, tilleul, lavande, jasmin, rooibos, maté, guarana,
+  macaron{|s}, gris, ginseng, royale, propolis
 fillers: >-
-  à, au, aux, avec, dont, dans, pour, base, minimum, min, max, proportion{|s}, variable{|s}, contenant, teneur, partiellement, totalement, qualité, supérieur{|e}, première, froid, double,
-  triple, france, ue, européenne, français{|e|es}, agriculture, élevé{|e|s|es}, plein air, équitable, commerce, issus, total, fini, mis, oeuvre, mécaniquement, séparée, traité{|e}, ajouté{|s}, ogm, type, riche
+  à, au, aux, avec, dont, dans, pour, base, minimum, min, max, proportion{|s}, variable{|s}, contenant, teneur,
+  partiellement, totalement, qualité, supérieur{|e}, première, froid, double, triple, france, ue, européenne,
+  français{|e|es}, agriculture, élevé{|e|s|es}, plein air, équitable, commerce, issus, total, fini, mis, oeuvre,
+  mécaniquement, séparée, traité{|e}, ajouté{|s}, ogm, type, riche, maroc, pérou, suisse, espagne, italie, madagascar,
+  bretagne, normandie, atlantique, pacifique, océan, zone, fao, nord, sud, ouest, agricole{|s}, certifié*, provenance,
+  proviennent, ordinaire, fortement, faible, fin{s|e|es}, gros, substance{|s}, charge, élevage, animaux, équivalent,
+  mise, pourcentage{|s}, exprimés, dérivés, maximum, sélectionné*, enrichi*, réduite
 prose: >-
   abri, adresse, ainsi, alimentation, ans, après, assez, atmosphère, attention, avant, avec soin, bien, boîte, bouteille, ce, ces, cet, cette, chaleur, chaque, chauffer, chez, comme, conditionné*,
   conseil*, conserv{er|ez|ation|e}, consomm*, convient, couvercle, cuire, cuisson, date, décongel*, découvrez, dessous, dessus, doit, donc, élaboré*, elle, emballage, emballé, endroit, enfant{|s},

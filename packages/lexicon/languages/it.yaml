@@ -22,7 +22,8 @@ terms:
   bakery: biscott{o|i|ini}, wafer, ciald{a|e}, savoiard{o|i}, pan di spagna, frollin{o|i}, cracker{|s}, cookie{|s}, panettone, pandoro, brioche
   beer: birra
   flour: farin{a|e}, sfarinat{o|i}
-  cereal: cereal{e|i}, crusca, cruschello, lievito madre, pasta madre, pasta acida, muesli, proteine vegetali idrolizzate, ostia, ostie
+  cereal: >-
+    cereal{e|i}, crusca, cruschello, lievito madre, pasta madre, pasta acida, muesli, ostia, ostie, pasta
   soySauce: salsa {|di }so{i|j}a, shoyu, teriyaki
   starch: amid{o|i}, fecol{a|e}
   glucoseSyrup: sciropp{o|i} {|di }glucosio, sciroppo di glucosio{-| e }fruttosio, sciroppo di fruttosio-glucosio
@@ -32,12 +33,18 @@ terms:
   veryLowGluten: contenuto di glutine molto basso
   glutenFree: deglutinat{o|a|i|e}, aglutinat{o|a}, {adatto|formulato} {alle|per|per le} persone intolleranti al glutine
 lookalikes: >-
-  grano {saraceno|sareceno|turco}, granoturco, granturco, melograno, {pepe|caffè|senape|sale} {|nero |verde |rosa |bianco }in grano, grana, ferro, glutam*, glutinoso, maltodestrin{a|e}, malto destrin{a|e}, maltitolo, maltosio, isomalt*, molto, molti,
-  zucchero semolato, gallette di {riso|mais}, {aroma|gusto} {|di |al }{biscotto|panettone}, trattamento della farina, segnale, legale, regale, faro, marin{a|e}, orto, fermento, aumento, strumento, momento, arena, salto, smalto, carro
+  grano {saraceno|sareceno|turco}, granoturco, granturco, melograno,
+  {pepe|caffè|senape|sale} {|nero |verde |rosa |bianco }in grano, grana, ferro, glutam*, glutinoso, maltodestrin{a|e},
+  malto destrin{a|e}, maltitolo, maltosio, isomalt*, molto, molti, zucchero semolato, gallette di {riso|mais},
+  {aroma|gusto} {|di |al }{biscotto|panettone}, trattamento della farina, segnale, legale, regale, faro, marin{a|e},
+  orto, fermento, aumento, strumento, momento, arena, salto, smalto, carro,
+  pasta {di|d|filata|dura|molle|pura|cotta pressata}, in pasta, pasta {al|alla|alle|per|extra|semidura}, sul biscotto
 staples: riso, mais, granoturco, granturco, grano saraceno, saraceno, miglio, quinoa, sorgo, teff, amaranto, tapioca, manioca, lenticchi{a|e}, ceci, konjac
 sources: >-
-  patat{a|e}, pisell{o|i}, fav{a|e}, fagiol{o|i}, so{i|j}a, mandorl{a|e}, cocco, nocciol{a|e}, castagn{a|e}, arachid{e|i}, lupin{o|i}, carrub{a|e}, guar, tara, canapa, lino, chia, sesamo, girasole, zucca, senape, banana, psillio, psyllium,
-  pesce, legumi, pistacchi{|o}, noci, mela, uva, barbabietola, canna, vinaccioli
+  patat{a|e}, pisell{o|i}, fav{a|e}, fagiol{o|i}, so{i|j}a, mandorl{a|e}, cocco, nocciol{a|e}, castagn{a|e},
+  arachid{e|i}, lupin{o|i}, carrub{a|e}, guar, tara, canapa, lino, chia, sesamo, girasole, zucca, senape, banana,
+  psillio, psyllium, pesce, legumi, pistacchi{|o}, noci, mela, uva, barbabietola, canna, vinaccioli, cacao, carube,
+  tonno
 refined: destrosio, maltodestrin{a|e}, malto destrin{a|e}, glucosio, alcol, alcool, vodka, whisky, sorbitolo, maltitolo
 allergens: >-
   latte, lattosio, latticini, uov{o|a}, so{i|j}a, frutta {a|in|con} guscio, frutta secca, arachid{e|i}, noc{e|i}, nocciol{a|e}, mandorl{a|e}, pistacchi{|o}, anacardi, sesamo, senape, sedano, lupin{o|i}, pesc{e|i}, crostacei, molluschi, solfiti,
@@ -65,20 +72,49 @@ dishes: >-
   pizz{a|e}, calzone, bruschett{a|e}, arancin{o|i|a|e}, supplì, cotoletta, milanese, scaloppin{a|e}, polpett{a|e}, fritto misto, frittura, carbonara, amatriciana, cacio e pepe, parmigiana, ossobuco, saltimbocca, besciamella, tiramisù,
   cannol{o|i}, crostata, torta, panin{o|i}, tramezzin{o|i}, panzanella, ribollita, canederli, pizzoccheri, cannelloni, linguine, bucatini, pappardelle
 foods: >-
-  zucchero, sale, acqua, olio, zuccheri, sali, oli, acciug*, acesulfame, acet*, acid*, addensant*, affumicat*, agar, agave, agent{e|i}, aglio, agrumi, albicocc*, albume, alg{a|he}, alginato, alici, alloro, amar{o|a|e|ene}, ammonio, ananas, anice, anidr*,
-  antiagglomerant*, antiossidant*, antocian*, arabica, aranc{ia|e|io}, arom*, ascorb*, asparagi, aspartame, bacche, balsamico, banane, basilico, benzoato, beta, bevanda, bianc*, bicarbonato, bietol*, bovin*, broccoli, brodo, budello, bufala, burro,
-  cacao, caffè, caffeina, caglio, calcio, candit*, cannella, capperi, capra, caramell*, carbonat*, carciof*, carn{e|i}, carnauba, carot*, carragenin*, casein*, cavol*, cellulosa, cera, chiodi, cilieg*, cioccolat*, cipoll*, citr*, clor*, cocciniglia, colorant*,
-  coltur{a|e}, colza, concentrat*, condensato, condimento, confettura, conservant*, copertura, coriandolo, correttor*, coscia, cott{o|a|i|e}, crema, crud*, cumino, curcum*, datteri, difosfat*, digliceridi, diossido, disodico, dolc{e|i}, dolcificant*,
-  edulcorant*, emulsionant*, enzim*, erb{a|e|ette}, esaltator*, essenzial*, essiccat*, esteri, estratt{o|i}, extra, extravergine, fagiolini, farcitura, fermenti, fermentat*, fibr{a|e}, fichi, filett{o|i}, finocchi*, fiocchi, fior{e|i}, fogli{a|e},
-  fondente, formagg*, fosfat*, fragol*, fresc*, frutt{a|o|i}, fruttosio, fung{o|hi}, gamber*, garofano, gelatina, gelificant*, ginepro, glassa, glicer*, gomma, gorgonzola, granella, grani, grass{o|a|i|e}, gusto, idrogenat*, idrolizzat*, inter{o|a|i|e}, inulina,
-  invertito, iodato, karité, lampon*, lardo, latt{ici|ico|ato|asi|iero}, lecitin*, lievit*, lime, limon*, liquirizia, liquore, lisozima, luppolo, macinat*, maggiorana, magnesio, magr{o|a}, maiale, mango, manzo, margarina, marino, marsala, mascarpone, massa,
-  melanzan*, melassa, mele, menta, merluzzo, metabisolfito, microbico, miele, mineral*, mirtill*, miscela, mono, monosodico, moscata, mosto, mozzarella, natural*, ner{o|a|i|e}, nitrat*, nitrit*, oliv{a|e}, origano, ortaggi, ossido, padano, palma, palmisto,
-  pancetta, panna, paprika, parmigiano, passata, pasta, pastorizzat*, pecor*, pectin*, pelati, pepe, peperon*, per{a|e}, pesc{a|he}, petto, pezz{i|etti}, piante, piccante, pinoli, pollo, polpa, polvere, pomodor*, pompelmo, porcini, porr{o|i}, potassio, prezzemolo,
-  preparat{o|i}, preparazione, prosciutto, protein*, prugn*, purea, raffinato, reggiano, regolator*, ribes, riboflavina, ricotta, ripieno, rivestimento, rosmarino, ross{o|a|i|e}, rucola, rum, saccarosio, salamoia, salat*, salmone, salsa, salvia, sambuco, sapidità,
-  scalogno, sciropp*, scorz{a|e}, scremat*, secc*, sgombro, siero, sodio, sorbato, sorbico, speck, spezie, spinaci, stabilizzant*, stagionat*, stevi*, strutto, succ{o|hi}, sucralosio, suin*, tacchino, tart{ufo|arico|rato}, tè, timo, tocoferol*, tonno, tuorl{o|i},
-  umettant*, uvetta, vaccino, vanigli*, vanillina, vegetal{e|i}, verd{e|i}, verdur*, vergine, vino, vitamin*, vitello, vivi, xantano, xanthan, yogurt, zafferano, zenzero, zucchin*
+  zucchero, sale, acqua, olio, zuccheri, sali, oli, acciug*, acesulfame, acet*, acid*, addensant*, affumicat*, agar,
+  agave, agent{e|i}, aglio, agrumi, albicocc*, albume, alg{a|he}, alginato, alici, alloro, amar{o|a|e|ene}, ammonio,
+  ananas, anice, anidr*, antiagglomerant*, antiossidant*, antocian*, arabica, aranc{ia|e|io}, arom*, ascorb*, asparagi,
+  aspartame, bacche, balsamico, banane, basilico, benzoato, beta, bevanda, bianc*, bicarbonato, bietol*, bovin*,
+  broccoli, brodo, budello, bufala, burro, cacao, caffè, caffeina, caglio, calcio, candit*, cannella, capperi, capra,
+  caramell*, carbonat*, carciof*, carn{e|i}, carnauba, carot*, carragenin*, casein*, cavol*, cellulosa, cera, chiodi,
+  cilieg*, cioccolat*, cipoll*, citr*, clor*, cocciniglia, colorant*, coltur{a|e}, colza, concentrat*, condensato,
+  condimento, confettura, conservant*, copertura, coriandolo, correttor*, coscia, cott{o|a|i|e}, crema, crud*, cumino,
+  curcum*, datteri, difosfat*, digliceridi, diossido, disodico, dolc{e|i}, dolcificant*, edulcorant*, emulsionant*,
+  enzim*, erb{a|e|ette}, esaltator*, essenzial*, essiccat*, esteri, estratt{o|i}, extra, extravergine, fagiolini,
+  farcitura, fermenti, fermentat*, fibr{a|e}, fichi, filett{o|i}, finocchi*, fiocchi, fior{e|i}, fogli{a|e}, fondente,
+  formagg*, fosfat*, fragol*, fresc*, frutt{a|o|i}, fruttosio, fung{o|hi}, gamber*, garofano, gelatina, gelificant*,
+  ginepro, glassa, glicer*, gomma, gorgonzola, granella, grani, grass{o|a|i|e}, gusto, idrogenat*, idrolizzat*,
+  inter{o|a|i|e}, inulina, invertito, iodato, karité, lampon*, lardo, latt{ici|ico|ato|asi|iero}, lecitin*, lievit*,
+  lime, limon*, liquirizia, liquore, lisozima, luppolo, macinat*, maggiorana, magnesio, magr{o|a}, maiale, mango, manzo,
+  margarina, marino, marsala, mascarpone, massa, melanzan*, melassa, mele, menta, merluzzo, metabisolfito, microbico,
+  miele, mineral*, mirtill*, miscela, mono, monosodico, moscata, mosto, mozzarella, natural*, ner{o|a|i|e}, nitrat*,
+  nitrit*, oliv{a|e}, origano, ortaggi, ossido, padano, palma, palmisto, pancetta, panna, paprika, parmigiano,  passata, pastorizzat*, pecor*, pectin*, pelati, pepe, peperon*, per{a|e}, pesc{a|he}, petto, pezz{i|etti}, piante,
+  piccante, pinoli, pollo, polpa, polvere, pomodor*, pompelmo, porcini, porr{o|i}, potassio, prezzemolo, preparat{o|i},
+  preparazione, prosciutto, protein*, prugn*, purea, raffinato, reggiano, regolator*, ribes, riboflavina, ricotta,
+  ripieno, rivestimento, rosmarino, ross{o|a|i|e}, rucola, rum, saccarosio, salamoia, salat*, salmone, salsa, salvia,
+  sambuco, sapidità, scalogno, sciropp*, scorz{a|e}, scremat*, secc*, sgombro, siero, sodio, sorbato, sorbico, speck,
+  spezie, spinaci, stabilizzant*, stagionat*, stevi*, strutto, succ{o|hi}, sucralosio, suin*, tacchino,
+  tart{ufo|arico|rato}, tè, timo, tocoferol*, tonno, tuorl{o|i}, umettant*, uvetta, vaccino, vanigli*, vanillina,
+  vegetal{e|i}, verd{e|i}, verdur*, vergine, vino, vitamin*, vitello, vivi, xantano, xanthan, yogurt, zafferano,
+  zenzero, zucchin*, reidratat*, sultanina, etilico, soffiat*, umidificant*, gocce, borlotti, solubile, bosco, cartamo,
+  verz*, pantotenico, scaglie, zuccherat*, infuso, grezzo, croccant*, fuso, ceroso, cetriol*, sgusciat*, velo, cicoria,
+  idrossi*, glicosidi, grattugiat*, maionese, grigliat*, galline, rapa, decorazione, cubetti, ros{a|e}, gelato, perlato,
+  chicchi, decorticat*, giall*, radice, indivia, scarola, essenza, gianduia, mentolo, cotone, delattosato, solfato,
+  tiam*, niacina, gassata, fenilalanina, agnello, coniglio, vongole, cozze, polpo, seppie, calamari, tenero, duro,
+  provolone, pecorino, mortadella, salame, bresaola, radicchio, finocchio, melone, kiwi, mandarin*, bergamotto,
+  camomilla, more, olivo, malato, scelta
 fillers: >-
-  a, al, alla, allo, ai, in, con, per, degli, dei, delle, minimo, min, proporzion*, variabil*, contenent{e|i}, contenuto, parzialmente, agricoltura, allevat*, terra, italia, italian*, ue, tipo, qualità, totale, base, derivati, prodotti, aggiunt*, finito, sul, pari, cui
+  a, al, alla, allo, ai, in, con, per, degli, dei, delle, minimo, min, proporzion*, variabil*, contenent{e|i},
+  contenuto, parzialmente, agricoltura, allevat*, terra, italia, italian*, ue, tipo, qualità, totale, base, derivati,
+  prodotti, aggiunt*, finito, sul, pari, cui, suolo, superiore, categoria, ottenut*, direttamente, unicamente, mediante,
+  procedimenti, meccanic*, coltivat*, trattato, controll*, fusione, superficie, zona, fao, oceano, doppio, pur{o|a},
+  mist{o|a|i|e}, selezionat*, sostanze, freddo, dalle, nell, dell, dello, paes{e|i}, europea, unione, pinne, allevate,
+  aperto, all
 prose: >-
-  agitare, alcuni, aperto, aperta, apertura, asciutto, atmosfera, calore, che, come, confezion*, conserv{are|azione|arsi}, consum*, cottura, cuocere, dalla, data, dopo, entro, essere, fonti, frigo*, giorn{o|i}, indicat*, lontano, lotto, luce, luogo, minuti, nel, nella,
-  netto, non, nostr*, ogni, peso, più, porzione, preferibilmente, prima, prodotto, protettiva, quest*, retro, ricetta, riparo, si, sono, su, sulla, temperatura, tenere, un, una, uno, uso, utilizz*, vedi, vedere, via, volta
+  agitare, alcuni, aperto, aperta, apertura, asciutto, atmosfera, calore, che, come, confezion*,
+  conserv{are|azione|arsi}, consum*, cottura, cuocere, dalla, data, dopo, entro, essere, fonti, frigo*, giorn{o|i},
+  indicat*, lontano, lotto, luce, luogo, minuti, nel, nella, netto, non, nostr*, ogni, peso, più, porzione,
+  preferibilmente, prima, prodotto, protettiva, quest*, retro, ricetta, riparo, si, sono, su, sulla, temperatura,
+  tenere, un, una, uno, uso, utilizz*, vedi, vedere, via, volta, frigorifero, possono, provocare, evidenziati, persone,
+  reazioni, lato, fondo, tappo, bottiglia, scadenza, consiglia, modalità, solo, può, informazioni

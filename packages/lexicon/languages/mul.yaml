@@ -1,11 +1,16 @@
-# Words that are the same in every language.
-name: E numbers and botanical names
+# Words that are the same in every language, and grains in languages that we lack but whose lists read like a
+# neighbour's: Afrikaans, Albanian, Azerbaijani, Belarusian, Icelandic, Maltese and Persian.
+name: Shared words
 sourceSide: either
 terms:
-  wheat: triticum
-  barley: hordeum
-  rye: secale cereale
-  oats: avena sativa
+  wheat: >-
+    triticum, koring*, hveiti*, пшаніч*, пшаніц*, buğda, qamħ, گندم, grur{ë|i}
+  barley: >-
+    hordeum, garsmout, ячменн*, xgħir
+  rye: >-
+    secale cereale, rúgmjöl, жытн*
+  oats: >-
+    avena sativa, hawer*, hafra*, аўсян*
   starch: '{e|ins|sin|е} {1404|1410|1412|1413|1414|1420|1422|1440|1442|1450|1451|1452}'
   dextrin: '{e|ins|sin|е} 1400'
 foods: >-

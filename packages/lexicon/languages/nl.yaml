@@ -1,7 +1,7 @@
 name: Dutch
 sourceSide: before
 terms:
-  wheat: '*tarwe*, durum*, koringmeel'
+  wheat: '*tarwe*, durum*'
   spelt: '*spelt*'
   ancientWheat: kamut*, khorasan*, eenkoorn*, emmerkoren, emmermeel
   barley: '*gerst*, gort, parelgort, gortmout'
@@ -19,21 +19,25 @@ terms:
   bakery: '*koek, *koeken, *koekje*, koek{kruim|stuk}*, *biscuit*, *wafel*, speculaas, speculoos, cracker*, cake, cookie*, brownie*'
   beer: '*bier, pils'
   flour: '*meel, bloem, patentbloem, volkorenbloem'
-  cereal: granen, graan, *zemelen, *desem, muesli, meergranen, ouwel
+  cereal: >-
+    granen, graan, *zemelen, *desem, muesli, meergranen, ouwel, pasta
   soySauce: '*sojasaus*, ketjap*, shoyu, teriyaki*'
   starch: '*zetmeel, *zetmelen'
   glucoseSyrup: '*glucose{stroop|siroop}, *glucose-fructose{stroop|siroop}, fructose-glucose{stroop|siroop}'
-  dextrin: '*dextrine'
+  dextrin: dextrine
   yeastExtract: '*gistextract*'
   notForCoeliacs: niet geschikt {voor|bij} {|mensen met |personen met }coeliakie*
   veryLowGluten: zeer laag glutengehalte, glutenarm*
 lookalikes: >-
-  *boekweit*, johannesbrood*, sint jans brood*, *maltodextrine*, maltitol, glutam*, *glutamaat, {rijst|maïs}wafel*, glasnoedel*, gemberbier, {speculaas|koek}kruiden, {speculaas|koekjes}{aroma|smaak}, meelverbeter*,
-  *karamel*, kameel, vrije uitloop, haven, eerst*, kerst*, speelt, smelt*, spel, tarte, {chocolade|cacao}vermicelli
+  *boekweit*, johannesbrood*, sint jans brood*, *maltodextrine*, maltitol, glutam*, *glutamaat, {rijst|maïs}wafel*,
+  glasnoedel*, gemberbier, {speculaas|koek}kruiden, {speculaas|koekjes}{aroma|smaak}, meelverbeter*, *karamel*, kameel,
+  vrije uitloop, haven, eerst*, kerst*, speelt, smelt*, spel, tarte, {chocolade|cacao}vermicelli, *gerstof*, *magerst*,
+  *raspelt*, gezouten, ongezouten, *pitmeel, biscuiterie
 staples: '*rijst*, *maïs*, *boekweit*, *gierst*, quinoa*, sorghum*, teff*, amarant*, *tapioca*, cassave*, maniok*, *linzen*, *kikkererwt*, konjac*, mungbon*, sago*'
 sources: >-
-  *aardappel*, *erwt*, *bonen*, *soja*, *amandel*, *kokos*, *noten*, hazelnoot*, kastanje*, *lupine*, johannesbrood*, carob*, guar*, tara, tarapit*, hennep*, lijnzaad*, chia*, sesam*, zonnebloem*, pompoen*, mosterd*, banaan,
-  bananen*, psyllium*, vis, appel*, pinda*, bieten*, druiven*
+  *aardappel*, *erwt*, *bonen*, *soja*, *amandel*, *kokos*, *noten*, hazelnoot*, kastanje*, *lupine*, johannesbrood*,
+  carob*, guar*, tara, tarapit*, hennep*, lijnzaad*, chia*, sesam*, zonnebloem*, pompoen*, mosterd*, banaan, bananen*,
+  psyllium*, vis, appel*, pinda*, bieten*, druiven*, cacao*, tomaten*
 refined: '*dextrose, *maltodextrine*, *glucose, *alcohol, wodka, whisky'
 allergens: >-
   *melk*, lactose, ei, eieren, kippenei*, soja*, *noten, noot, pinda*, aardnoten, amandel{|en}, hazelnoot, cashew*, pistache*, sesam*, mosterd*, selder*, lupine, vis, schaaldier*, weekdier*, sulfiet*, zwaveldioxide, schaalvruchten, allergenen
@@ -55,17 +59,38 @@ cues:
   menu: menukaart, voorgerechten, hoofdgerechten, nagerechten, bijgerechten, dagschotel
 dishes: kroket*, bitterbal*, frikandel*, tosti*, uitsmijter, poffertjes, *taart, kibbeling, lekkerbek*, gehaktbal*, schnitzel, loempia*, bami, oliebol*, saucijzen*, vlaai, stoofvlees, kaassoufflé
 foods: >-
-  suiker, zout, water, olie, *suiker*, *zout*, *olie, *oliën, *zuur, *zuren, zuur*, aardbei*, abriko*, *acetaat, acerola, acesulfaam, agar, agave*, alginaat, ammonium*, ananas*, anijs*, anthocyan*, antiklonter*, antioxidant*, arabische, *aroma*,
-  *ascorb*, asperge*, aspartaam, aubergine, augurk*, *azijn, bakpoeder, banaan, basilicum, *benzoaat, *bes, *bessen*, beta, bieslook, biet, bijenwas, *blad, bloemkool, *boon, *boter*, bouillon, bramen, broccoli, bruin*, *cacao*, cafeïne, calcium*,
-  *carbonaat, *carbonaten, carnauba*, caroteen, caroten*, carrageen, cayenne*, *cellulose, champignon*, chili*, *chloride, *chocola*, *citraat, *citraten, citr*, *concentraat, geconcentreerd*, conserveer*, courgette, cranberr*, crème, *cultu{ur|ren},
-  curcum*, dadel*, dille, *dioxide, druif, *eigeel, eipoeder, *eiwit*, emulgator*, enzym*, *ester*, *extract*, *ferment*, *filet, foelie, *fosfaat, *fosfaten, frambo*, fructose, *fruit*, garnal*, gehard*, gehydroly*, gejodeerd, gekookt*, gelatine, geleermiddel*,
-  gemalen, gember*, gepasteuriseerd*, gerookt*, *gist, glans*, *glyceride*, glycer*, *gom, groen*, ham, haring, *honing, hop, inuline, *kaas, kalium*, kalkoen*, kaneel*, kardemom, karmijn, kerrie*, kers{|en}, kip, kippen*, kipfilet, kleurstof*, kleurend*,
-  *knoflook*, koffie*, komijn*, komkommer, *kool, kool*, koriander*, *kruiden*, kruidnagel, kurkuma, kwark, *lactaat, laurier*, lavas, *lecithine*, limoen*, mager*, magnesium*, mango*, margarine, marjolein, *massa, mayonaise, *middel, *middelen, mineraal*, mineralen,
-  mono, mozzarella, munt, *natrium*, natuurlijk*, *nitraat, *nitriet, nootmuskaat, olij*, oregano, palm*, *paprika*, *pasta, *pectine*, peer, *peper*, peren*, perzik*, peterselie*, *pitten, plantaardig*, *poeder*, prei, pruim*, *puree, raap*, riboflavine,
-  rode, rood, rook*, *room*, rozemarijn*, rozijn*, rund*, *sap, *sappen, *saus, *schil, shea*, sinaasappel*, *siroop, sjalot*, smaak*, *sorbaat, sorbitol, specerij*, spek, spinazie, stabilisator*, stevi*, stremsel, *stroop, *stukjes, sucralose, thee, tijm,
-  *tocoferol*, toma{at|ten}*, tonijn, ui, uien*, *vanill*, varken*, venkel*, verdikking*, vers{|e}, *vet, *vetten, vet*, *vezel*, vijg*, vitamine*, *vlees*, *vlokken, voedings*, volle, *vrucht*, vulling, wei, weipoeder, weiproduct*, *wijn, wit{|te}, *wortel*, xanthaan*, *yoghurt*,
-  *zaad, *zaden, zalm*, zoet*, zwart*
-fillers: met, in, waarvan, ten minste, minimaal, min, wisselende, verhouding*, gedeeltelijk, geheel, bestanddelen, landbouw, teelt, oorsprong, herkomst, extra, vierge, toegevoegd*, bevattende, eu, per, vaste
+  suiker, zout, water, olie, *suiker*, *zout*, *olie, *oliën, *zuur, *zuren, zuur*, aardbei*, abriko*, *acetaat,
+  acerola, acesulfaam, agar, agave*, alginaat, ammonium*, ananas*, anijs*, anthocyan*, antiklonter*, antioxidant*,
+  arabische, *aroma*, *ascorb*, asperge*, aspartaam, aubergine, augurk*, *azijn, bakpoeder, banaan, basilicum,
+  *benzoaat, *bes, *bessen*, beta, bieslook, biet, bijenwas, *blad, bloemkool, *boon, *boter*, bouillon, bramen,
+  broccoli, bruin*, *cacao*, cafeïne, calcium*, *carbonaat, *carbonaten, carnauba*, caroteen, caroten*, carrageen,
+  cayenne*, *cellulose, champignon*, chili*, *chloride, *chocola*, *citraat, *citraten, citr*, *concentraat,
+  geconcentreerd*, conserveer*, courgette, cranberr*, crème, *cultu{ur|ren}, curcum*, dadel*, dille, *dioxide, druif,
+  *eigeel, eipoeder, *eiwit*, emulgator*, enzym*, *ester*, *extract*, *ferment*, *filet, foelie, *fosfaat, *fosfaten,
+  frambo*, fructose, *fruit*, garnal*, gehard*, gehydroly*, gejodeerd, gekookt*, gelatine, geleermiddel*, gemalen,
+  gember*, gepasteuriseerd*, gerookt*, *gist, glans*, *glyceride*, glycer*, *gom, groen*, ham, haring, *honing, hop,
+  inuline, *kaas, kalium*, kalkoen*, kaneel*, kardemom, karmijn, kerrie*, kers{|en}, kip, kippen*, kipfilet, kleurstof*,
+  kleurend*, *knoflook*, koffie*, komijn*, komkommer, *kool, kool*, koriander*, *kruiden*, kruidnagel, kurkuma, kwark,
+  *lactaat, laurier*, lavas, *lecithine*, limoen*, mager*, magnesium*, mango*, margarine, marjolein, *massa, mayonaise,
+  *middel, *middelen, mineraal*, mineralen, mono, mozzarella, munt, *natrium*, natuurlijk*, *nitraat, *nitriet,
+  nootmuskaat, olij*, oregano, palm*, *paprika*, {cacao|tomaten|hazelnoot|chili|sesam|amandel|knoflook|gember}pasta,
+  *pectine*, peer, *peper*, peren*, perzik*, peterselie*, *pitten, plantaardig*, *poeder*, prei, pruim*, *puree, raap*,
+  riboflavine, rode, rood, rook*, *room*, rozemarijn*, rozijn*, rund*, *sap, *sappen, *saus, *schil, shea*,
+  sinaasappel*, *siroop, sjalot*, smaak*, *sorbaat, sorbitol, specerij*, spek, spinazie, stabilisator*, stevi*,
+  stremsel, *stroop, *stukjes, sucralose, thee, tijm, *tocoferol*, toma{at|ten}*, tonijn, ui, uien*, *vanill*, varken*,
+  venkel*, verdikking*, vers{|e}, *vet, *vetten, vet*, *vezel*, vijg*, vitamine*, *vlees*, *vlokken, voedings*, volle,
+  *vrucht*, vulling, wei, weipoeder, weiproduct*, *wijn, wit{|te}, *wortel*, xanthaan*, *yoghurt*, *zaad, *zaden, zalm*,
+  zoet*, zwart*, rijs*, zuurteregelaar*, riet*, *stof, *stoffen, dierlijk*, scharrel*, hazel*, bakkers*, ijzer*,
+  smaakversterker*, natuur*, droge, koolzuur*, bevochtiging*, salmiak*, saffloer*, vlier*, knol*, foliumzuur, gele,
+  fenylalanine, gebakken, microbieel, fenegriek, pijnboom*, gesneden, sambal*, gecondenseerd*, laos, karwij, bamboe*,
+  rauwe, gepoft*, katoen*, gepeld*, rozenbottel*, ruwe, geit*, schap*, puur, sperzie*, pastinaak, paddenstoel*,
+  drijfgas, karne*, worst*, *collageen, kandij*, passie*, gegaard*, voorgekookt*, zeewier, cichorei*, gegrild*,
+  jenever*, lysozym*, radijs, langkorrelig*, parboiled, ongeraffineerd*, geraffineerd*, aardnoten
+fillers: >-
+  met, in, waarvan, ten minste, minimaal, min, wisselende, verhouding*, gedeeltelijk, geheel, bestanddelen, landbouw,
+  teelt, oorsprong, herkomst, extra, vierge, toegevoegd*, bevattende, eu, per, vaste, goedgekeurde, afkomstig, europese,
+  unie, nederland, frankrijk, duitsland, duurzame, gecertificeerd*, gevangen, gekweekt, oceaan, atlantische, stille,
+  fao, totaal, half, hele, bron, gehalte, bereid, verkregen, geteeld, gecontroleerd*, noord, zuid, amerika
 prose: >-
   aan, als, atmosfeer, beschermende, beperkt, bewaar*, bewaren, bij, binnen, bovenzijde, dag{|en}, dan, dat, datum, deksel, deze, die, dit, donker, door, droog, een, einde, er, gebruik*, gekoeld, gemaakt, geproduceerd, geschikt, goed, houdbaar, inhoud, is,
   je, koel*, kinderen, meer, minuten, na, naar, netto*, om, onder*, ons, onze, op, openen, portie*, product{|en}, schudden, te, temperatuur, tot, u, uw, verpak*, voor, waar, we, wij, wordt, worden, zie, zijn

@@ -18,7 +18,8 @@ terms:
   bakery: herbatnik*, ciastk*, ciastecz*, wafel*, wafl*, biszkopt*, krakers*, piernik{|i}, opłat{ek|ki}, precel*
   beer: piw{o|a}
   flour: mąk{a|i|ę|ą}, mączk{a|i}
-  cereal: zb{oże|oża|óż}, otręb*, zakwas{|u}, musli, płatki zbożowe, kasza
+  cereal: >-
+    zb{oże|oża|óż}, otręb*, zakwas{|u}, musli, płatki zbożowe, zbożow*
   soySauce: sos{|u} sojow{y|ego}
   starch: skrobi{a|e|ę|ą|}
   glucoseSyrup: syrop{|u} glukozow{y|ego}, syrop{|u} glukozowo-fruktozow{y|ego}, syrop fruktozowo-glukozowy, syrop skrobiowy
@@ -54,17 +55,41 @@ cues:
   menu: przystawki, zupy, dania główne, desery, jadłospis
 dishes: pierog*, naleśnik*, kotlet*, schabow*, żur{|ek}, kopytka, pyzy, knedle, krokiet*, uszka, placki, racuchy, sernik, szarlotka, pączk*, zapiekank*, pizza, gulasz, leniwe, krupnik
 foods: >-
-  cukier, sól, woda, olej, cukr*, soli, wody, olej*, oliw*, kwas*, agar, amon*, ananas*, angielskie, antocyjan*, arabska, arom*, askorb*, aspartam, acesulfam, azot*, bakteri*, barwi*, barwnik*, bazyli*, benzoesan, beta, biał*, błonnik*, borówk*, brokuł*, brzoskw*, brązow*,
-  burak*, cebul*, celuloz*, chili, chlor*, chmiel*, chrzan*, cukini*, cynamon*, cytr*, czarn*, czekolad*, czerwon*, czosn*, daktyl*, difosforan*, diglicer*, drobiow*, drożdż*, dwutlen*, ekstrakt*, emulg*, enzym*, estry, ferment*, filet*, fosfor*, fruktoz*, gałka,
-  gazowan*, glazur*, glicer*, gorzk*, goździk*, grusz*, grys*, grzyb*, gum{a|y}, herbat{a|y}, hydroliz*, imbir*, indy*, inulin*, inwertowan*, izoaskorb*, izolat, jagod*, jałow*, jod*, jogurt*, kakao*, kapust*, karagen*, karmel*, karot*, kaw{a|y}, kiszon*, kminek, kofein*,
-  kolendr*, koncentr*, konserw*, kop{er|erek|ru}, korze*, koszenil*, krem*, krowi*, ksantan*, ksylitol, kultur*, kurcz*, kurkum*, laurow*, lecytyn*, liofiliz*, liś*, lubczyk*, łoso*, magnez*, majeran*, majonez, mak{|u}, makrel*, malin*, mango, march*, margaryn*, mas{a|y|ło|ła},
-  maślan*, miazg*, mielon*, mięs*, mięt*, mineral*, mi{ód|odu}, mono, morel*, morsk*, muszkat*, musztard*, nabłyszcz*, nadzien*, natk*, natural*, ocet, oct*, odtłuszcz*, ogór*, oregano, osłonk*, palm*, papryk*, past{a|y}, pasteryz*, pasternak, pektyn*, pełn*, pestk*,
-  pieczar*, pieprz*, pier{ś|si}, pietrusz*, pirofosf*, płatk*, podpuszcz*, polew*, polifosf*, pomarańcz*, pomidor*, por{|a}, porzecz*, potas*, proszk*, proszek, przecier*, przeciwutlen*, przeciwzbryl*, przypraw*, rafinow*, regulator*, rodzyn*, roślin*, rozmaryn*,
-  ryboflawin*, rzepak*, ser{|a|y|ek}, serwat*, shea, siemię, skór*, smak*, smalec, smażon*, sod{u|a}, sok{|i|u|ów}, sorb*, sos, spirytusow*, spożywcz*, spulchn*, stabiliz*, stewi*, substancj*, sukraloz*, suszon*, syrop*, szczypior*, szpinak*, szynk*, śledź*, śliw*,
-  śmietan*, śwież*, tiamin*, tłuszcz*, tokoferol*, trifosf*, truskaw*, trzcin*, tuńczyk*, twar*, tymian*, utwardz*, wanil*, wap{ń|nia}, warzyw*, wątrob*, wędzon*, węgl*, wieprz*, win{o|a|ny}, winogron*, wiórk*, wiśni*, witamin*, wodorowęgl*, wołow*, wosk*, wzmacnia*,
-  zagęszcz*, ziel*, zioł*, ziół, źródlan*, żelatyn*, żelaz*, żelując*, żółt*, żurawin*, żyw{e|ych}
+  cukier, sól, woda, olej, cukr*, soli, wody, olej*, oliw*, kwas*, agar, amon*, ananas*, angielskie, antocyjan*,
+  arabska, arom*, askorb*, aspartam, acesulfam, azot*, bakteri*, barwi*, barwnik*, bazyli*, benzoesan, beta, biał*,
+  błonnik*, borówk*, brokuł*, brzoskw*, brązow*, burak*, cebul*, celuloz*, chili, chlor*, chmiel*, chrzan*, cukini*,
+  cynamon*, cytr*, czarn*, czekolad*, czerwon*, czosn*, daktyl*, difosforan*, diglicer*, drobiow*, drożdż*, dwutlen*,
+  ekstrakt*, emulg*, enzym*, estry, ferment*, filet*, fosfor*, fruktoz*, gałka, gazowan*, glazur*, glicer*, gorzk*,
+  goździk*, grusz*, grys*, grzyb*, gum{a|y}, herbat{a|y}, hydroliz*, imbir*, indy*, inulin*, inwertowan*, izoaskorb*,
+  izolat, jagod*, jałow*, jod*, jogurt*, kakao*, kapust*, karagen*, karmel*, karot*, kaw{a|y}, kiszon*, kminek, kofein*,
+  kolendr*, koncentr*, konserw*, kop{er|erek|ru}, korze*, koszenil*, krem*, krowi*, ksantan*, ksylitol, kultur*, kurcz*,
+  kurkum*, laurow*, lecytyn*, liofiliz*, liś*, lubczyk*, łoso*, magnez*, majeran*, majonez, mak{|u}, makrel*, malin*,
+  mango, march*, margaryn*, mas{a|y|ło|ła}, maślan*, miazg*, mielon*, mięs*, mięt*, mineral*, mi{ód|odu}, mono, morel*,
+  morsk*, muszkat*, musztard*, nabłyszcz*, nadzien*, natk*, natural*, ocet, oct*, odtłuszcz*, ogór*, oregano, osłonk*,
+  palm*, papryk*, past{a|y}, pasteryz*, pasternak, pektyn*, pełn*, pestk*, pieczar*, pieprz*, pier{ś|si}, pietrusz*,
+  pirofosf*, płatk*, podpuszcz*, polew*, polifosf*, pomarańcz*, pomidor*, por{|a}, porzecz*, potas*, proszk*, proszek,
+  przecier*, przeciwutlen*, przeciwzbryl*, przypraw*, rafinow*, regulator*, rodzyn*, roślin*, rozmaryn*, ryboflawin*,
+  rzepak*, ser{|a|y|ek}, serwat*, shea, siemię, skór*, smak*, smalec, smażon*, sod{u|a}, sok{|i|u|ów}, sorb*, sos,
+  spirytusow*, spożywcz*, spulchn*, stabiliz*, stewi*, substancj*, sukraloz*, suszon*, syrop*, szczypior*, szpinak*,
+  szynk*, śledź*, śliw*, śmietan*, śwież*, tiamin*, tłuszcz*, tokoferol*, trifosf*, truskaw*, trzcin*, tuńczyk*, twar*,
+  tymian*, utwardz*, wanil*, wap{ń|nia}, warzyw*, wątrob*, wędzon*, węgl*, wieprz*, win{o|a|ny}, winogron*, wiórk*,
+  wiśni*, witamin*, wodorowęgl*, wołow*, wosk*, wzmacnia*, zagęszcz*, ziel*, zioł*, ziół, źródlan*, żelatyn*, żelaz*,
+  żelując*, żółt*, żurawin*, żyw{e|ych}, cytryn*, kwasow*, nerkow*, mieszank*, niacyn*, himalaj*, sorbinian*, mlekow*,
+  gotowan*, pantoten*, odtworzon*, dym{|u}, wędzarnicz*, mikrobiolog*, kwiat*, łuskan*, szparag*, annato, róż{a|y},
+  rybonukleotyd*, disodow*, monosodow*, biotyn*, wsad, jeżyn*, marakui, cytrus*, aroni*, baza, wyciąg*, tłocz*,
+  rozpuszczaln*, foliow*, teksturowan*, preparat*, twarog*, boczek, jabłk*, jabłek, kiełb*, karmelizowan*, kolagen*,
+  wzbogac*, kiełk*, tauryn*, marynowan*, szałwi*, długoziarnist*, blanszowan*, zalew*, granulowan*, bulion*, miąższ*,
+  kozieradk*, kurz*, włosk*, cykori*, ćwikłow*, fig{a|i}, jajow*, sacharyn*, grejpfrut*, łopatk*, szprot*, cząber,
+  melis*, agaw*, napój, krokosz*, posypk*, gujaw*, papai, liczi, kiwi, limon*, nać, kozi*, bzu, leśn*, susz, traw*,
+  farsz, mandaryn*, puder, deserow*, bakłażan*, pigw*, jarmuż*, rzodk*, szalotk*, alg{i|a}, surow*, kandyzowan*,
+  lukrecj*, borowik*, moszcz*, sok*, kasz{a|y|ka|ki}, dorsz*, mintaj*, pstrąg*, cielęc*, kacz*, gęs*, palon*, arabik*,
+  ziarnist*, nierafinowan*, ostropest*
 fillers: >-
-  w, tym, o, do, na, od, minimum, min, zmiennych, proporcjach, zawierając*, zawartoś*, obniżon*, częściowo, całkowicie, pochodzeni*, rolnictw*, upraw*, mechanicznie, oddzielon*, dodat*, łącznie, niskiej, wytworzenia, sporządzono, wyprodukowano, produkty, przetwory
+  w, tym, o, do, na, od, minimum, min, zmiennych, proporcjach, zawierając*, zawartoś*, obniżon*, częściowo, całkowicie,
+  pochodzeni*, rolnictw*, upraw*, mechanicznie, oddzielon*, dodat*, łącznie, niskiej, wytworzenia, sporządzono,
+  wyprodukowano, produkty, przetwory, pochodzące, pochodzący, jakości, pierwszego, najwyższej, wysokiej, kontrolowan*,
+  certyfikowan*, bezpośrednio, wyłącznie, zależności, termicznie, atlantyck*, hiszpańsk*, fao, ich, mniej, niż, ekstra,
+  środek, utrzymująca, wilgoć, zimno, próżniowo
 prose: >-
   atmosferze, chłodn*, chronić, ciągu, dat{a|ę|y}, dla, dni, jest, lodów*, masa netto, miejsc*, minut*, najlepiej, należy, netto, nie, numer, ochronnej, opakowani*, otwarciu, pakowan*, partii, po, podan*, polsk*, porcj*, producent, produkt{|u}, przechow*, przed,
   przez, się, są, spożyć, such{ym|e}, temperatur*, to, termin, używan*, za, że

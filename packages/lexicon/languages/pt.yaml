@@ -13,12 +13,13 @@ terms:
   semolina: sêmola{|s}, semolina
   wheatProduct: bulgur, cuscuz, couscous, seitan
   brewersYeast: '{levedura|levedo} de cerveja'
-  bread: pão, pães, pão ralado, farinha de {rosca|pão}, panado{|s}, empanado{|s}, tosta{|s}, torradas, crouton{|s}, panko, polme, massa {folhada|quebrada}
+  bread: pão, pães, pão ralado, farinha de {rosca|pão}, panado{|s}, empanado{|s}, tosta{|s}, crouton{|s}, panko, massa {folhada|quebrada}
   pasta: macarrão, massa{|s} {alimentícia{|s}|cozida|fresca|com ovos}, espaguete, esparguete, talharim, lasanha, ravioli, nhoque, aletria, noodles
   bakery: bolacha{|s}, biscoito{|s}, wafer{|s}, waffer, bolo{|s}, pão de ló, cookie{|s}, brownie, obreia, hóstia
   beer: cerveja{|s}
   flour: farinha{|s}
-  cereal: cereal, cereais, farelo, massa {mãe|madre}, muesli, granola, proteína vegetal hidrolisada
+  cereal: >-
+    cereal, cereais, farelo, massa {mãe|madre}, muesli, granola, pasta, massa
   soySauce: molho {|de }soja, shoyu, teriyaki
   starch: amido{|s}, fécula{|s}
   glucoseSyrup: xarope{|s} {|de }gl{i|u}cose, xarope de gl{i|u}cose{-| e }frutose, xarope de frutose-glucose
@@ -27,12 +28,16 @@ terms:
   notForCoeliacs: não {|é }{adequado|indicado|recomendado} {para|a} celíacos
   veryLowGluten: teor muito baixo de glúten
 lookalikes: >-
-  trigo {sarraceno|mourisco|serraceno}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol, maltose, isomalt*, {bolacha|bolachas|biscoito|tortitas} de {arroz|polvilho}, pão de queijo, {tratamento|melhorador} d{a|e} farinha,
-  {sabor|aroma} {|de |a }{biscoito|bolacha|bolo}, avelã{|s}, areia, ameixa{|s}, cereja{|s}, centro, marinha{|s}, sardinha{|s}, galinha, rainha, levada, elevada, nevada, mate, cavala
+  trigo {sarraceno|mourisco|serraceno}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol, maltose,
+  isomalt*, {bolacha|bolachas|biscoito|tortitas} de {arroz|polvilho}, pão de queijo,
+  {tratamento|melhorador} d{a|e} farinha, {sabor|aroma} {|de |a }{biscoito|bolacha|bolo}, avelã{|s}, areia, ameixa{|s},
+  cereja{|s}, centro, marinha{|s}, sardinha{|s}, galinha, rainha, levada, elevada, nevada, mate, cavala,
+  {pasta|massa} de, em pasta, massa coalhada, pasta sabor
 staples: arroz, milho, trigo {sarraceno|mourisco}, sarraceno, painço, millet, quinoa, sorgo, teff, amaranto, tapioca, mandioca, polvilho, fubá, lentilha{|s}, grão de bico, konjac, araruta
 sources: >-
-  batata{|s}, ervilha{|s}, fava{|s}, feijão, soja, amêndoa{|s}, coco, avelã{|s}, castanha{|s}, amendoim, tremoço, alfarroba, guar, cânhamo, linhaça, chia, sésamo, gergelim, girassol, abóbora, mostarda, banana, inhame, psyllium, peixe,
-  maçã, uva, beterraba, cana, maracujá, caju, berinjela
+  batata{|s}, ervilha{|s}, fava{|s}, feijão, soja, amêndoa{|s}, coco, avelã{|s}, castanha{|s}, amendoim, tremoço,
+  alfarroba, guar, cânhamo, linhaça, chia, sésamo, gergelim, girassol, abóbora, mostarda, banana, inhame, psyllium,
+  peixe, maçã, uva, beterraba, cana, maracujá, caju, berinjela, cacau, tomate, carne, ovo
 refined: dextrose, maltodextrina{|s}, malto dextrina{|s}, gl{i|u}cose, álcool, vodka, whisky, sorbitol, maltitol
 allergens: >-
   leite{|s}, lactose, ovo{|s}, soja, frutos {secos|de casca rija}, amendoi{m|ns}, noz, nozes, amêndoa{|s}, avelã{|s}, castanha{|s}, castanha {de caju|do pará|do brasil}, pistache{|s}, pistácio{|s}, macadâmia{|s}, pecã{|s}, pinoli, sésamo, gergelim,
@@ -57,20 +62,51 @@ cues:
 dishes: >-
   pastel, pastéis, coxinha{|s}, rissol, rissóis, croquete{|s}, empada{|s}, francesinha, bifana, prego, açorda, migas, alheira, farinheira, patanisca{|s}, à milanesa, quibe, esfiha, pizza, hambúrguer, sanduíche, sandes, torta, rabanada{|s}
 foods: >-
-  açúcar, sal, água, óleo{|s}, açúcares, sais, abacaxi, açafrão, açaí, acerola, acessulfame, acet*, acidez, acidific*, ácido{|s}, acidulante{|s}, aditivo{|s}, ágar, agente{|s}, alecrim, alga{|s}, alginato, alho{|s}, amarel*, amarg*, amóni{o|a}, amora{|s}, ananás, anidr*,
-  anti, antiaglomerante{|s}, antioxidante{|s}, antiumectante{|s}, arábica, aroma{|s}, aromat*, artificia{l|is}, ascorb*, aspartam*, atum, azeite, azeitona{|s}, azul, bacalhau, bacon, bactérias, baunilha, bebida, benzoato, beta, betacaroteno, bicarbonato{|s}, biotina,
-  bovin*, branc*, brócol*, cabra, cacau, café, cafeína, calci*, caldo, camarão, canela, canola, caramel*, carbon*, carboximetil*, carmim, carnaúba, carne{|s}, carot*, carragen*, casca, casein*, cebola{|s}, cebolinha, celulose, cenoura{|s}, cera, chá, chocolate{|s},
-  citr*, clara{|s}, clor*, coalho, coagulante, cobertura, cochonilha, coentro{|s}, cogumelo{|s}, colágeno, colza, cominho{|s}, concentrad*, condensado, condimento{|s}, conserva{dor|nte}*, corante{|s}, couve, cozid*, cravo, creme, cristal, cultura{|s}, cúrcum*,
-  defumad*, desnatad*, difosfato{|s}, diglic*, dióxido, dissódico, doce{|s}, edulcorante{|s}, emulsi*, enzima{|s}, eritorbato, erva{|s}, especiaria{|s}, espessante{|s}, espinafre{|s}, essência*, estabiliza*, ésteres, esteviol, extra, extra{c|}to{|s}, ferment*,
-  ferro, fibra{|s}, figo{|s}, filé, filete{|s}, floco{|s}, fólico, folha{|s}, fosf*, framboesa{|s}, frango, fresc*, fruta{|s}, fruto{|s}, frutose, fumad*, fumaça, fumo, gás, gaseific*, gelatina, gel{i|ei}ficante{|s}, gema{|s}, gengibre, glaceante{|s}, glicer*, goiaba, goma{|s},
-  gord*, grão{|s}, graxos, guanilato, guaraná, hidrogen*, hidrolisad*, hortelã, inosinato, inteir*, intensificador{|es}, inulina, invertido, iodad*, iodato, iogurte, ketchup, láct*, laranja{|s}, lecitina{|s}, legume{|s}, levedante{|s}, levedura{|s}, licor, limão, líquid*,
-  lombo, louro, lúpulo, magnésio, magr*, málico, manga, manjericão, manteiga, margarina, marinho, mascavo, massa, mel, melaço, menta, metabissulfito, minera{l|is}, mirtilo{|s}, mistura, moíd*, molho, mono, monossódico, morango{|s}, moscada, mosto, nata{|s}, natura{l|is},
-  negr*, niacina, nitrato{|s}, nitrito{|s}, oliva, orégano, orégãos, ovelha, óxido{|s}, palma, palmiste, páprica, passa{|s}, pasta, pasteuriza*, pectina{|s}, pedaço{|s}, peito, pele, pepino{|s}, pera{|s}, peru, pêssego{|s}, pimenta{|s}, pimentão, pimento{|s}, pirofosfato, pó,
-  polidextrose, polifosfato{|s}, polpa{|s}, porco, potássio, potável, preparado, presunto, pret{o|a}, proteína{|s}, puré, queijo{|s}, químico{|s}, ralad*, realçador{|es}, recheio, reconstituíd*, refinad*, regulador{|es}, requeijão, revestimento, riboflavina, sabor{|es},
-  sacarina, sacarose, salmão, salmoura, salsa, sec{o|a|os|as}, sequestrante{|s}, silício, sintético, sódi{o|ca|co}, sorb{ato|ico}, soro, stevia, suco{|s}, sucralose, suín*, sulfato, sumo{|s}, tâmara{|s}, tart{árico|razina}, taurina, tempero{|s}, tiamina, tocofer*,
-  tomate{|s}, tomilho, toucinho, tripa, tripolifosfato, umectante{|s}, humidificante{|s}, urucum, vaca, vanilina, vegeta{l|is}, verde{|s}, vermelh*, vinagre, vinho, virgem, vitamina{|s}, xantana, xarope{|s}, xilitol, zinco
+  açúcar, sal, água, óleo{|s}, açúcares, sais, abacaxi, açafrão, açaí, acerola, acessulfame, acet*, acidez, acidific*,
+  ácido{|s}, acidulante{|s}, aditivo{|s}, ágar, agente{|s}, alecrim, alga{|s}, alginato, alho{|s}, amarel*, amarg*,
+  amóni{o|a}, amora{|s}, ananás, anidr*, anti, antiaglomerante{|s}, antioxidante{|s}, antiumectante{|s}, arábica,
+  aroma{|s}, aromat*, artificia{l|is}, ascorb*, aspartam*, atum, azeite, azeitona{|s}, azul, bacalhau, bacon, bactérias,
+  baunilha, bebida, benzoato, beta, betacaroteno, bicarbonato{|s}, biotina, bovin*, branc*, brócol*, cabra, cacau, café,
+  cafeína, calci*, caldo, camarão, canela, canola, caramel*, carbon*, carboximetil*, carmim, carnaúba, carne{|s},
+  carot*, carragen*, casca, casein*, cebola{|s}, cebolinha, celulose, cenoura{|s}, cera, chá, chocolate{|s}, citr*,
+  clara{|s}, clor*, coalho, coagulante, cobertura, cochonilha, coentro{|s}, cogumelo{|s}, colágeno, colza, cominho{|s},
+  concentrad*, condensado, condimento{|s}, conserva{dor|nte}*, corante{|s}, couve, cozid*, cravo, creme, cristal,
+  cultura{|s}, cúrcum*, defumad*, desnatad*, difosfato{|s}, diglic*, dióxido, dissódico, doce{|s}, edulcorante{|s},
+  emulsi*, enzima{|s}, eritorbato, erva{|s}, especiaria{|s}, espessante{|s}, espinafre{|s}, essência*, estabiliza*,
+  ésteres, esteviol, extra, extra{c|}to{|s}, ferment*, ferro, fibra{|s}, figo{|s}, filé, filete{|s}, floco{|s}, fólico,
+  folha{|s}, fosf*, framboesa{|s}, frango, fresc*, fruta{|s}, fruto{|s}, frutose, fumad*, fumaça, fumo, gás, gaseific*,
+  gelatina, gel{i|ei}ficante{|s}, gema{|s}, gengibre, glaceante{|s}, glicer*, goiaba, goma{|s}, gord*, grão{|s}, graxos,
+  guanilato, guaraná, hidrogen*, hidrolisad*, hortelã, inosinato, inteir*, intensificador{|es}, inulina, invertido,
+  iodad*, iodato, iogurte, ketchup, láct*, laranja{|s}, lecitina{|s}, legume{|s}, levedante{|s}, levedura{|s}, licor,
+  limão, líquid*, lombo, louro, lúpulo, magnésio, magr*, málico, manga, manjericão, manteiga, margarina, marinho,
+  mascavo, mel, melaço, menta, metabissulfito, minera{l|is}, mirtilo{|s}, mistura, moíd*, molho, mono, monossódico,
+  morango{|s}, moscada, mosto, nata{|s}, natura{l|is}, negr*, niacina, nitrato{|s}, nitrito{|s}, oliva, orégano,
+  orégãos, ovelha, óxido{|s}, palma, palmiste, páprica, passa{|s}, pasteuriza*, pectina{|s}, pedaço{|s}, peito, pele,
+  pepino{|s}, pera{|s}, peru, pêssego{|s}, pimenta{|s}, pimentão, pimento{|s}, pirofosfato, pó, polidextrose,
+  polifosfato{|s}, polpa{|s}, porco, potássio, potável, preparado, presunto, pret{o|a}, proteína{|s}, puré, queijo{|s},
+  químico{|s}, ralad*, realçador{|es}, recheio, reconstituíd*, refinad*, regulador{|es}, requeijão, revestimento,
+  riboflavina, sabor{|es}, sacarina, sacarose, salmão, salmoura, salsa, sec{o|a|os|as}, sequestrante{|s}, silício,
+  sintético, sódi{o|ca|co}, sorb{ato|ico}, soro, stevia, suco{|s}, sucralose, suín*, sulfato, sumo{|s}, tâmara{|s},
+  tart{árico|razina}, taurina, tempero{|s}, tiamina, tocofer*, tomate{|s}, tomilho, toucinho, tripa, tripolifosfato,
+  umectante{|s}, humidificante{|s}, urucum, vaca, vanilina, vegeta{l|is}, verde{|s}, vermelh*, vinagre, vinho, virgem,
+  vitamina{|s}, xantana, xarope{|s}, xilitol, zinco, propionato, diacetil, estearoil, polirricinoleato, cloridrato,
+  piridoxina, lático{|s}, brilhante, eritrosina, nicotinamida, fortificad*, pantot*, gotas, cianocobalamina,
+  fenilalanina, crepúsculo, proteico, retinila, melhorador{|es}, ciclamato, mussarela, uvas, permeado, rosmaninho,
+  titânio, texturizad*, coalhada, fiambre, pipoca, algodão, interesterificad*, antiespumante, chicória, aquoso, cremoso,
+  fumarato, azedo, crocante{|s}, azorrubina, indigotina, lactilato, granulado, triturad*, flor, perna, repolho,
+  malagueta, tinto, estearato, solúvel, calabresa, picante, rapadura, hidratad*, peixes, polvo, lula{|s}, chouriço,
+  pêra, melancia, melão, mamão, cajá, graviola, tangerina, camomila, palmito, azeitonas, filezinho, estragão, sálvia,
+  polme, torradas
 fillers: >-
-  em, com, para, ao, no, na, por, mínimo, proporç*, variáve*, contendo, teor, parcialmente, agricultura, portugal, brasil, ue, idêntico, enriquecid*, adicionad*, tipo, base, total, derivados, mecanicamente, separada, reino, partir
+  em, com, para, ao, no, na, por, mínimo, proporç*, variáve*, contendo, teor, parcialmente, agricultura, portugal,
+  brasil, ue, idêntico, enriquecid*, adicionad*, tipo, base, total, derivados, mecanicamente, separada, reino, partir,
+  agrobacterium, bacillus, thuringiensis, tumefaciens, viridochromogenes, streptomyces, zea mays, geneticamente,
+  transgênic*, reduzido, mist{o|a}, composto, obtid*, categoria, superior, baixo, fin{o|a|os|as}, rico, comestível,
+  zona, proveniente{|s}
 prose: >-
-  aberto, abertura, abrigo, abrir, agite, alimento, antes, após, até, atmosfera, bem, calor, cada, conserv{ar|e|ação}, consum*, data, depois, deve, dia{|s}, embala*, entre, esta, este, fabricad*, frigorífico, geladeira, indústria, local, lote, luz, mais, mant{er|enha},
-  minutos, muito, não, noss*, os, pela, pelo, peso, porção, preferência, produto{|s}, produzido, protetora, que, receita, refriger*, se, ser, seu, sob, sol, sua, tampa, temperatura, um, uma, validade, ver, vide
+  aberto, abertura, abrigo, abrir, agite, alimento, antes, após, até, atmosfera, bem, calor, cada, conserv{ar|e|ação},
+  consum*, data, depois, deve, dia{|s}, embala*, entre, esta, este, fabricad*, frigorífico, geladeira, indústria, local,
+  lote, luz, mais, mant{er|enha}, minutos, muito, não, noss*, os, pela, pelo, peso, porção, preferência, produto{|s},
+  produzido, protetora, que, receita, refriger*, se, ser, seu, sob, sol, sua, tampa, temperatura, um, uma, validade,
+  ver, vide, apenas, ltda, cnpj, rua, cep, arejado, suas, pode, podem, quantidade, prazo, registro, são, sac, marca,
+  evitar, evite, beber

@@ -44,11 +44,25 @@ cues:
   nutrition: '{valori|informații|declarație} nutrițional*, valoare energetică, glucide, din care {zaharuri|acizi grași saturați}'
 dishes: plăcint*, papanași, clătite, șnițel, chiftel*, cozonac, gogoși, pane
 foods: >-
-  zahăr, sare, apă, ulei, uleiuri, zaharuri, acid*, acizi*, afânare, afine, afumat*, agar, agen{t|ți}, albuș, amestec, amoniu, ananas, antiaglomerant*, antioxidan*, ardei, arom*, ascorb*, banane, benzoat, bicarbonat, boabe, boia, brânză, busuioc, cacao, cafea,
-  caise, calciu, caramel*, carbon*, carmin, carne, caroten*, caragenan, castraveți, cașcaval, căpșun*, ceai, ceapă, celuloză, cheag, cimbru, ciocolată, citr*, ciuperc*, clorură, coajă, coloran*, concentrat*, condiment*, conservan*, corector*, coriandru,
-  cremă, culturi, curcum*, dafin, deshidratat*, difosfa*, digliceride*, dioxid, drojdie, dulce, emulsifi*, emulgator*, enzim*, extract*, fermen*, fibr*, ficat, file, fosfa*, fruct*, frunze, fulgi, fum, gălbenuș, gelatină, gelifian*, glazură, glicer*, grăsim*,
-  grași, gumă, hamei, hidrogenat*, iaurt, iodat*, invertit, îndulcitor*, îngroșare, lactic*, lămâie, lecitin*, legume, mac, margarină, masă, măsline, mărar, mentă, mineral*, mono, monosodic, morcov*, natural*, neagră, negru, nitrit, oțet, palmier, pastă,
-  pasteurizat*, pădure, pătrunjel, pectin*, piept, piersic*, piper, piure, polifosfa*, porc, portocal*, potasiu, potabilă, potențiator*, praf, proaspăt*, protein*, prune, pudră, pui, pulbere, pulpă, rafinat*, rapiță, regulator*, roși*, rozmarin, scorțișoară,
-  sfeclă, sirop, slănină, smântână, sodiu, sorb*, sos, stabiliza*, stafide, struguri, suc, șorici, tomate, ton, trifosfa*, umplutură, unt, uscat*, usturoi, vacă, vanil*, varză, vegetal*, verde, vin, vișin*, vită, vitamin*, xantan, zer, zmeură
-fillers: cu, în, la, pentru, minim*, min, proporți*, variabil*, conținut, substanț*, redus, origine, ue, total, care, gust, al, ai, ale
+  zahăr, sare, apă, ulei, uleiuri, zaharuri, acid*, acizi*, afânare, afine, afumat*, agar, agen{t|ți}, albuș, amestec,
+  amoniu, ananas, antiaglomerant*, antioxidan*, ardei, arom*, ascorb*, banane, benzoat, bicarbonat, boabe, boia, brânză,
+  busuioc, cacao, cafea, caise, calciu, caramel*, carbon*, carmin, carne, caroten*, caragenan, castraveți, cașcaval,
+  căpșun*, ceai, ceapă, celuloză, cheag, cimbru, ciocolată, citr*, ciuperc*, clorură, coajă, coloran*, concentrat*,
+  condiment*, conservan*, corector*, coriandru, cremă, culturi, curcum*, dafin, deshidratat*, difosfa*, digliceride*,
+  dioxid, drojdie, dulce, emulsifi*, emulgator*, enzim*, extract*, fermen*, fibr*, ficat, file, fosfa*, fruct*, frunze,
+  fulgi, fum, gălbenuș, gelatină, gelifian*, glazură, glicer*, grăsim*, grași, gumă, hamei, hidrogenat*, iaurt, iodat*,
+  invertit, îndulcitor*, îngroșare, lactic*, lămâie, lecitin*, legume, mac, margarină, masă, măsline, mărar, mentă,
+  mineral*, mono, monosodic, morcov*, natural*, neagră, negru, nitrit, oțet, palmier, pastă, pasteurizat*, pădure,
+  pătrunjel, pectin*, piept, piersic*, piper, piure, polifosfa*, porc, portocal*, potasiu, potabilă, potențiator*, praf,
+  proaspăt*, protein*, prune, pudră, pui, pulbere, pulpă, rafinat*, rapiță, regulator*, roși*, rozmarin, scorțișoară,
+  sfeclă, sirop, slănină, smântână, sodiu, sorb*, sos, stabiliza*, stafide, struguri, suc, șorici, tomate, ton,
+  trifosfa*, umplutură, unt, uscat*, usturoi, vacă, vanil*, varză, vegetal*, verde, vin, vișin*, vită, vitamin*, xantan,
+  zer, zmeură, aciditate, semidegresat*, iute, roșu, omogenizat*, copt, coapte, poliricinoleat, umezire, etilic, rom,
+  sâmburi, propionat, fenilalanin*, metabisulfit, eritorbat, întărire, oaie, capră, expandat*, praz, curmale, inozinat,
+  gogoșari, foi, condensat, telemea, sucraloză, membrană, ceară, confiat*, microbian, săruri, topire, rădăcină, bucăți,
+  chimen, spanac, ceafă, ienupăr, merișoare, măr, ierburi, cuișoare, amăruie, curcan, hrean, frișcă, dovlecei, leuștean,
+  macrou, preparat, carbogazoasă, maturat*
+fillers: >-
+  cu, în, la, pentru, minim*, min, proporți*, variabil*, conținut, substanț*, redus, origine, ue, total, care, gust, al,
+  ai, ale, selecționat*, obținut*, adaos, sursă, standardizat, înaltă, superioară, calitate, derivate, provenit*, mare
 prose: păstra*, loc, ferit, răcoros, temperatur*, consuma*, preferință, înainte, după, deschidere, data, vezi, ambala*, produs*, fabricat*, românia, net*, cantitate, se, este, pe, un, o, a, zile, lot

@@ -13,12 +13,14 @@ terms:
   semolina: mannagryn*, semolina
   wheatProduct: bulgur*, couscous*, seitan*, graham*
   brewersYeast: öljäst, bryggerijäst
-  bread: '*bröd, brödsmul*, skorp{or|mjöl}, panering, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg'
+  bread: >-
+    *bröd, brödsmul*, skorp{or|mjöl}, panering, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg, deg, pizzabotten
   pasta: '*nudlar, makaroner, spag{h|}etti, penne, fusilli, tagliatelle, tortellini, lasagne*, {kokt|färsk} pasta'
   bakery: '*kex, kex*, *kakor, kaksmul*, kakbit*, rån, *våffl*, pepparkak*, sockerkaka, wafer'
   beer: '{lätt|stark|folk}öl, öl'
   flour: '*mjöl'
-  cereal: spannmål, kli, *surdeg, müsli
+  cereal: >-
+    spannmål, kli, *surdeg, müsli, pasta
   soySauce: sojasås*
   starch: '*stärkelse, *stärkelser'
   glucoseSyrup: '*glukossirap, glukos-fruktossirap, stärkelsesirap'
@@ -28,7 +30,9 @@ terms:
 lookalikes: '*bovete*, *maltodextrin*, maltitol, glutam*, *glutamat, *mjölk*, johannesbröd*, {ris|majs}kakor, glasnudlar, mjölbehandling*, veten*, samvete*, medvet*, {majs|peppar|senaps|ris}korn, frigående'
 staples: ris, ris{gryn|puffar}*, *fullkornsris*, *majs*, *bovete*, hirs*, quinoa*, durra*, sorghum*, teff*, amarant*, tapioka*, kassava*, lins*, *kikärt*, konjak*
 sources: >-
-  *potatis*, ärt*, bön, *bön{a|or}, *soja*, *mandel*, *kokos*, *nöt*, kastanj*, lupin*, johannesbröd*, fruktkärn*, guar*, tara*, hamp*, linfrö*, chia*, sesam*, solros*, pump*, senap*, banan*, psyllium*, fisk*, nypon*, äpp*
+  *potatis*, ärt*, bön, *bön{a|or}, *soja*, *mandel*, *kokos*, *nöt*, kastanj*, lupin*, johannesbröd*, fruktkärn*,
+  guar*, tara*, hamp*, linfrö*, chia*, sesam*, solros*, pump*, senap*, banan*, psyllium*, fisk*, nypon*, äpp*, kakao*,
+  tomat*, chili*
 refined: '*dextros, *maltodextrin*, *glukos, druvsocker, alkohol, vodka'
 allergens: '*mjölk*, laktos, ägg*, soja*, *nötter, jordnöt*, mandel, mandlar, sesam*, senap*, selleri*, lupin*, fisk, kräftdjur, skaldjur, blötdjur, sulfit*, svaveldioxid'
 joiners: och, eller, samt
@@ -49,13 +53,27 @@ cues:
   menu: meny, förrätter, varmrätter, huvudrätter, efterrätter, dagens rätt
 dishes: köttbullar, pannkak*, plättar, raggmunk*, smörgås*, macka, *paj, *tårta, kanelbull*, semla, pannbiff, wallenbergare, janssons, gräddsås, brunsås, kroppkak*, pizza, hamburgare
 foods: >-
-  socker, salt, vatten, olja, *socker*, *salt, *salter, *vatten, *olja, *oljor, *syra, *syror, *acetat, agar, ananas*, antioxid*, apelsin*, aprikos*, *arom*, *askorb*, aspartam, acesulfam, bakpulver, basilika*, *bensoat, beta*, bivax, *bitar, *blad, blomkål, broccoli, buljong,
-  *bär*, cayenne*, *cellulosa, champinjon*, chili*, *choklad*, *citrat*, citr*, curry, dadl*, dill, *dioxid, dragon, emulger*, enzym*, *extrakt*, *fett*, *fiber, *fibrer, *filé*, *flingor, *fosfat*, *frukt*, *frö, *frön, fyllning, fänkål, färg*, färsk*, gelatin, geler*, *glycerid*,
-  glycerol, gris*, *grädd*, grön*, gul{|a}, *gummi, *gurk*, hallon*, honung*, humle, härda*, ingefär*, inulin, jod*, jordgubb*, *juice*, jäst, kaffe*, *kakao*, kalcium*, kalium*, kalkon*, kanel*, karamell*, *karbonat*, kardemumma, *karoten*, karragenan, *klorid, koffein,
-  kokt*, *koncentr*, konserver*, koriander*, *krydd*, *kultur*, *kummin, kyckling*, *kål, *kärnor, körsbär*, *kött*, lagerblad, lakrits*, *laktat, lamm*, lax*, *lecitin*, lime*, *lök*, löpe, mango*, margarin, *massa, *medel, mejram, mineral*, mono, morot*, morötter, muskot*,
-  mynta, *natrium*, naturlig*, nejlik*, *nitrat, *nitrit*, oliv*, oregano, *ost, ost*, palm*, *paprika*, *pasta, pastöriser*, *pektin*, *peppar*, persik*, persilj*, *protein*, *pulver*, *puré*, päron*, raps*, riboflavin, rosmarin*, russin, rå{|a}, röd*, rök*, *saft, shea*, sill*, *sirap,
-  skinka, *smak*, *smör*, *sorbat, sorbitol, sparris, spenat, stabiliser*, stevi*, styckfryst*, sukralos, surhets*, svart*, *svamp*, *sås, söt*, te, timjan, *tokoferol*, *tomat*, *vanilj*, vanillin, *vassle*, *vax, vegetabilisk*, *vin, *vinäger, vit{|a|t}, vitamin*, xantan*,
-  *yoghurt*, *ättik*, ört*
+  socker, salt, vatten, olja, *socker*, *salt, *salter, *vatten, *olja, *oljor, *syra, *syror, *acetat, agar, ananas*,
+  antioxid*, apelsin*, aprikos*, *arom*, *askorb*, aspartam, acesulfam, bakpulver, basilika*, *bensoat, beta*, bivax,
+  *bitar, *blad, blomkål, broccoli, buljong, *bär*, cayenne*, *cellulosa, champinjon*, chili*, *choklad*, *citrat*,
+  citr*, curry, dadl*, dill, *dioxid, dragon, emulger*, enzym*, *extrakt*, *fett*, *fiber, *fibrer, *filé*, *flingor,
+  *fosfat*, *frukt*, *frö, *frön, fyllning, fänkål, färg*, färsk*, gelatin, geler*, *glycerid*, glycerol, gris*,
+  *grädd*, grön*, gul{|a}, *gummi, *gurk*, hallon*, honung*, humle, härda*, ingefär*, inulin, jod*, jordgubb*, *juice*,
+  jäst, kaffe*, *kakao*, kalcium*, kalium*, kalkon*, kanel*, karamell*, *karbonat*, kardemumma, *karoten*, karragenan,
+  *klorid, koffein, kokt*, *koncentr*, konserver*, koriander*, *krydd*, *kultur*, *kummin, kyckling*, *kål, *kärnor,
+  körsbär*, *kött*, lagerblad, lakrits*, *laktat, lamm*, lax*, *lecitin*, lime*, *lök*, löpe, mango*, margarin, *massa,
+  *medel, mejram, mineral*, mono, morot*, morötter, muskot*, mynta, *natrium*, naturlig*, nejlik*, *nitrat, *nitrit*,
+  oliv*, oregano, *ost, ost*, palm*, *paprika*, {chili|curry|mandel|sesam|tomat}pasta, pastöriser*, *pektin*, *peppar*, persik*, persilj*, *protein*,
+  *pulver*, *puré*, päron*, raps*, riboflavin, rosmarin*, russin, rå{|a}, röd*, rök*, *saft, shea*, sill*, *sirap,
+  skinka, *smak*, *smör*, *sorbat, sorbitol, sparris, spenat, stabiliser*, stevi*, styckfryst*, sukralos, surhets*,
+  svart*, *svamp*, *sås, söt*, te, timjan, *tokoferol*, *tomat*, *vanilj*, vanillin, *vassle*, *vax, vegetabilisk*,
+  *vin, *vinäger, vit{|a|t}, vitamin*, xantan*, *yoghurt*, *ättik*, ört*, surhetsreglerande, skum*, förtjockning*,
+  syrning*, kryddblandning*, grönsak*, spis*, sötning*, vitvins*, purjo*, smakförstärkare, kolsyr*, havs*, *ämne,
+  *ämnen, laktas, fläsk*, fettreducera*, hassel*, klumpförebyggande, pantoten*, ytbehandling*, libbsticka, sockrad,
+  fuktighetsbevarande, bockhorns*, smaksätt*, lingon*, karnauba*, lysozym, fläder*, kvarg, mald*, jungfru*, pinje*,
+  majonnäs, visp*, safflor*, riven, grillad*, mosad*, soltorka*, schalotten*, druv*, sallad*, skalad*, passerade,
+  stekt*, palsternack*, ansjovis, räk*, rödbet*, kalv*, höns*, järn*, hackad*, skivad*, pistage*, salmiak, *korv,
+  torsk*, sej, *blandning, *beredning, *lösning, kärnmjölk*, råris
 fillers: med, i, varav, minst, varierande, mängd, ursprung, sverige, svensk*, odling, delvis, helt, tillsatt*, motsvarar, inkl, krav, eu, som, per
 prose: >-
   att, bäst, dag{|ar}, datum, de, den, denna, det, efter, en, ett, för, före, förpack*, förvara*, förvaring, har, högst, hållbar*, inom, kyl*, minuter, netto*, ovansida, produkt{|en}, på, rumstemperatur, se, skakas, svalt, till, tillverk*, torrt, under, vid, vikt, är, öppna*, över

@@ -45,11 +45,14 @@ cues:
   nutrition: besin {değerleri|öğeleri}, enerji, karbonhidrat, doymuş
 dishes: pide, lahmacun, börek, böreği, gözleme, baklava, köfte*, künefe, dürüm döner, kısır, poğaça
 foods: >-
-  şeker, tuz, su, yağ, şeker*, tuzu, suyu, *yağı, yağ{lar|lı|sız}, asi{t|di|tlik|tleri}, amonyum, antioksidan*, aroma*, askorbik, ayçiçe*, baharat*, bal, beyaz*, biber*,
-  bikarbonat, bitkisel, çay, çikolata*, çilek*, dana, doğal, domates*, düzenleyici*, ekstrakt*, elma*, emülgatör*, et{|i}, ezme*, fasulye*, fosfat*, fruktoz, gam{|ı}, havuç,
-  inek, jelatin*, kabartıcı*, kahve*, kakao*, kalsiyum, kanola, karabiber, karamel*, karbonat*, kayısı*, kekik, kırmızı, kıvam, kimyon, kitle*, konsantre*, koruyucu*, krema*,
-  kuru*, kültür*, lesitin*, lif{|i}, limon*, margarin, maya{|sı}, maydanoz, meyve*, nane, palm, pancar*, pastörize, pekmez*, pektin*, peynir*, portakal*, potasyum, protein*,
-  püre*, renklendirici*, salça*, sarımsak*, sebze*, sirke*, sitrik, sitrat, sodyum, soğan*, sorbat, stabilizör*, şurup, şurubu, tahin, tarçın, tatlandırıcı*, tavuk*, tereyağ*,
-  toz{|u}, üzüm*, vanil*, vişne*, vitamin*, yoğurt*, zeytin*, artırıcı*, arttırıcı*, verici*, kavrulmuş, altı
+  şeker, tuz, su, yağ, şeker*, tuzu, suyu, *yağı, yağ{lar|lı|sız}, asi{t|di|tlik|tleri}, amonyum, antioksidan*, aroma*,
+  askorbik, ayçiçe*, baharat*, bal, beyaz*, biber*, bikarbonat, bitkisel, çay, çikolata*, çilek*, dana, doğal, domates*,
+  düzenleyici*, ekstrakt*, elma*, emülgatör*, et{|i}, ezme*, fasulye*, fosfat*, fruktoz, gam{|ı}, havuç, inek, jelatin*,
+  kabartıcı*, kahve*, kakao*, kalsiyum, kanola, karabiber, karamel*, karbonat*, kayısı*, kekik, kırmızı, kıvam, kimyon,
+  kitle*, konsantre*, koruyucu*, krema*, kuru*, kültür*, lesitin*, lif{|i}, limon*, margarin, maya{|sı}, maydanoz,
+  meyve*, nane, palm, pancar*, pastörize, pekmez*, pektin*, peynir*, portakal*, potasyum, protein*, püre*,
+  renklendirici*, salça*, sarımsak*, sebze*, sirke*, sitrik, sitrat, sodyum, soğan*, sorbat, stabilizör*, şurup, şurubu,
+  tahin, tarçın, tatlandırıcı*, tavuk*, tereyağ*, toz{|u}, üzüm*, vanil*, vişne*, vitamin*, yoğurt*, zeytin*, artırıcı*,
+  arttırıcı*, verici*, kavrulmuş, altı, bamya, patlıcan, kabak, salatalık, ıspanak
 fillers: en az, oranında, değişen, miktarlarda, özdeş
 prose: sakla*, muhafaza, serin, yerde, tüket*, tavsiye, edilen, tarih*, açıldıktan, sonra, üret*, ambalaj*, net, türk*, gıda, kodeksi*, uygun*, ediniz, için, bu, bir

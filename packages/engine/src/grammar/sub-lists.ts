@@ -34,7 +34,8 @@ function subListOf(tokens: Token[], name: number): Token[] {
 function isSpelledOut({ dictionary }: Label, food: Mention, subList: Token[]): boolean {
   const mentions = subList.flatMap(({ mention }) => mention ?? []);
   const isList = subList.some(({ roles }) => roles & (Role.Comma | Role.Joiner));
-  if (mentions.some(({ concept, language }) => concept === food.concept && language !== dictionary.sharedLanguage)) return true;
+  if (mentions.some(({ concept, language }) => concept === food.concept && language !== dictionary.sharedLanguage))
+    return true;
   if (food.kind === 'derivative') return false;
   if (mentions.some(({ kind, status }) => isGrain(kind) && status === 'present' && (kind === 'grain' || isList)))
     return true;

@@ -10,8 +10,9 @@ export interface TrieNode {
   from: number;
   to: number;
   depth: number;
-  /** Null records that a letter leads nowhere. */
-  children: Map<number, TrieNode | null>;
+  /** For a to z, which an array finds several times faster than a map on Hermes. Null: the letter leads nowhere. */
+  children: (TrieNode | null | undefined)[];
+  rareChildren: Map<number, TrieNode | null> | null;
   /** What the prefix means where a word ends with it. */
   closed: Meaning | null;
   /** What it means where the word runs on. */
@@ -33,7 +34,18 @@ function addLanguagesOfStems(node: TrieNode, { languages }: Meaning): void {
 
 function createNode(table: string, from: number, to: number, parent: TrieNode | null): TrieNode {
   const depth = parent ? parent.depth + 1 : 0;
-  const node: TrieNode = { table, from, to, depth, children: new Map(), closed: null, open: null, spaces: 0, parent };
+  const node: TrieNode = {
+    table,
+    from,
+    to,
+    depth,
+    children: [],
+    rareChildren: null,
+    closed: null,
+    open: null,
+    spaces: 0,
+    parent,
+  };
   if (table[from + depth] === KEY_END) {
     const { senses, spaces } = unpackEntry(table.slice(from + depth + 1, table.indexOf(LINE_END, from)));
     node.closed = meaningOf(senses);
@@ -61,22 +73,30 @@ function firstLineFrom({ table, to, depth }: TrieNode, from: number, code: numbe
   return low;
 }
 
-/** Call this when `node.children` has no answer for the letter yet. */
-export function growChild(node: TrieNode, code: number): TrieNode | null {
+function findChild(node: TrieNode, code: number): TrieNode | null {
   const from = firstLineFrom(node, node.from, code);
   const exists = from < node.to && node.table.charCodeAt(from + node.depth) === code;
-  const child = exists ? createNode(node.table, from, firstLineFrom(node, from, code + 1), node) : null;
-  node.children.set(code, child);
-  return child;
+  return exists ? createNode(node.table, from, firstLineFrom(node, from, code + 1), node) : null;
+}
+
+export const FIRST_COMMON_LETTER = 0x61;
+
+export function childOf(node: TrieNode, code: number): TrieNode | null {
+  const index = code - FIRST_COMMON_LETTER;
+  if (index >= 0 && index < 26) {
+    const known = node.children[index];
+    return known === undefined ? (node.children[index] = findChild(node, code)) : known;
+  }
+  const rare = (node.rareChildren ??= new Map());
+  if (!rare.has(code)) rare.set(code, findChild(node, code));
+  return rare.get(code) ?? null;
 }
 
 /** The node that `letters` lead to, or null when no pattern starts with them. */
 export function descend(root: TrieNode, letters: string): TrieNode | null {
   let node: TrieNode | null = root;
   for (let at = 0; node && at < letters.length; at++) {
-    const code = letters.charCodeAt(at);
-    const child: TrieNode | null | undefined = node.children.get(code);
-    node = child === undefined ? growChild(node, code) : child;
+    node = childOf(node, letters.charCodeAt(at));
   }
   return node;
 }

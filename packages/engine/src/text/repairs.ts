@@ -12,6 +12,7 @@ export interface Repair {
 /** Finds the characters that catalogues store in a wrong encoding. The list is in text order. */
 export function findRepairs(text: string): Repair[] {
   const repairs: Repair[] = [];
+  if (!text.includes('&') && !text.includes('Ã') && !text.includes('Ä') && !text.includes('Å')) return repairs;
   for (const match of text.matchAll(ENCODED)) {
     const [found, entity] = match;
     const replacement = entity

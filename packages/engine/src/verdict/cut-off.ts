@@ -10,12 +10,14 @@ const WANTS_MORE = Role.Comma | Role.Colon | Role.Open | Role.Joiner | Role.Link
 const ELLIPSIS = /^\s*(?:…|\.\s?\.\s?\.)/;
 
 /** The last word is unknown, and is the start of a word that is known. */
-function endsMidWord({ dictionary, text }: ParsedLabel, last: Token): boolean {
+function endsMidWord({ dictionary, text }: ParsedLabel, last: Token, before: Token | undefined): boolean {
   if (text.gaps[last.end] === Gap.Hyphen) return true;
   if (!(last.roles & Role.Unknown) || last.isAttached || isUnspaced(text.codes[last.start] as number)) return false;
   const letters = text.letters.slice(last.start, last.end);
   const followsNumber = /\d/.test(text.letters.charAt(last.start - 1));
-  return !followsNumber && descend(dictionary.words, letters) !== null;
+  // "vitamin C"
+  const isDesignation = letters.length === 1 && ((before?.roles ?? 0) & (Role.Food | Role.Joiner)) !== 0;
+  return !followsNumber && !isDesignation && descend(dictionary.words, letters) !== null;
 }
 
 function endsInsideBracket(tokens: Token[]): boolean {
@@ -45,8 +47,12 @@ export function stopsShort(label: ParsedLabel, sentence: Sentence): boolean {
     last.roles & Role.Contains &&
     tokens.slice(0, -1).some(({ roles }) => roles & Role.Allergen) &&
     warning < tokens.length - 1;
-  if (last.roles & WANTS_MORE && !(last.roles & EDIBLE) && !closesWarning) return true;
-  return endsMidWord(label, last) || endsInsideBracket(tokens);
+  // "vitamina E" ends on a letter that is also "and".
+  const isVitamin =
+    last.end - last.start === 1 &&
+    /^vitam/.test(label.text.letters.slice(tokens[tokens.length - 2]?.start, last.start));
+  if (last.roles & WANTS_MORE && !(last.roles & EDIBLE) && !closesWarning && !isVitamin) return true;
+  return endsMidWord(label, last, tokens[tokens.length - 2]) || endsInsideBracket(tokens);
 }
 
 /** The start of the list is missing, and the main ingredient with it. */

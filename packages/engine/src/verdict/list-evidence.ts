@@ -8,10 +8,10 @@ import type { Token } from '../words/token';
 import { startsLate, stopsShort } from './cut-off';
 
 const SHORTEST_TEXT = 15;
-/** The share of a list's letters that must be in known words. */
-const LEGIBLE = 0.62;
+/** The mean of two shares that a list must reach: its letters in known words, and its items that name a known food. */
+const LEGIBLE = 0.66;
 /** More is asked where the words may be a product's name, or where the main ingredient is the unknown one. */
-const FULLY_LEGIBLE = 0.8;
+const FULLY_LEGIBLE = 0.74;
 /** Below this, the text is in another language and not merely damaged. */
 const RECOGNISABLE = 0.35;
 const MASS_UNIT = /^(?:m|mc|μ)?g$|^м?г$/;
@@ -67,9 +67,20 @@ function knownShare(label: ParsedLabel, tokens: Token[], votes: number[]): numbe
   return all === 0 ? 0 : known / all;
 }
 
-function hasUnknownFirstItem(tokens: Token[]): boolean {
-  const end = tokens.findIndex(({ roles }) => roles & Role.Comma);
-  return !tokens.slice(0, end < 0 ? undefined : end).some(({ roles }) => roles & EDIBLE);
+/** The words between commas and full stops. Those with nothing but numbers and scraps are left out. */
+function splitItems(tokens: Token[]): Token[][] {
+  let item: Token[] = [];
+  const items = [item];
+  for (const token of tokens) {
+    if (token.roles & (Role.Comma | Role.Stop)) {
+      if (item.length > 0) items.push((item = []));
+    } else if (token.roles & EDIBLE || (token.roles & Role.Unknown && token.end - token.start > 2)) item.push(token);
+  }
+  return item.length > 0 || items.length === 1 ? items : items.slice(0, -1);
+}
+
+function namesFood(item: Token[]): boolean {
+  return item.some(({ roles }) => roles & EDIBLE);
 }
 
 function looksLikeMenu({ text }: ParsedLabel, tokens: Token[]): boolean {
@@ -113,16 +124,19 @@ function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], vo
 
   const listTokens = list.flatMap((sentence) => sentence.tokens);
   const foods = list.reduce((sum, sentence) => sum + sentence.foods, 0);
-  const hasItems = listTokens.some(({ roles }) => roles & Role.Comma) || foods >= 5;
+  const items = splitItems(listTokens);
   const share = knownShare(label, listTokens, votes);
   if (share < RECOGNISABLE) return whyIllegible(listTokens);
-  if (!hasHeading && (!hasItems || foods < 3)) {
+  // A strange adjective beside a known food matters less than an item that is wholly strange.
+  const legibility = (share + items.filter(namesFood).length / items.length) / 2;
+  if (!hasHeading && foods < 5 && (items.length === 1 || foods < 3)) {
     // A food or two amid other text is a product's name or a stray line.
     if (section.some(({ kind }) => kind === 'nutrition')) return 'nutritionTable';
     const hasProse = first.tokens.some(({ roles }) => roles === Role.Prose || roles & Role.Serving);
-    if (section[0] !== first || hasProse || share < FULLY_LEGIBLE) return 'notAList';
+    const readsAsList = items.length > 1 || label.text.source.includes('%');
+    if (section[0] !== first || hasProse || (readsAsList ? legibility : share) < FULLY_LEGIBLE) return 'notAList';
   }
-  if (share < (hasUnknownFirstItem(first.tokens) ? FULLY_LEGIBLE : LEGIBLE)) return 'garbled';
+  if (legibility < (namesFood(items[0] ?? []) ? LEGIBLE : FULLY_LEGIBLE)) return 'garbled';
   const last = section.findLast(({ tokens: words }) => words.some(({ roles }) => !(roles & Role.Stop))) ?? first;
   return startsLate(label, first) || stopsShort(label, last) ? 'cutOff' : null;
 }

@@ -1,5 +1,5 @@
 import type { Meaning } from '../lexicon/meaning';
-import { growChild, type TrieNode } from '../lexicon/trie';
+import { childOf, FIRST_COMMON_LETTER, type TrieNode } from '../lexicon/trie';
 import { Gap, type FoldedText } from '../text/fold';
 import type { Span } from '../types';
 
@@ -20,8 +20,8 @@ export function collectHits(root: TrieNode, text: FoldedText, start: number, hit
   let crossed = 0;
   for (let end = start + 1; end <= codes.length; end++) {
     const code = codes[end - 1] as number;
-    let child = node.children.get(code);
-    if (child === undefined) child = growChild(node, code);
+    let child = code >= FIRST_COMMON_LETTER ? node.children[code - FIRST_COMMON_LETTER] : undefined;
+    if (child === undefined) child = childOf(node, code);
     if (child === null) return;
     node = child;
 

@@ -19,6 +19,8 @@ export interface LanguageMap {
 }
 
 const REACH_IN_WORDS = 12;
+/** Less support than one neighbouring word gives. */
+const TOO_LITTLE = 0.7;
 
 /** A short term may be another language's ordinary word, and a scrap of a word proves little. */
 function isWitness(text: FoldedText, hit: Hit): boolean {
@@ -65,7 +67,7 @@ export function mapLanguages(dictionary: Dictionary, text: FoldedText, hits: Hit
   }
 
   function near(span: Span): LanguageSupport {
-    const scores = new Map<number, number>();
+    const scores = new Array<number>(dictionary.languages.length).fill(0);
     let best = 0;
     const centre = firstEndingAfter(witnesses, span.start);
     const last = Math.min(witnesses.length - 1, centre + REACH_IN_WORDS);
@@ -74,17 +76,21 @@ export function mapLanguages(dictionary: Dictionary, text: FoldedText, hits: Hit
       if (witness.end > span.start && witness.start < span.end) continue;
       const weight = (lengthOf(witness) > 2 ? 4 : 2) / (4 + Math.abs(index - centre));
       for (const language of witness.meaning.languages) {
-        const score = (scores.get(language) ?? 0) + weight;
-        scores.set(language, score);
+        const score = ((scores[language] as number) += weight);
         if (score > best && language !== sharedLanguage) best = score;
       }
     }
-    return { best, of: (language) => (language === sharedLanguage ? best : (scores.get(language) ?? 0)) };
+    return { best, of: (language) => (language === sharedLanguage ? best : (scores[language] as number)) };
   }
   return { inUse: languagesInUse(dictionary, witnesses), near };
 }
 
 /** The language is one of those in use here, or there is too little text to tell. */
 export function isPlausible(support: LanguageSupport, language: number): boolean {
-  return support.best < 0.7 || support.of(language) >= support.best * 0.45;
+  return support.best < TOO_LITTLE || support.of(language) >= support.best * 0.45;
+}
+
+/** No other language is clearly ahead of it. Related languages are plausible wherever one of them is. */
+export function isLikely(support: LanguageSupport, language: number): boolean {
+  return support.best < TOO_LITTLE || support.of(language) >= support.best * 0.8;
 }

@@ -22,9 +22,12 @@ function acrossSoftGaps({ gaps, letters }: FoldedText, word: Span): Span {
 }
 
 /** It has the word edges that its stem needs, and no known word explains it better. */
-function fitsWord({ gaps }: FoldedText, { start, end, stem }: Misspelling, known: Hit[]): boolean {
+function fitsWord({ gaps }: FoldedText, { start, end, stem, isKnownConfusion }: Misspelling, known: Hit[]): boolean {
   if (gaps[start] === Gap.None && !stem.openStart) return false;
-  const mayRunOn = stem.openEnd && (stem.letters.length >= 5 || known.some((hit) => hit.start === end));
+  // "Herste|llung" is no damaged "Gerste": after a short stem comes an ending or a known word.
+  const hasEnding = stem.letters.length >= 5 && (gaps[end + 1] !== Gap.None || gaps[end + 2] !== Gap.None);
+  const isFollowed = known.some((hit) => hit.start === end || (hit.start === end + 1 && lengthOf(hit) > 3));
+  const mayRunOn = stem.openEnd && (stem.letters.length >= (isKnownConfusion ? 5 : 7) || hasEnding || isFollowed);
   if (gaps[end] === Gap.None && !mayRunOn) return false;
   return !known.some((hit) => hit.start <= start && hit.end >= end - 1 && lengthOf(hit) >= Math.min(5, end - start));
 }

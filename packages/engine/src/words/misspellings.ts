@@ -35,6 +35,8 @@ export interface GrainStem {
 }
 
 export interface Misspelling extends Span {
+  /** A mistake that text recognition is known for, and not just any edit. */
+  isKnownConfusion: boolean;
   stem: GrainStem;
 }
 
@@ -120,7 +122,8 @@ function tryProbes(
     const { stem, confused } = probes[index] as Probe;
     if (confused !== null) {
       const end = start + confused.length;
-      if (end <= word.end && letters.startsWith(confused, start)) found.push({ start, end, stem });
+      if (end <= word.end && letters.startsWith(confused, start))
+        found.push({ start, end, stem, isKnownConfusion: true });
       continue;
     }
     const length = stem.letters.length;
@@ -131,7 +134,7 @@ function tryProbes(
       // "saláta" is no damaged "maláta": only a grain's own name is known without its first letter.
       const keepsItsStart = letters[start] === stem.letters[0] || CONCEPT_KINDS[stem.concept] === 'grain';
       if (length >= SHORTEST_FOR_ANY_EDIT ? keepsItsStart : keepsItsEnds && isWholeWord)
-        found.push({ start, end, stem });
+        found.push({ start, end, stem, isKnownConfusion: false });
     }
   }
 }

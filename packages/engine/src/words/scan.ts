@@ -32,13 +32,11 @@ export function scan(dictionary: Dictionary, text: FoldedText): ScannedText {
     const first = codes[start] as number;
     const found: Hit[] = [];
     collectHits(dictionary.words, text, start, found);
+    for (const hit of found) {
+      if (hit.end > explainedTo && gaps[hit.end] !== Gap.None && hit.split < Gap.Space) explainedTo = hit.end;
+    }
     if (first > LAST_ASCII_NON_LETTER) {
       for (let at = start + 1; at < end; at++) collectHits(dictionary.fragments, text, at, found);
-    }
-    for (const hit of found) {
-      if (hit.start === start && hit.end > explainedTo && gaps[hit.end] !== Gap.None && hit.split < Gap.Space) {
-        explainedTo = hit.end;
-      }
     }
 
     if (explainedTo < end && first > LAST_ASCII_NON_LETTER && !isUnspaced(first)) {

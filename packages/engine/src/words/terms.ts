@@ -5,13 +5,13 @@ import { isUnspaced } from '../text/characters';
 import { Gap, type FoldedText } from '../text/fold';
 import type { Status } from '../types';
 import { covers, lengthOf, type Hit } from './hits';
-import { isPlausible, type LanguageMap, type LanguageSupport } from './language-support';
+import { isLikely, isPlausible, type LanguageMap, type LanguageSupport } from './language-support';
 import { createTerm, isGrain, type Term } from './token';
 
 type TermSense = Sense & { concept: Concept };
 
 /** No pattern is longer, so hits that start further apart cannot overlap. */
-const LONGEST_PATTERN = 80;
+const LONGEST_PATTERN = 50;
 
 function overlapping(hits: Hit[], index: number): Hit[] {
   const hit = hits[index] as Hit;
@@ -77,7 +77,8 @@ function credit(
 ): Status | null {
   const length = lengthOf(hit);
   const kind = CONCEPT_KINDS[sense.concept];
-  const fitsLanguage = isPlausible(support, sense.language);
+  const isScrap = length <= 3 && !isGrain(kind);
+  const fitsLanguage = (isScrap ? isLikely : isPlausible)(support, sense.language);
   if (isUnspaced(text.codes[hit.start] as number)) return hit.split && length < 2 ? null : 'present';
 
   if (hit.split) {
@@ -89,10 +90,12 @@ function credit(
     return isWholeWord(text, hit) || length >= 6 || (startsWord && length >= 4) ? 'misread' : null;
   }
   if (fitsLanguage) return 'present';
-  if (!isWholeWord(text, hit)) return length >= (isGrain(kind) ? 5 : 7) ? 'present' : null;
+  // "gerst" is Dutch barley, but not inside German "Magerstufe".
+  const shortestInside = !isGrain(kind) ? 7 : text.gaps[hit.start] === Gap.None ? 6 : 5;
+  if (!isWholeWord(text, hit)) return length >= shortestInside ? 'present' : null;
   if (length >= 5) return 'present';
   if (!isGrain(kind) && kind !== 'grainProduct') return null;
-  return standsAlone(text, hit) ? 'present' : length === 4 ? 'misread' : null;
+  return standsAlone(text, hit) ? 'present' : length === 4 && isGrain(kind) ? 'misread' : null;
 }
 
 function standsAlone({ letters }: FoldedText, { start, end }: Hit): boolean {

@@ -64,7 +64,13 @@ export function tokenise(text: FoldedText, hits: Hit[], terms: Term[], languages
     latest = startingAt[hit.start] ?? latest;
     if (taken[hit.start]) {
       // "sweet corn" is still corn.
-      if (latest?.end === hit.end && !latest.mention && !hit.split) {
+      if (
+        latest &&
+        hit.end <= latest.end &&
+        latest.end - hit.end <= (hit.start === latest.start ? 2 : 0) &&
+        !latest.mention &&
+        !hit.split
+      ) {
         latest.roles |= hit.meaning.roles & (PLAIN_SOURCE | Role.Allergen | Role.Refined);
       }
       continue;
