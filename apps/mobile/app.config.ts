@@ -1,10 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import permissionTexts from './permission-texts.json';
 
 const INK = '#14181C';
 const APP_ID = 'org.glutenscanner.app';
-const CAMERA_PURPOSE = 'The camera reads barcodes and ingredient lists. Photos stay on this device.';
-const PHOTOS_PURPOSE = 'Choose a photo of an ingredient list to check it for gluten. It stays on this device.';
+const { camera: CAMERA_PURPOSE, photos: PHOTOS_PURPOSE } = permissionTexts.en;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 /**
@@ -24,6 +24,12 @@ function readCatalogueUrl(setting: string | undefined): string | undefined {
   return url.origin + url.pathname.replace(/\/+$/, '');
 }
 
+// Android words its own permission questions.
+const locales = Object.entries(permissionTexts).map(([language, { camera, photos }]) => [
+  language,
+  { ios: { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos } },
+]);
+
 const config: ExpoConfig = {
   name: 'Gluten Scanner',
   slug: 'gluten-scanner',
@@ -32,7 +38,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  locales: Object.fromEntries(locales),
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -42,6 +49,8 @@ const config: ExpoConfig = {
     },
     allowBackup: false,
     blockedPermissions: [
+      // expo-network wants it only to report the IP address.
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -56,8 +65,9 @@ const config: ExpoConfig = {
       { photosPermission: PHOTOS_PURPOSE, cameraPermission: CAMERA_PURPOSE, microphonePermission: false },
     ],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: INK }],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     'expo-sqlite',
+    './plugins/with-database-out-of-icloud',
   ],
   extra: { catalogueUrl: readCatalogueUrl(process.env.CATALOGUE_URL) },
 };

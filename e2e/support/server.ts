@@ -13,7 +13,8 @@ export interface Server {
 export interface ServerOptions {
   /** Without one, it serves the sample products. */
   database?: string;
-  port?: number;
+  /** Another copy of the command than the one built here. */
+  command?: string;
 }
 
 export async function runCommand(...args: string[]): Promise<string> {
@@ -28,9 +29,9 @@ export async function importProducts(database: string, products: readonly object
 }
 
 /** Starts the real `gluten-scanner serve` on a free loopback port. */
-export async function startServer({ database, port = 0 }: ServerOptions = {}): Promise<Server> {
-  const args = ['serve', '--port', String(port), ...(database ? ['--db', database] : [])];
-  const child = spawn(process.execPath, [COMMAND, ...args], { stdio: ['ignore', 'pipe', 'inherit'] });
+export async function startServer({ database, command = COMMAND }: ServerOptions = {}): Promise<Server> {
+  const args = ['serve', '--port', '0', ...(database ? ['--db', database] : [])];
+  const child = spawn(process.execPath, [command, ...args], { stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   const stop = async (): Promise<void> => {
     child.kill();

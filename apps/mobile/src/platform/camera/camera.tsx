@@ -24,7 +24,8 @@ export function Camera({ ref, torch, onRead, onReady, onFailure }: CameraProps):
       facing="back"
       enableTorch={torch}
       barcodeScannerSettings={PRODUCT_CODES}
-      onBarcodeScanned={onRead && (({ type, data }) => onRead({ type, data }))}
+      // Always set, since Android restarts the camera whenever scanning is switched on or off.
+      onBarcodeScanned={({ type, data }) => onRead?.({ type, data })}
       // expo-camera cannot tell whether there is a torch, and ignores the setting where there is none.
       onCameraReady={() => onReady({ hasTorch: true })}
       onMountError={onFailure}

@@ -13,7 +13,7 @@ export interface CameraHandle {
 export interface CameraProps {
   ref: Ref<CameraHandle>;
   torch: boolean;
-  /** Barcodes are looked for only while this is set. */
+  /** Barcodes are reported only while this is set. */
   onRead: ((read: CameraRead) => void) | undefined;
   onReady(features: { hasTorch: boolean }): void;
   /** There is no camera, another app holds it, or it stopped. */
