@@ -21,6 +21,9 @@ export interface FoldedCharacter {
   text: string;
 }
 
+/** A Hangul syllable or a ligature folds into this many letters. Rarer signs that stand for whole words are cut short. */
+export const LONGEST_FOLD = 3;
+
 /** Stands for a letter that was lost in a wrong encoding or misread as punctuation. */
 export const LOST_LETTER = '\ufffd';
 
@@ -70,7 +73,9 @@ function classify(character: string): FoldedCharacter {
   // These would decompose into letters and run into the word before them.
   if ('™ºª℠'.includes(character)) return { kind: Kind.Space, text: '' };
 
-  const text = Array.from(character.normalize('NFKD').toLowerCase().replace(MARKS, ''), foldLetter).join('');
+  const text = Array.from(character.normalize('NFKD').toLowerCase().replace(MARKS, ''), foldLetter)
+    .join('')
+    .slice(0, LONGEST_FOLD);
   if (text === '') return { kind: Kind.Mark, text };
   if ('-‐‒–—−־'.includes(text)) return { kind: Kind.Hyphen, text: '' };
   if (text === '...') return { kind: Kind.Punctuation, text: '.' };

@@ -1,5 +1,5 @@
 import type { Span } from '../types';
-import { foldCharacter, Kind, LOST_LETTER } from './characters';
+import { foldCharacter, Kind, LONGEST_FOLD, LOST_LETTER } from './characters';
 import { findRepairs } from './repairs';
 
 /** What stood between two folded characters. Anything but `None` is a word edge. */
@@ -21,12 +21,12 @@ export interface FoldedText {
   source: string;
   /** Letters, digits, and punctuation as one of `, . : ( ) & -`. */
   letters: string;
-  codes: number[];
+  codes: Uint16Array;
   /** The gap before each character, and one after the last. */
-  gaps: Gap[];
+  gaps: ArrayLike<Gap>;
   /** Where each character starts and ends in the source. */
-  starts: number[];
-  ends: number[];
+  starts: Int32Array;
+  ends: Int32Array;
 }
 
 const COMMA = 0x2c;
@@ -45,10 +45,12 @@ function isOneItemPerLine(source: string): boolean {
 }
 
 export function fold(source: string): FoldedText {
-  const codes: number[] = [];
-  const gaps: Gap[] = [];
-  const starts: number[] = [];
-  const ends: number[] = [];
+  // Hermes fills a typed array five times faster than it grows a plain one.
+  const capacity = source.length * LONGEST_FOLD + 1;
+  const codes = new Uint16Array(capacity);
+  const gaps = new Uint8Array(capacity);
+  const starts = new Int32Array(capacity);
+  const ends = new Int32Array(capacity);
   const repairs = findRepairs(source);
   const linesAreItems = source.includes('\n') && isOneItemPerLine(source);
   let repairIndex = 0;
@@ -90,7 +92,7 @@ export function fold(source: string): FoldedText {
       const sourceCode = code;
       kind = folded.kind;
       code = folded.text.charCodeAt(0);
-      more = folded.text.slice(1);
+      if (folded.text.length > 1) more = folded.text.slice(1);
 
       if (kind === Kind.Punctuation) {
         const nextKind = kindAt(source, end);
@@ -151,14 +153,21 @@ export function fold(source: string): FoldedText {
     lastKind = kind;
   }
   gaps[size] = gap === Gap.None ? Gap.Space : gap;
-  return { source, letters: stringOf(codes), codes, gaps, starts, ends };
+  return {
+    source,
+    letters: stringOf(codes.subarray(0, size)),
+    codes: codes.subarray(0, size),
+    gaps: gaps.subarray(0, size + 1) as ArrayLike<number> as ArrayLike<Gap>,
+    starts: starts.subarray(0, size),
+    ends: ends.subarray(0, size),
+  };
 }
 
-function stringOf(codes: number[]): string {
+function stringOf(codes: Uint16Array): string {
   const argumentLimit = 8192;
   let letters = '';
   for (let at = 0; at < codes.length; at += argumentLimit) {
-    letters += String.fromCharCode.apply(null, codes.slice(at, at + argumentLimit));
+    letters += Reflect.apply(String.fromCharCode, null, codes.subarray(at, at + argumentLimit));
   }
   return letters;
 }

@@ -166,8 +166,8 @@ export function findTextDoubt(label: ParsedLabel): TextDoubt | null {
   const isDamaged = ({ doubt }: Section): boolean => doubt === 'cutOff' || doubt === 'garbled';
   const damagedLanguages = new Set(headed.filter(isDamaged).map(({ language }) => language));
   const isWhole = candidates.some(({ doubt, language }) => doubt === null && !damagedLanguages.has(language));
-  const isDense = codes.some(isUnspaced);
-  if (source.trim().normalize('NFC').length < SHORTEST_TEXT && !(isDense && isWhole && codes.length >= 6))
-    return 'tooShort';
+  const isShort = source.trim().normalize('NFC').length < SHORTEST_TEXT;
+  // A few Chinese characters make a whole list.
+  if (isShort && !(isWhole && codes.length >= 6 && codes.some(isUnspaced))) return 'tooShort';
   return isWhole ? null : ((candidates.find(isDamaged) ?? candidates.find(({ doubt }) => doubt))?.doubt ?? 'notAList');
 }

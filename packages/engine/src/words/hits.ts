@@ -18,7 +18,7 @@ export function collectHits(root: TrieNode, text: FoldedText, start: number, hit
   const { codes, gaps } = text;
   let node = root;
   let crossed = 0;
-  for (let end = start + 1; end <= codes.length; end++) {
+  for (let end = start + 1, size = text.letters.length; end <= size; end++) {
     const code = codes[end - 1] as number;
     let child = code >= FIRST_COMMON_LETTER ? node.children[code - FIRST_COMMON_LETTER] : undefined;
     if (child === undefined) child = childOf(node, code);

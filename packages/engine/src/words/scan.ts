@@ -27,7 +27,7 @@ export function scan(dictionary: Dictionary, text: FoldedText): ScannedText {
   const strangeWords: Span[] = [];
   let explainedTo = 0;
 
-  for (let start = 0, end = 1; start < codes.length; start = end++) {
+  for (let start = 0, end = 1; start < text.letters.length; start = end++) {
     while (gaps[end] === Gap.None) end++;
     const first = codes[start] as number;
     const found: Hit[] = [];

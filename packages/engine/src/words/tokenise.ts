@@ -87,7 +87,7 @@ export function tokenise(text: FoldedText, hits: Hit[], terms: Term[], languages
 function fillGaps({ codes, gaps, letters }: FoldedText, startingAt: (Token | undefined)[]): Token[] {
   const tokens: Token[] = [];
   let previous: Token | undefined;
-  for (let start = 0; start < codes.length;) {
+  for (let start = 0; start < letters.length;) {
     let token = startingAt[start];
     if (!token) {
       let end = start + 1;
