@@ -14,4 +14,5 @@ interface InterfaceLanguage {
 export const INTERFACE_LANGUAGES: Record<string, InterfaceLanguage> = {
   en: { name: 'English', load: async () => ({ messages: english }) },
   de: { name: 'Deutsch', load: () => import('./messages/de') },
+  pl: { name: 'Polski', load: () => import('./messages/pl') },
 };

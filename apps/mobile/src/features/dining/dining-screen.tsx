@@ -16,13 +16,10 @@ export function DiningScreen(): ReactElement {
       footer={<Button label={t('dining.card.show')} icon="card" onPress={() => router.push('/dining-card')} />}
       inTabs
     >
-      <Section title={t('dining.card.title')}>
-        <View style={styles.body}>
-          <Text tone="quiet">{t('dining.card.intro')}</Text>
-          <View style={[styles.preview, { backgroundColor: theme.raised }]}>
-            <CardLine index={0} />
-          </View>
-          <CardLanguageRow />
+      <Section title={t('dining.card.title')} note={t('dining.card.intro')}>
+        <CardLanguageRow />
+        <View style={[styles.preview, { backgroundColor: theme.raised }]}>
+          <CardLine index={0} />
         </View>
       </Section>
       <Section title={t('dining.menu.title')}>

@@ -1,0 +1,73 @@
+import type { Translation } from '../../translation';
+
+export const result: Translation<'result'> = {
+  title: 'Wynik',
+  checking: 'Sprawdzanie składników…',
+  gone: { title: 'Tego skanu już nie ma', message: 'Mógł zostać usunięty.' },
+  scanNext: 'Skanuj dalej',
+  photograph: 'Sfotografuj składniki',
+  addPhoto: 'Dodaj zdjęcie lub popraw tekst',
+  lookUpAgain: 'Wyszukaj ponownie',
+  stillNoAnswer: 'Baza produktów nadal nie odpowiada',
+  star: 'Dodaj do ulubionych',
+  notSaved: {
+    title: 'Ten skan nie został zapisany',
+    message: 'Wynik jest ważny, ale zniknie po zamknięciu aplikacji. Pamięć może być pełna.',
+  },
+  worsened: { title: 'Ten wynik się pogorszył', message: 'Ostatnio brzmiał: „{{verdict}}”.' },
+  claimConflict: {
+    title: 'Opakowanie samo sobie przeczy',
+    message: 'Podaje „bez glutenu”, ale wymienia też składnik z glutenem. Kieruj się składnikiem.',
+  },
+  labelSetAside: {
+    title: 'Twoja etykieta nie dała odpowiedzi',
+    message: 'Ostrzeżenie z wpisu o produkcie nadal obowiązuje, więc pokazano składniki z tego wpisu.',
+  },
+  recipeChanged: {
+    title: 'Receptura się zmieniła',
+    message: 'Zauważono {{date}}. Ten wynik dotyczy nowej listy.',
+    show: 'Pokaż poprzednią listę',
+    earlier: 'Poprzednie składniki',
+  },
+  shopCode: { named: 'Czy to {{name}}?', unnamed: 'Czy to ten wcześniej zapisany produkt?', yes: 'Tak', no: 'Nie' },
+  ingredients: 'Co mówi etykieta',
+  photo: 'Zdjęcie etykiety {{number, number}}',
+  groups: {
+    ingredients: 'Znalezione w składzie',
+    traces: 'Może zawierać',
+    warnings: 'Inne ostrzeżenia',
+    claims: 'Deklaracje na opakowaniu',
+  },
+  origins: {
+    allergens: 'Z alergenów we wpisie o produkcie',
+    traces: 'Ze śladowych ilości we wpisie o produkcie',
+    surroundingText: 'Wydrukowane poza listą',
+  },
+  explanation: { action: 'Co zrobić', local: 'Warto wiedzieć' },
+  about: 'O tym wyniku',
+  source: 'Źródło',
+  recordDate: 'Data wpisu',
+  fetched: 'Pobrano',
+  labelDate: 'Odczyt etykiety',
+  noDate: 'Brak daty',
+  scanned: 'Zeskanowano',
+  actions: 'Zmień ten skan',
+  editDetails: 'Nazwa i notatki',
+  editText: 'Edytuj tekst',
+  typeText: 'Wpisz składniki',
+  retake: 'Powtórz zdjęcie',
+  correctWithPhoto: 'Popraw zdjęciem',
+  removeWarnings: {
+    action: 'Usuń dodatkowe ostrzeżenia',
+    title: 'Usunąć te ostrzeżenia?',
+    message:
+      'Pochodzą z wpisu o produkcie lub z tekstu poza listą. Usuń je tylko po sprawdzeniu, że nie dotyczą tego opakowania.',
+    confirm: 'Sprawdzone, usuń',
+  },
+  details: {
+    name: 'Nazwa produktu',
+    notes: 'Notatki',
+    discardQuestion: 'Zmiany nie są jeszcze zapisane.',
+    discard: 'Odrzuć zmiany',
+  },
+};
