@@ -15,4 +15,5 @@ export const INTERFACE_LANGUAGES: Record<string, InterfaceLanguage> = {
   en: { name: 'English', load: async () => ({ messages: english }) },
   de: { name: 'Deutsch', load: () => import('./messages/de') },
   pl: { name: 'Polski', load: () => import('./messages/pl') },
+  fr: { name: 'Français', load: () => import('./messages/fr') },
 };

@@ -1,0 +1,78 @@
+import type { Translation } from '../../translation';
+
+export const result: Translation<'result'> = {
+  title: 'Résultat',
+  checking: 'Vérification des ingrédients…',
+  gone: { title: 'Ce scan n’est plus là', message: 'Il a peut-être été supprimé.' },
+  scanNext: 'Scanner le suivant',
+  photograph: 'Photographier les ingrédients',
+  addPhoto: 'Ajouter une photo ou corriger le texte',
+  lookUpAgain: 'Relancer la recherche',
+  stillNoAnswer: 'Toujours pas de réponse de la base de produits',
+  star: 'Mettre en favori',
+  notSaved: {
+    title: 'Ce scan n’a pas été enregistré',
+    message: 'Le verdict reste valable, mais disparaîtra à la fermeture de l’appli. Le stockage est peut-être plein.',
+  },
+  worsened: { title: 'Ce verdict s’est aggravé', message: 'La dernière fois, c’était « {{verdict}} ».' },
+  claimConflict: {
+    title: 'L’emballage se contredit',
+    message: 'Il dit sans gluten, mais cite aussi un ingrédient à gluten. Fiez-vous à l’ingrédient.',
+  },
+  labelSetAside: {
+    title: 'Votre étiquette n’a pas donné de réponse',
+    message: 'L’avertissement de la fiche produit tient toujours : ce sont ses ingrédients qui sont affichés.',
+  },
+  recipeChanged: {
+    title: 'La recette a changé',
+    message: 'Constaté le {{date}}. Ce verdict porte sur la nouvelle liste.',
+    show: 'Voir l’ancienne liste',
+    earlier: 'Anciens ingrédients',
+  },
+  shopCode: {
+    named: 'Est-ce bien {{name}} ?',
+    unnamed: 'Est-ce le produit que vous aviez enregistré ?',
+    yes: 'Oui',
+    no: 'Non',
+  },
+  ingredients: 'Ce que dit l’étiquette',
+  photo: 'Photo d’étiquette {{number, number}}',
+  groups: {
+    ingredients: 'Trouvé dans les ingrédients',
+    traces: 'Peut contenir',
+    warnings: 'Autres avertissements',
+    claims: 'Mentions de l’emballage',
+  },
+  origins: {
+    allergens: 'D’après les allergènes de la fiche produit',
+    traces: 'D’après les traces de la fiche produit',
+    surroundingText: 'Imprimé hors de la liste',
+  },
+  explanation: { action: 'Que faire', local: 'Bon à savoir' },
+  about: 'À propos de ce résultat',
+  source: 'Source',
+  recordDate: 'Date de la fiche',
+  fetched: 'Consultée',
+  labelDate: 'Étiquette lue',
+  noDate: 'Sans date',
+  scanned: 'Scanné',
+  actions: 'Modifier ce scan',
+  editDetails: 'Nom et notes',
+  editText: 'Modifier le texte',
+  typeText: 'Saisir les ingrédients',
+  retake: 'Reprendre la photo',
+  correctWithPhoto: 'Corriger avec une photo',
+  removeWarnings: {
+    action: 'Retirer les avertissements en plus',
+    title: 'Retirer ces avertissements ?',
+    message:
+      'Ils viennent de la fiche produit ou d’un texte hors de la liste. Ne les retirez que si vous avez vérifié qu’ils ne concernent pas cet emballage.',
+    confirm: 'J’ai vérifié, les retirer',
+  },
+  details: {
+    name: 'Nom du produit',
+    notes: 'Notes',
+    discardQuestion: 'Vos modifications ne sont pas encore enregistrées.',
+    discard: 'Abandonner les modifications',
+  },
+};

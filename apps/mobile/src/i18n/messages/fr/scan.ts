@@ -1,0 +1,58 @@
+import type { Translation } from '../../translation';
+
+export const scan: Translation<'scan'> = {
+  title: 'Scanner',
+  modes: { label: 'Que scanner', barcode: 'Code-barres', photo: 'Étiquette' },
+  hints: { barcode: 'Visez le code-barres', photo: 'Cadrez toute la liste des ingrédients' },
+  torch: 'Lampe',
+  shutter: 'Prendre une photo des ingrédients',
+  choosePhoto: 'Choisir une photo',
+  typeIngredients: 'Saisir ou coller',
+  photoFailed: 'Aucune photo n’a été prise. Réessayez.',
+  entry: {
+    label: 'Numéro du code-barres',
+    placeholder: 'Saisir le code-barres',
+    submit: 'Chercher',
+    invalid: 'Code-barres invalide',
+    invalidAdvice: 'Vérifiez les 8, 12 ou 13 chiffres sous les barres.',
+  },
+  lookingUp: 'Recherche…',
+  labelFor: { title: 'Ingrédients de {{name}}', unlink: 'Scanner autre chose' },
+  addPhoto: {
+    title: 'Ajouter une autre photo',
+    retakeTitle: 'Reprendre la photo',
+    hint: 'Tournez l’emballage en gardant quelques mots de la photo précédente',
+  },
+  camera: {
+    ask: {
+      title: 'Scannez avec votre caméra',
+      message: 'Elle lit les codes-barres et les étiquettes. Les photos restent sur cet appareil.',
+    },
+    blocked: {
+      title: 'L’accès à la caméra est désactivé',
+      message: 'Autorisez la caméra pour scanner. Vous pouvez toujours saisir un code-barres ou choisir une photo.',
+    },
+    failed: {
+      title: 'La caméra n’a pas démarré',
+      message:
+        'Une autre appli l’utilise peut-être, ou cet appareil n’en a pas. Vous pouvez toujours saisir un code-barres ou choisir une photo.',
+    },
+    allow: 'Autoriser la caméra',
+    openSettings: 'Ouvrir les réglages',
+    browserSettings: {
+      title: 'Autorisez la caméra dans votre navigateur',
+      steps:
+        'Touchez l’icône à côté de l’adresse, ouvrez les paramètres du site et autorisez la caméra. Dans une appli installée, voyez les paramètres des sites du navigateur.',
+    },
+  },
+  connection: {
+    offline: 'Hors ligne – recherche de code-barres indisponible, photographiez l’étiquette',
+    savedStillWork: 'Les produits enregistrés marchent toujours.',
+    offlineWithPacks: 'Hors ligne – vos packs et produits enregistrés sont utilisés',
+    offlineWithoutReader: 'Hors ligne – l’appli n’a pas fini de se télécharger',
+    typeInstead: 'Si une photo est illisible, saisissez les ingrédients.',
+    noServer: 'Cette appli n’a pas de base de produits, photographiez l’étiquette',
+    preparing: 'Préparation du mode hors ligne : {{percent, number}} %',
+    ready: 'Prête à fonctionner hors ligne',
+  },
+};
