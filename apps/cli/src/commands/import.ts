@@ -1,4 +1,11 @@
-import { importSources, parseDate, ProductStore, type ImportSummary, type SkippedRow } from '@gluten/catalogue';
+import {
+  checkFilesExist,
+  importSources,
+  parseDate,
+  ProductStore,
+  type ImportSummary,
+  type SkippedRow,
+} from '@gluten/catalogue';
 import { ProgressBar } from '../terminal/progress-bar';
 import { counted, oneLine, shortened } from '../terminal/text';
 
@@ -55,6 +62,8 @@ function summaryLines(summary: ImportSummary): string[] {
 export async function importProducts(sources: string[], { db, asOf, encoding }: ImportOptions): Promise<void> {
   const now = new Date();
   const dates = { now, asOf: asOf === undefined ? undefined : parseAsOf(asOf, now) };
+  await checkFilesExist(sources);
+
   const bar = new ProgressBar(process.stderr);
   const store = new ProductStore(db, { create: true });
   try {

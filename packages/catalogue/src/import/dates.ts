@@ -2,6 +2,7 @@ import { RowProblem } from './source-row';
 
 const UNIX_SECONDS = /^\d{9,10}(?:\.\d+)?$/;
 const UNIX_MILLISECONDS = /^\d{12,13}$/;
+const SPREADSHEET_DAYS = /^[345]\d{4}(?:\.\d+)?$/;
 const ISO_WITH_ZONE = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d.*(?:Z|[+-]\d\d:?\d\d)$/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[T ](\d\d?):(\d\d)(?::(\d\d))?|$)/;
 const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?:$|[ ,])/;
@@ -31,6 +32,7 @@ function timeOfYearLast([, firstPart, separator, secondPart, yearPart = '']: Reg
 function timeOf(text: string): number | 'ambiguous' {
   if (UNIX_SECONDS.test(text)) return Number(text) * 1000;
   if (UNIX_MILLISECONDS.test(text)) return Number(text);
+  if (SPREADSHEET_DAYS.test(text)) return Date.UTC(1899, 11, 30 + Math.floor(Number(text)));
   if (ISO_WITH_ZONE.test(text)) return Date.parse(text);
 
   const yearFirst = YEAR_FIRST.exec(text);

@@ -112,17 +112,19 @@ async function importSource(
   }
 }
 
+/** Finds a mistyped name at once, not after an hour's download, and before an empty catalogue is created. */
+export async function checkFilesExist(sources: readonly string[]): Promise<void> {
+  for (const file of sources.filter((source) => !isUrl(source))) {
+    await access(file).catch((error: unknown) => Promise.reject(sourceFailure(file, error)));
+  }
+}
+
 /** Adds the products of every source in one transaction: if any source is broken, nothing changes. */
 export async function importSources(
   store: ProductStore,
   sources: readonly string[],
   options: ImportOptions,
 ): Promise<ImportSummary> {
-  // A mistyped last name should not be found after an hour's download.
-  for (const file of sources.filter((source) => !isUrl(source))) {
-    await access(file).catch((error: unknown) => Promise.reject(sourceFailure(file, error)));
-  }
-
   const summary: ImportSummary = {
     imported: 0,
     undated: 0,

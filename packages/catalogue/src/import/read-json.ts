@@ -70,6 +70,8 @@ export async function readJsonDocument(text: AsyncIterable<string>, head: string
     values.push(isKeyedByBarcode ? { ...value, barcode: key } : value);
   };
   parser.onError = (error) => {
+    // The parser catches what this throws, and hands it back once more.
+    if (error instanceof CatalogueError) throw error;
     throw new CatalogueError(`The JSON is broken after item ${itemCount + values.length}: ${error.message}`);
   };
 
