@@ -16,4 +16,5 @@ export const INTERFACE_LANGUAGES: Record<string, InterfaceLanguage> = {
   de: { name: 'Deutsch', load: () => import('./messages/de') },
   pl: { name: 'Polski', load: () => import('./messages/pl') },
   fr: { name: 'Français', load: () => import('./messages/fr') },
+  es: { name: 'Español', load: () => import('./messages/es') },
 };

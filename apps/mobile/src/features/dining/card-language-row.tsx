@@ -1,47 +1,81 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { fold } from '@/core';
 import { useFormat, useTranslation } from '@/i18n';
 import { useServices } from '@/services';
-import { RadioRow, Row, Sheet } from '@/ui';
-import { CARDS, languageOf } from './cards';
-import { useCards } from './use-cards';
+import { Field, RadioRow, Row, Sheet, Text } from '@/ui';
+import { languageOf } from './cards/card';
+import type { Cards } from './use-cards';
 
-export function CardLanguageRow(): ReactElement {
-  const { t, i18n } = useTranslation();
-  const format = useFormat();
-  const { settings } = useServices();
-  const { staffCard } = useCards();
+export function CardLanguageRow({ cards }: { cards: Cards }): ReactElement {
+  const { t } = useTranslation();
+  const { languageName } = useFormat();
   const [choosing, setChoosing] = useState(false);
-  const label = t('dining.card.language');
-  const choices = CARDS.map((card) => ({ card, title: format.languageName(languageOf(card)) }));
-  choices.sort((a, b) => a.title.localeCompare(b.title, i18n.language));
-
-  function choose(cardLanguage: string): void {
-    setChoosing(false);
-    void settings.update({ cardLanguage });
-  }
 
   return (
     <>
       <Row
         icon="globe"
-        title={label}
-        value={format.languageName(languageOf(staffCard))}
+        title={t('dining.card.language')}
+        value={languageName(languageOf(cards.staff))}
         onPress={() => setChoosing(true)}
       />
-      <Sheet visible={choosing} title={label} onClose={() => setChoosing(false)}>
+      {choosing && <LanguageSheet cards={cards} onClose={() => setChoosing(false)} />}
+    </>
+  );
+}
+
+function LanguageSheet({ cards, onClose }: { cards: Cards; onClose: () => void }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { languageName } = useFormat();
+  const { settings } = useServices();
+  const [query, setQuery] = useState('');
+  const label = t('dining.card.language');
+
+  const wanted = fold(query.trim());
+  const choices = cards.all
+    .map((card) => ({ card, title: languageName(languageOf(card)) }))
+    .filter(({ card, title }) => fold(`${title} ${card.name}`).includes(wanted))
+    .sort((a, b) => a.title.localeCompare(b.title, i18n.language));
+
+  function choose(cardLanguage: string): void {
+    onClose();
+    void settings.update({ cardLanguage });
+  }
+
+  // At the foot, the box stays still while the list above it shrinks.
+  const searchBox = (
+    <Field
+      label={t('dining.card.search')}
+      placeholder={t('dining.card.search')}
+      hideLabel
+      icon="search"
+      value={query}
+      onChangeText={setQuery}
+      autoCorrect={false}
+      enterKeyHint="search"
+    />
+  );
+
+  return (
+    <Sheet visible title={label} onClose={onClose} footer={searchBox}>
+      {choices.length === 0 ? (
+        <Text role="status" tone="quiet">
+          {t('dining.card.noMatch')}
+        </Text>
+      ) : (
         <View role="radiogroup" aria-label={label}>
           {choices.map(({ card, title }) => (
             <RadioRow
               key={card.tag}
               title={title}
               value={card.name}
-              checked={card === staffCard}
+              checked={card === cards.staff}
               onPress={() => choose(card.tag)}
             />
           ))}
         </View>
-      </Sheet>
-    </>
+      )}
+    </Sheet>
   );
 }

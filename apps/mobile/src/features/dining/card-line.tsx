@@ -2,26 +2,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '@/services';
 import { space, Text } from '@/ui';
-import { cardLines } from './cards';
-import { useCards } from './use-cards';
+import { cardLines } from './cards/card';
+import type { Cards } from './use-cards';
 
 /** One line of the card in large type, with the user's own language under it. The first is the largest. */
-export function CardLine({ index }: { index: number }): ReactElement {
-  const { staffCard, ownCard } = useCards();
+export function CardLine({ cards, index }: { cards: Cards; index: number }): ReactElement {
+  const { staff, own } = cards;
   const mode = useSettings((settings) => settings.mode);
   return (
     <View testID="card-line" style={styles.line}>
       <Text
         variant={index === 0 ? 'title' : 'heading'}
-        lang={staffCard.tag}
-        dir={staffCard.rightToLeft ? 'rtl' : 'ltr'}
-        style={[styles.anyScript, staffCard.rightToLeft && styles.rightToLeft]}
+        lang={staff.tag}
+        dir={staff.rightToLeft ? 'rtl' : 'ltr'}
+        style={[styles.anyScript, staff.rightToLeft && styles.rightToLeft]}
       >
-        {cardLines(staffCard, mode)[index]}
+        {cardLines(staff, mode)[index]}
       </Text>
-      {ownCard !== staffCard && (
+      {own !== staff && (
         <Text variant="detail" tone="quiet">
-          {cardLines(ownCard, mode)[index]}
+          {cardLines(own, mode)[index]}
         </Text>
       )}
     </View>

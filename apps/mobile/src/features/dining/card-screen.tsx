@@ -4,30 +4,36 @@ import { useTranslation } from '@/i18n';
 import { useSettings } from '@/services';
 import { goBack, Screen, size, space, Text, useTheme } from '@/ui';
 import { CardLine } from './card-line';
-import { cardLines } from './cards';
-import { useCards } from './use-cards';
+import { cardLines } from './cards/card';
+import type { Cards } from './use-cards';
+import { WithCards } from './with-cards';
 
 /** Has nothing to press but the way back, since the phone is handed to a stranger. */
 export function CardScreen(): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
-  const { staffCard } = useCards();
-  const mode = useSettings((settings) => settings.mode);
-  const firstRule = { borderColor: theme.ink, borderTopWidth: size.heavyRule };
-
   return (
     <Screen title={t('dining.card.title')} onBack={() => goBack('/dining')}>
-      <View>
-        {cardLines(staffCard, mode).map((line, index) => (
-          <View key={line} style={[styles.line, index === 0 ? firstRule : { borderColor: theme.hairline }]}>
-            <CardLine index={index} />
-          </View>
-        ))}
-      </View>
+      <WithCards>{(cards) => <CardLines cards={cards} />}</WithCards>
       <Text variant="detail" tone="quiet">
         {t('dining.card.modelWritten')}
       </Text>
     </Screen>
+  );
+}
+
+function CardLines({ cards }: { cards: Cards }): ReactElement {
+  const theme = useTheme();
+  const mode = useSettings((settings) => settings.mode);
+  const firstRule = { borderColor: theme.ink, borderTopWidth: size.heavyRule };
+
+  return (
+    <View>
+      {cardLines(cards.staff, mode).map((line, index) => (
+        <View key={line} style={[styles.line, index === 0 ? firstRule : { borderColor: theme.hairline }]}>
+          <CardLine cards={cards} index={index} />
+        </View>
+      ))}
+    </View>
   );
 }
 

@@ -1,0 +1,73 @@
+import type { Translation } from '../../translation';
+
+export const result: Translation<'result'> = {
+  title: 'Resultado',
+  checking: 'Revisando los ingredientes…',
+  gone: { title: 'Este escaneo ya no está', message: 'Puede que se haya eliminado.' },
+  scanNext: 'Escanear otro',
+  photograph: 'Fotografiar los ingredientes',
+  addPhoto: 'Añadir una foto o corregir el texto',
+  lookUpAgain: 'Buscar de nuevo',
+  stillNoAnswer: 'La base de productos sigue sin responder',
+  star: 'Marcar como favorito',
+  notSaved: {
+    title: 'Este escaneo no se guardó',
+    message: 'El resultado es válido, pero se perderá al cerrar la app. Puede que no quede espacio.',
+  },
+  worsened: { title: 'Este resultado ha empeorado', message: 'La última vez era «{{verdict}}».' },
+  claimConflict: {
+    title: 'El envase se contradice',
+    message: 'Dice sin gluten, pero también cita un ingrediente con gluten. Guíate por el ingrediente.',
+  },
+  labelSetAside: {
+    title: 'Tu etiqueta no dio respuesta',
+    message: 'El aviso de la ficha del producto sigue en pie, por eso se muestran sus ingredientes.',
+  },
+  recipeChanged: {
+    title: 'La receta ha cambiado',
+    message: 'Detectado el {{date}}. Este resultado es el de la lista nueva.',
+    show: 'Ver la lista anterior',
+    earlier: 'Ingredientes anteriores',
+  },
+  shopCode: { named: '¿Es {{name}}?', unnamed: '¿Es el producto que guardaste antes?', yes: 'Sí', no: 'No' },
+  ingredients: 'Lo que dice la etiqueta',
+  photo: 'Foto de etiqueta {{number, number}}',
+  groups: {
+    ingredients: 'Encontrado en los ingredientes',
+    traces: 'Puede contener',
+    warnings: 'Otros avisos',
+    claims: 'Menciones del envase',
+  },
+  origins: {
+    allergens: 'De los alérgenos de la ficha',
+    traces: 'De las trazas de la ficha',
+    surroundingText: 'Impreso fuera de la lista',
+  },
+  explanation: { action: 'Qué hacer', local: 'Conviene saber' },
+  about: 'Sobre este resultado',
+  source: 'Fuente',
+  recordDate: 'Fecha de la ficha',
+  fetched: 'Consultada',
+  labelDate: 'Etiqueta leída',
+  noDate: 'Sin fecha',
+  scanned: 'Escaneado',
+  actions: 'Cambiar este escaneo',
+  editDetails: 'Nombre y notas',
+  editText: 'Editar el texto',
+  typeText: 'Escribir los ingredientes',
+  retake: 'Repetir la foto',
+  correctWithPhoto: 'Corregir con una foto',
+  removeWarnings: {
+    action: 'Quitar los avisos adicionales',
+    title: '¿Quitar estos avisos?',
+    message:
+      'Vienen de la ficha del producto o de texto fuera de la lista. Quítalos solo si has comprobado que no afectan a este envase.',
+    confirm: 'Lo he comprobado, quitarlos',
+  },
+  details: {
+    name: 'Nombre del producto',
+    notes: 'Notas',
+    discardQuestion: 'Tus cambios aún no están guardados.',
+    discard: 'Descartar los cambios',
+  },
+};

@@ -1,0 +1,58 @@
+import type { Translation } from '../../translation';
+
+export const scan: Translation<'scan'> = {
+  title: 'Escanear',
+  modes: { label: 'Qué escanear', barcode: 'Código', photo: 'Etiqueta' },
+  hints: { barcode: 'Apunta al código de barras', photo: 'Encuadra toda la lista de ingredientes' },
+  torch: 'Linterna',
+  shutter: 'Hacer una foto de los ingredientes',
+  choosePhoto: 'Elegir foto',
+  typeIngredients: 'Escribir o pegar',
+  photoFailed: 'No se hizo ninguna foto. Vuelve a intentarlo.',
+  entry: {
+    label: 'Número del código de barras',
+    placeholder: 'Escribe el código',
+    submit: 'Buscar',
+    invalid: 'Código de barras no válido',
+    invalidAdvice: 'Comprueba los 8, 12 o 13 dígitos bajo las barras.',
+  },
+  lookingUp: 'Buscando…',
+  labelFor: { title: 'Ingredientes de {{name}}', unlink: 'Escanear otra cosa' },
+  addPhoto: {
+    title: 'Añadir otra foto',
+    retakeTitle: 'Repetir la foto',
+    hint: 'Gira el envase y deja a la vista unas palabras de la foto anterior',
+  },
+  camera: {
+    ask: {
+      title: 'Escanea con tu cámara',
+      message: 'Lee códigos y etiquetas. Las fotos se quedan en este dispositivo.',
+    },
+    blocked: {
+      title: 'El acceso a la cámara está desactivado',
+      message: 'Permite la cámara para escanear envases. Aún puedes escribir un código o elegir una foto.',
+    },
+    failed: {
+      title: 'La cámara no se inició',
+      message:
+        'Puede que otra app la esté usando o que el dispositivo no tenga. Aún puedes escribir un código o elegir una foto.',
+    },
+    allow: 'Permitir la cámara',
+    openSettings: 'Abrir ajustes',
+    browserSettings: {
+      title: 'Permite la cámara en tu navegador',
+      steps:
+        'Pulsa el icono junto a la dirección, abre la configuración del sitio y permite la cámara. En una app instalada, mira en la configuración de sitios del navegador.',
+    },
+  },
+  connection: {
+    offline: 'Sin conexión – búsqueda de códigos no disponible, fotografía la etiqueta',
+    savedStillWork: 'Los productos guardados siguen funcionando.',
+    offlineWithPacks: 'Sin conexión – se usan tus paquetes y productos guardados',
+    offlineWithoutReader: 'Sin conexión – la app no ha terminado de descargarse',
+    typeInstead: 'Si no se puede leer una foto, escribe los ingredientes.',
+    noServer: 'Esta app no tiene base de productos, fotografía la etiqueta',
+    preparing: 'Preparando el uso sin conexión: {{percent, number}} %',
+    ready: 'Lista para usar sin conexión',
+  },
+};
