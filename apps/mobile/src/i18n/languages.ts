@@ -17,4 +17,5 @@ export const INTERFACE_LANGUAGES: Record<string, InterfaceLanguage> = {
   pl: { name: 'Polski', load: () => import('./messages/pl') },
   fr: { name: 'Français', load: () => import('./messages/fr') },
   es: { name: 'Español', load: () => import('./messages/es') },
+  it: { name: 'Italiano', load: () => import('./messages/it') },
 };

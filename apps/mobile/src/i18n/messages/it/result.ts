@@ -1,0 +1,73 @@
+import type { Translation } from '../../translation';
+
+export const result: Translation<'result'> = {
+  title: 'Risultato',
+  checking: 'Controllo degli ingredienti…',
+  gone: { title: 'Questa scansione non c’è più', message: 'Forse è stata eliminata.' },
+  scanNext: 'Scansiona il prossimo',
+  photograph: 'Fotografa gli ingredienti',
+  addPhoto: 'Aggiungi una foto o correggi il testo',
+  lookUpAgain: 'Cerca di nuovo',
+  stillNoAnswer: 'La banca dati ancora non risponde',
+  star: 'Aggiungi ai preferiti',
+  notSaved: {
+    title: 'Questa scansione non è stata salvata',
+    message: 'L’esito è valido, ma sparirà alla chiusura dell’app. La memoria potrebbe essere piena.',
+  },
+  worsened: { title: 'Questo esito è peggiorato', message: 'L’ultima volta era «{{verdict}}».' },
+  claimConflict: {
+    title: 'La confezione si contraddice',
+    message: 'Dice senza glutine, ma cita anche un ingrediente con glutine. Fa fede l’ingrediente.',
+  },
+  labelSetAside: {
+    title: 'La tua etichetta non ha dato risposta',
+    message: 'L’avviso della scheda prodotto resta valido, perciò qui vedi i suoi ingredienti.',
+  },
+  recipeChanged: {
+    title: 'La ricetta è cambiata',
+    message: 'Rilevato il {{date}}. Questo esito vale per il nuovo elenco.',
+    show: 'Mostra l’elenco precedente',
+    earlier: 'Ingredienti precedenti',
+  },
+  shopCode: { named: 'È {{name}}?', unnamed: 'È il prodotto che avevi salvato?', yes: 'Sì', no: 'No' },
+  ingredients: 'Che cosa dice l’etichetta',
+  photo: 'Foto dell’etichetta {{number, number}}',
+  groups: {
+    ingredients: 'Trovato negli ingredienti',
+    traces: 'Può contenere',
+    warnings: 'Altri avvisi',
+    claims: 'Diciture della confezione',
+  },
+  origins: {
+    allergens: 'Dagli allergeni della scheda prodotto',
+    traces: 'Dalle tracce della scheda prodotto',
+    surroundingText: 'Stampato fuori dall’elenco',
+  },
+  explanation: { action: 'Che cosa fare', local: 'Buono a sapersi' },
+  about: 'Su questo risultato',
+  source: 'Fonte',
+  recordDate: 'Data della scheda',
+  fetched: 'Consultata',
+  labelDate: 'Etichetta letta',
+  noDate: 'Senza data',
+  scanned: 'Scansionato',
+  actions: 'Modifica la scansione',
+  editDetails: 'Nome e note',
+  editText: 'Modifica il testo',
+  typeText: 'Scrivi gli ingredienti',
+  retake: 'Rifai la foto',
+  correctWithPhoto: 'Correggi con una foto',
+  removeWarnings: {
+    action: 'Rimuovi gli avvisi aggiuntivi',
+    title: 'Rimuovere questi avvisi?',
+    message:
+      'Vengono dalla scheda prodotto o da testo fuori dall’elenco. Rimuovili solo se hai verificato che non riguardano questa confezione.',
+    confirm: 'Ho verificato, rimuovili',
+  },
+  details: {
+    name: 'Nome del prodotto',
+    notes: 'Note',
+    discardQuestion: 'Le modifiche non sono ancora salvate.',
+    discard: 'Scarta le modifiche',
+  },
+};
