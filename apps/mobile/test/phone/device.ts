@@ -1,0 +1,72 @@
+// The state of the pretended phone. Its replies have the shapes that the libraries' native sources give.
+import type { TextRecognitionResult } from '@react-native-ml-kit/text-recognition';
+import type { CameraViewProps } from 'expo-camera';
+import type Database from 'libsql';
+
+export const PHOTO_SIZE = { width: 3024, height: 4032 };
+export const CACHE = 'file:///cache/';
+
+function newDevice() {
+  return {
+    permission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
+    /** What the user says to the system's question. */
+    answer: 'granted' as 'granted' | 'denied',
+    isOnline: true,
+    networkListeners: [] as ((state: object) => void)[],
+    /** Set while a camera view is mounted. */
+    camera: null as CameraViewProps | null,
+    /** The lines of print in front of the camera, or the error with which ML Kit fails on them. */
+    print: [] as string[] | Error,
+    files: new Map<string, Uint8Array>(),
+    database: null as Database.Database | null,
+  };
+}
+
+export const device = newDevice();
+
+export function resetDevice() {
+  Object.assign(device, newDevice());
+}
+
+export function networkState() {
+  const { isOnline } = device;
+  return { type: isOnline ? 'WIFI' : 'NONE', isConnected: isOnline, isInternetReachable: isOnline };
+}
+
+/** The headers and the end of a JPEG, which is all that the app itself looks at. */
+export function writePhoto(): string {
+  const uri = `${CACHE}${Math.random().toString(36).slice(2)}.jpg`;
+  const size = [PHOTO_SIZE.height, PHOTO_SIZE.width].flatMap((side) => [side >> 8, side & 0xff]);
+  const jfif = [0xff, 0xe0, 0, 16, ...Buffer.from('JFIF\0'), 1, 1, 0, 0, 1, 0, 1, 0, 0];
+  const frame = [0xff, 0xc0, 0, 11, 8, ...size, 1, 1, 0x11, 0];
+  device.files.set(uri, Uint8Array.from([0xff, 0xd8, ...jfif, ...frame, 0xff, 0xda, 0, 2, 0xff, 0xd9]));
+  return uri;
+}
+
+const LETTER = { width: 40, height: 80 };
+const CORNER = { left: 500, top: 1500 };
+
+function placed(text: string, column: number, row: number, rows = 1) {
+  const left = CORNER.left + column * LETTER.width;
+  const top = CORNER.top + row * 1.25 * LETTER.height;
+  const width = Math.max(...text.split('\n').map((line) => line.length)) * LETTER.width;
+  const height = (1.25 * rows - 0.25) * LETTER.height;
+  const cornerPoints = [
+    { x: left, y: top },
+    { x: left + width, y: top },
+    { x: left + width, y: top + height },
+    { x: left, y: top + height },
+  ] as const;
+  return { text, frame: { left, top, width, height }, cornerPoints };
+}
+
+export function mlKitResult(print: string[]): TextRecognitionResult {
+  const recognizedLanguages = [{ languageCode: 'und' }];
+  const lines = print.map((line, row) => ({
+    ...placed(line, 0, row),
+    recognizedLanguages,
+    elements: [...line.matchAll(/\S+/g)].map((word) => placed(word[0], word.index, row)),
+  }));
+  const text = print.join('\n');
+  return { text, blocks: text ? [{ ...placed(text, 0, 0, lines.length), lines, recognizedLanguages }] : [] };
+}

@@ -1,0 +1,116 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest runs a mock's factory before this file's imports. */
+// Replaces the native modules, and nothing of the app. SQL runs on a real SQLite, and look-ups reach the real server.
+import { runInThisContext } from 'node:vm';
+import type { CameraViewProps } from 'expo-camera';
+import type { Ref } from 'react';
+import { NativeModules } from 'react-native';
+import * as mockPhone from './device';
+
+const { device, mlKitResult } = mockPhone;
+
+NativeModules.TextRecognition = {
+  async recognize(uri: string) {
+    if (device.print instanceof Error) throw device.print;
+    if (!device.files.has(uri)) throw new Error('Text recognition failed');
+    return mlKitResult(device.print);
+  },
+};
+
+const nodeFetch: typeof fetch = runInThisContext('fetch');
+globalThis.fetch = async (url, init) => {
+  if (!device.isOnline) throw new TypeError('Network request failed');
+  // Node's fetch takes only its own AbortSignal, and React Native replaces that class.
+  return nodeFetch(url, { ...init, signal: null });
+};
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'gluten-scanner', extra: { catalogueUrl: process.env.TEST_CATALOGUE_URL } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
+jest.mock('expo-camera', () => {
+  const { useEffect, useImperativeHandle } = require('react');
+  const { device, writePhoto, PHOTO_SIZE } = mockPhone;
+  const permission = async () => ({
+    status: device.permission,
+    granted: device.permission === 'granted',
+    canAskAgain: device.permission !== 'denied',
+    expires: 'never',
+  });
+  return {
+    Camera: {
+      getCameraPermissionsAsync: permission,
+      requestCameraPermissionsAsync() {
+        if (device.permission === 'undetermined') device.permission = device.answer;
+        return permission();
+      },
+    },
+    CameraView({ ref, ...props }: CameraViewProps & { ref: Ref<unknown> }) {
+      useImperativeHandle(ref, () => ({
+        takePictureAsync: async () => ({ uri: writePhoto(), format: 'jpg', ...PHOTO_SIZE }),
+      }));
+      useEffect(() => {
+        device.camera = props;
+        return () => void (device.camera = null);
+      });
+      useEffect(() => device.camera?.onCameraReady?.(), []);
+      return null;
+    },
+  };
+});
+
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync() {
+    const Database = require('libsql');
+    const database = (mockPhone.device.database ??= new Database(':memory:'));
+    const bind = (values: unknown[]) =>
+      values.map((value) => (value instanceof Uint8Array ? Buffer.from(value) : value));
+    const toCell = (value: unknown) =>
+      value && typeof value === 'object' ? new Uint8Array(value as ArrayBuffer) : value;
+    const toRow = (row: object) =>
+      Object.fromEntries(Object.entries(row).map(([name, value]) => [name, toCell(value)]));
+    return {
+      execAsync: async (sql: string) => void database.exec(sql),
+      runAsync: async (sql: string, values: unknown[]) => database.prepare(sql).run(bind(values)),
+      getAllAsync: async (sql: string, values: unknown[]) => database.prepare(sql).all(bind(values)).map(toRow),
+    };
+  },
+}));
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: { uri: mockPhone.CACHE } },
+  File: function (uri: string) {
+    const { files } = mockPhone.device;
+    const missing = () => new Error(`${uri} does not exist`);
+    return {
+      exists: files.has(uri),
+      size: files.get(uri)?.length ?? 0,
+      bytes: async () => files.get(uri) ?? Promise.reject(missing()),
+      delete() {
+        if (!files.delete(uri)) throw missing();
+      },
+    };
+  },
+}));
+
+jest.mock('expo-image-manipulator', () => {
+  const saveAsync = async () => ({ uri: mockPhone.writePhoto(), ...mockPhone.PHOTO_SIZE });
+  const context = { resize: () => context, renderAsync: async () => ({ saveAsync, release() {} }), release() {} };
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
+});
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => mockPhone.networkState(),
+  addNetworkStateListener: (listener: (state: object) => void) => mockPhone.device.networkListeners.push(listener),
+}));
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', languageTag: 'en-GB' }] }));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
