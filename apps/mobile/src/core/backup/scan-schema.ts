@@ -74,7 +74,7 @@ const line = v.object({
   text: v.string(),
   quad,
   confidence: v.nullable(finite),
-  words: v.array(v.object({ start: finite, end: finite, quad })),
+  words: v.array(v.object({ start: finite, end: finite, quad, confidence: v.optional(finite) })),
 });
 
 export const pageSchema: v.GenericSchema<unknown, LabelPage> = v.object({
@@ -85,6 +85,7 @@ export const pageSchema: v.GenericSchema<unknown, LabelPage> = v.object({
     quarterTurns: v.picklist([0, 1, 2, 3]),
     lines: v.array(line),
     glare: v.array(box),
+    edgeInk: v.optional(v.array(point)),
   }),
   crop: v.nullish(box, null),
 });

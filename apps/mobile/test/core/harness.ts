@@ -1,0 +1,139 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createEngine } from '@gluten/engine';
+import { lexicon } from '@gluten/lexicon';
+import type { PageReading } from '@gluten/ocr';
+import Database from 'libsql';
+import type { Scan, Services } from '@/core';
+import type { Device, Sql, SqlValue } from '@/core/ports';
+import { openSettings } from '@/core/settings/settings';
+import { startServices } from '@/core/start-services';
+
+const realEngine = createEngine(lexicon);
+
+/** One line of print in the middle of a photo. A test photo's address is its text. */
+function readingOf(text: string): PageReading {
+  const right = 200 + 12 * text.length;
+  const quad = [
+    [200, 300],
+    [right, 300],
+    [right, 324],
+    [200, 324],
+  ] as const;
+  const lines = [{ text, quad, confidence: 1, words: [] }];
+  return { version: 1, width: right + 200, height: 600, quarterTurns: 0, lines, glare: [], edgeInk: [] };
+}
+
+/** A device with real SQLite, whose clock, disk and file picker the test controls. `launch` is an app start. */
+export class TestPhone {
+  readonly sqlite = new Database(':memory:');
+  readonly stored = new Map<string, string>();
+  engine = realEngine;
+  time = Date.parse('2027-01-01T10:00:00Z');
+  isDiskFull = false;
+  catalogueUrl: string | null = null;
+  /** What the app last shared, and what its file picker gives. */
+  file: Buffer = Buffer.alloc(0);
+  app!: Services;
+
+  async launch() {
+    const storage = {
+      getItem: async (key: string) => this.stored.get(key) ?? null,
+      setItem: async (key: string, value: string) => void this.stored.set(key, value),
+    };
+    const device = this.device();
+    const settings = await openSettings({ storage, deviceLanguages: () => ['en'], now: device.now });
+    const startup = await startServices({
+      device,
+      settings,
+      connectToDatabase: async () => this.sql(),
+      loadEngine: async () => this.engine,
+    });
+    this.app = startup.services;
+    await this.scans();
+    return startup;
+  }
+
+  /** History, once every verdict is up to date. */
+  async scans(): Promise<Scan[]> {
+    while (this.app.history.store.getState().status === 'checking') await new Promise(setImmediate);
+    return this.app.history.store.getState().scans;
+  }
+
+  async type(text: string, scanId?: string): Promise<Scan> {
+    this.app.draft.start(scanId);
+    this.app.draft.setText(text);
+    return scanOf(await this.app.draft.save());
+  }
+
+  async photograph(text: string, scanId?: string): Promise<Scan> {
+    this.app.draft.start(scanId);
+    await this.app.draft.addPhoto(text);
+    return scanOf(await this.app.draft.save());
+  }
+
+  async scanBarcode(code: string): Promise<Scan> {
+    return scanOf(await this.app.barcodes.check(code));
+  }
+
+  count(query: string): number {
+    return (this.sqlite.prepare(`SELECT count(*) FROM ${query}`).raw().get() as [number])[0];
+  }
+
+  sql(): Sql {
+    const bind = (values: SqlValue[] = []) =>
+      values.map((value) => (value instanceof Uint8Array ? Buffer.from(value) : value));
+    const asBytes = (row: object) =>
+      Object.fromEntries(
+        Object.entries(row).map(([name, value]) => [
+          name,
+          value instanceof ArrayBuffer ? new Uint8Array(value) : value,
+        ]),
+      );
+    return {
+      exec: async (statements) => {
+        if (this.isDiskFull && statements === 'COMMIT') throw new Error('database or disk is full');
+        this.sqlite.exec(statements);
+      },
+      run: async (statement, values) => void this.sqlite.prepare(statement).run(bind(values)),
+      all: async <Row>(query: string, values?: SqlValue[]) =>
+        (this.sqlite.prepare(query).all(bind(values)) as object[]).map(asBytes) as Row[],
+    };
+  }
+
+  private device(): Device {
+    return {
+      now: () => new Date((this.time += 1000)),
+      newId: randomUUID,
+      sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
+      catalogueUrl: this.catalogueUrl,
+      watchNetwork: (listener) => listener(true),
+      watchForeground: () => undefined,
+      textRecogniser: { warmUp: async () => undefined, recognise: async (uri) => readingOf(uri) },
+      reducePhoto: async (uri) => Buffer.from(uri),
+      files: {
+        create: () => {
+          const chunks: Uint8Array[] = [];
+          return { write: (chunk) => chunks.push(chunk), send: async () => void (this.file = Buffer.concat(chunks)) };
+        },
+        pick: async () => ({
+          size: this.file.length,
+          read: async (offset, length) => this.file.subarray(offset, offset + length),
+          close: () => undefined,
+        }),
+      },
+      playHaptic: () => undefined,
+      requestPersistentStorage: () => undefined,
+    };
+  }
+}
+
+function scanOf(outcome: { status: string; scan?: Scan }): Scan {
+  if (!outcome.scan) throw new Error(`No scan was made: ${outcome.status}`);
+  return outcome.scan;
+}
+
+export async function launchPhone(changes: Partial<TestPhone> = {}): Promise<TestPhone> {
+  const phone = Object.assign(new TestPhone(), changes);
+  await phone.launch();
+  return phone;
+}
