@@ -1,0 +1,104 @@
+import { gzipSync } from 'node:zlib';
+import { mergeRecords } from '@gluten/products';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { gtinNumber, NOW, scratchCatalogue } from './scratch';
+
+const GTIN = '00012345678905';
+const CRACKERS = { productName: 'Crackers', brand: 'Sample', ingredientText: 'wheat flour, salt' };
+const OWN_CSV = 'barcode,productName,brand,ingredientText\n012345678905,Crackers,Sample,"wheat flour, salt"\n';
+const lines = (...rows) => rows.map((row) => JSON.stringify(row)).join('\n');
+
+it.each([
+  ['CSV', OWN_CSV],
+  ['gzipped CSV', gzipSync(OWN_CSV)],
+  ['UTF-16 CSV', Buffer.from(`\ufeff${OWN_CSV}`, 'utf16le')],
+  [
+    'a spreadsheet’s CSV',
+    '\ufeffOur range;;;\r\n;;;\r\n Barcode ;PRODUCT NAME;Brand;Ingredient Text\r\n12345678905;Crackers;Sample;wheat flour, salt\r\n;;;\r\n',
+  ],
+  ['a JSON list', JSON.stringify([{ barcode: '012345678905', ...CRACKERS }], null, 2)],
+  ['JSON keyed by barcode', JSON.stringify({ '012345678905': CRACKERS }, null, 2)],
+  ['JSON lines', lines({ barcode: 12345678905, ...CRACKERS })],
+])("reads an owner's %s", async (_, content) => {
+  const { load, store, skipped } = scratchCatalogue();
+  await load(content);
+  expect(store.find(GTIN)).toMatchObject({ ...CRACKERS, updatedAt: expect.stringContaining('2027-01-06') });
+  expect(skipped).toEqual([]);
+});
+
+it.each([
+  [
+    'Open Food Facts JSONL',
+    lines({
+      code: '0012345678905',
+      product_name: 'Crackers',
+      lang: 'en',
+      ingredients_text: 'wheat flour',
+      last_modified_t: 1767225600,
+    }),
+  ],
+  [
+    'its full export',
+    'code\tcreator\tlast_modified_t\tproduct_name\tingredients_text\n0012345678905\tx\t1767225600\t"Crackers\twheat flour\n',
+  ],
+  [
+    'its search export',
+    'code\tlc\tproduct_name_en\tingredients_text_en\tlast_modified_t\n0012345678905\ten\tCrackers\t"wheat flour"\t1767225600\n',
+  ],
+  ['USDA', 'fdc_id,brand_owner,gtin_upc,ingredients,modified_date\n1,Sample,12345678905,wheat flour,2026-01-01\n'],
+])('reads %s, with its date and credit', async (_, content) => {
+  const { load, store } = scratchCatalogue();
+  await load(content);
+  expect(store.find(GTIN)).toMatchObject({
+    ingredientText: 'wheat flour',
+    updatedAt: expect.stringContaining('2026-01-01'),
+    attribution: expect.stringMatching(/ODbL|CC0/),
+  });
+});
+
+it('skips a bad row, naming its line and the cause', async () => {
+  const { load, skipped } = scratchCatalogue();
+  const summary = await load(`${OWN_CSV}4.00123E+12,A,,rice\n1234567890123,B,,rice\n9521234567899,C,,rice, wheat\n`);
+  expect(summary.imported).toBe(1);
+  expect(skipped.map(({ place, cause }) => `${place} ${cause}`)).toEqual([
+    expect.stringMatching(/^line 3 .*scientific notation/),
+    expect.stringMatching(/^line 4 .*check digit/),
+    expect.stringMatching(/^line 5 .*more cells than the header/),
+  ]);
+});
+
+it('leaves the catalogue as it was when a later source is broken', async () => {
+  const { load, store } = scratchCatalogue();
+  const many = lines(...Array.from({ length: 3000 }, (_, index) => ({ barcode: gtinNumber(index), ...CRACKERS })));
+  const zipped = gzipSync(many);
+  await expect(load(OWN_CSV, zipped.subarray(0, zipped.length - 200))).rejects.toThrow(/source-2/);
+  expect(store.count()).toBe(0);
+});
+
+it('merges rows in the database exactly as the app merges records', async () => {
+  const { load, store } = scratchCatalogue();
+  const text = (word) => fc.constantFrom('', `${word} one`, `${word} two`);
+  const row = fc.record({
+    productName: fc.constantFrom('A', 'B'),
+    ingredientText: text('rice'),
+    traces: text('wheat'),
+    updatedAt: fc.constantFrom('2025-01-01T00:00:00.000Z', '2026-01-01T00:00:00.000Z', NOW.toISOString()),
+  });
+  let index = 0;
+  await fc.assert(
+    fc.asyncProperty(fc.array(row, { minLength: 2, maxLength: 4 }), async (rows) => {
+      const barcode = gtinNumber(index++);
+      const records = rows.map((fields) => ({ barcode, brand: null, ...fields }));
+      await load(lines(...records));
+      const [stored, merged] = [store.find(barcode), records.reduce(mergeRecords)];
+      expect([stored.productName, stored.ingredientText, stored.traces ?? '', Date.parse(stored.updatedAt)]).toEqual([
+        merged.productName,
+        merged.ingredientText,
+        merged.traces,
+        Date.parse(merged.updatedAt),
+      ]);
+    }),
+    { seed: 10, numRuns: 60 },
+  );
+});
