@@ -1,2 +1,3 @@
+export { fold } from './history/fold';
 export * from './scan';
 export type * from './services';

@@ -6,6 +6,7 @@ import { Button, Screen, Section, size, space, Text, useTheme } from '@/ui';
 import { CardLanguageRow } from './card-language-row';
 import { CardLine } from './card-line';
 import { Questions } from './questions';
+import { WithCards } from './with-cards';
 
 export function DiningScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,10 +18,16 @@ export function DiningScreen(): ReactElement {
       inTabs
     >
       <Section title={t('dining.card.title')} note={t('dining.card.intro')}>
-        <CardLanguageRow />
-        <View style={[styles.preview, { backgroundColor: theme.raised }]}>
-          <CardLine index={0} />
-        </View>
+        <WithCards>
+          {(cards) => (
+            <>
+              <CardLanguageRow cards={cards} />
+              <View style={[styles.preview, { backgroundColor: theme.raised }]}>
+                <CardLine cards={cards} index={0} />
+              </View>
+            </>
+          )}
+        </WithCards>
       </Section>
       <Section title={t('dining.menu.title')}>
         <View style={styles.body}>

@@ -2,7 +2,8 @@ import { createEngine, MODES } from '@gluten/engine';
 import { lexicon } from '@gluten/lexicon';
 import { expect, it } from 'vitest';
 import { languageNames } from '@/i18n/messages/en/language-names';
-import { cardLines, CARDS, findCard, languageOf } from '.';
+import { CARDS, findCard } from '.';
+import { cardLines, languageOf } from './card';
 
 const engine = createEngine(lexicon);
 const conceptsIn = (text: string, language: string) =>
@@ -21,13 +22,20 @@ it('never repeats a line, within a card or from another', () => {
   for (const card of CARDS) expect(new Set(MODES.flatMap((mode) => cardLines(card, mode))).size).toBe(7);
 });
 
-/** These cards say "in rye", a case that labels do not use and the word lists leave out. In Polish it also means life. */
-const RYE_IN_LOCATIVE = ['cs', 'lt', 'pl', 'uk'];
+it.each(CARDS)('$tag is whole, in its own script and direction', (card) => {
+  const { script } = new Intl.Locale(card.tag).maximize();
+  const letters = { Jpan: 'Han', Hans: 'Han', Hant: 'Han', Kore: 'Hangul' }[script] ?? script;
+  for (const line of [card.name, ...MODES.flatMap((mode) => cardLines(card, mode))]) {
+    expect(line).toMatch(new RegExp(`\\p{Script=${letters}}`, 'u'));
+    if (script !== 'Latn') expect(line).not.toMatch(/\p{Script=Latin}/u);
+  }
+  expect(card.rightToLeft ?? false).toBe(script === 'Arab' || script === 'Hebr');
+});
 
 // The cards and the word lists were written apart, so each checks the other.
 it.each(CARDS.filter((card) => engine.languages.includes(languageOf(card))))('$tag names the grains', (card) => {
   const language = languageOf(card);
-  const grains = ['wheat', 'barley', 'oats', ...(RYE_IN_LOCATIVE.includes(language) ? [] : ['rye'])];
+  const grains = ['wheat', 'barley', 'oats', 'rye'];
   expect(conceptsIn(`${card.grains} ${card.oats.strict}`, language)).toEqual(expect.arrayContaining(grains));
 });
 

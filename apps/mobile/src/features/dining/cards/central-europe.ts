@@ -6,7 +6,7 @@ export const centralEurope: Card[] = [
     name: 'Polski',
     opening: 'Ze względów zdrowotnych nie mogę jeść glutenu (dieta jak w celiakii).',
     grains:
-      'Gluten jest w pszenicy, jęczmieniu, życie i orkiszu oraz we wszystkim, co z nich powstaje: w mące, chlebie, makaronie, kaszy mannie i kuskusie.',
+      'Gluten zawierają pszenica, jęczmień, żyto i orkisz oraz wszystko, co z nich powstaje: mąka, chleb, makaron, kasza manna, kasza jęczmienna i kuskus.',
     oats: {
       strict: 'Nie mogę też jeść owsa.',
       standard: 'Owies mogę jeść tylko wtedy, gdy jest oznaczony jako bezglutenowy.',
@@ -23,7 +23,7 @@ export const centralEurope: Card[] = [
     name: 'Čeština',
     opening: 'Ze zdravotních důvodů nesmím jíst lepek (dieta pro celiaky).',
     grains:
-      'Lepek je v pšenici, ječmeni, žitu a špaldě a ve všem, co se z nich vyrábí: v mouce, chlebu, těstovinách, krupici a kuskusu.',
+      'Lepek obsahují pšenice, ječmen, žito a špalda a vše, co se z nich vyrábí: mouka, chléb, těstoviny, krupice, kroupy a kuskus.',
     oats: {
       strict: 'Nesmím jíst ani oves.',
       standard: 'Oves smím jíst, jen když je označen jako bezlepkový.',

@@ -5,8 +5,6 @@ import { easternEurope } from './eastern-europe';
 import { northernEurope } from './northern-europe';
 import { westernEurope } from './western-europe';
 
-export { cardLines, languageOf, type Card } from './card';
-
 export const CARDS = [...westernEurope, ...northernEurope, ...centralEurope, ...easternEurope, ...asia];
 
 /** The card for the first of these tags that has one. */

@@ -102,7 +102,7 @@ export const northernEurope: Card[] = [
     name: 'Lietuvių',
     opening: 'Dėl ligos negaliu valgyti glitimo (gliuteno), kaip sergant celiakija.',
     grains:
-      'Glitimo yra kviečiuose, miežiuose, rugiuose ir speltoje bei visuose jų gaminiuose: miltuose, duonoje, makaronuose, manų kruopose ir kuskuse.',
+      'Glitimo turi kviečiai, miežiai, rugiai, spelta ir visi jų gaminiai: miltai, duona, makaronai, manų ir perlinės kruopos, kuskusas.',
     oats: {
       strict: 'Taip pat negaliu valgyti avižų.',
       standard: 'Avižas galiu valgyti tik tada, kai jos pažymėtos „be glitimo“.',

@@ -6,6 +6,8 @@ export const dining: Translation<'dining'> = {
     title: 'Restaurantkarte',
     intro: 'Zeig sie dem Personal in dessen Sprache. Sie braucht kein Netz.',
     language: 'Sprache der Karte',
+    search: 'Sprache suchen',
+    noMatch: 'Keine passende Sprache. Versuche die ersten Buchstaben ihres Namens.',
     show: 'Restaurantkarte zeigen',
     modelWritten: 'Von einem KI-Modell übersetzt und nicht muttersprachlich geprüft.',
   },

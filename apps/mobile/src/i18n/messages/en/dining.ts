@@ -4,6 +4,8 @@ export const dining = {
     title: 'Dining card',
     intro: 'Show it to the staff, in their language. It needs no signal.',
     language: 'Language of the card',
+    search: 'Search languages',
+    noMatch: 'No language matches. Try the first letters of its name.',
     show: 'Show the dining card',
     modelWritten: 'Translated by an AI model, and not checked by a native speaker.',
   },

@@ -6,6 +6,8 @@ export const dining: Translation<'dining'> = {
     title: 'Tarjeta para el restaurante',
     intro: 'Enséñala al personal, en su idioma. No necesita cobertura.',
     language: 'Idioma de la tarjeta',
+    search: 'Buscar idioma',
+    noMatch: 'Ningún idioma coincide. Prueba con las primeras letras de su nombre.',
     show: 'Mostrar la tarjeta',
     modelWritten: 'Traducida por un modelo de IA, sin revisión de un hablante nativo.',
   },

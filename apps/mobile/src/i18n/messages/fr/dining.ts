@@ -6,6 +6,8 @@ export const dining: Translation<'dining'> = {
     title: 'Carte à présenter',
     intro: 'Montrez-la au personnel, dans sa langue. Elle marche sans réseau.',
     language: 'Langue de la carte',
+    search: 'Rechercher une langue',
+    noMatch: 'Aucune langue ne correspond. Essayez les premières lettres de son nom.',
     show: 'Afficher la carte',
     modelWritten: 'Traduite par un modèle d’IA, sans vérification par un locuteur natif.',
   },

@@ -6,6 +6,8 @@ export const dining: Translation<'dining'> = {
     title: 'Biglietto per il ristorante',
     intro: 'Mostralo al personale, nella sua lingua. Non serve la rete.',
     language: 'Lingua del biglietto',
+    search: 'Cerca una lingua',
+    noMatch: 'Nessuna lingua corrisponde. Prova con le prime lettere del nome.',
     show: 'Mostra il biglietto',
     modelWritten: 'Tradotto da un modello di IA, senza controllo di un madrelingua.',
   },

@@ -6,6 +6,8 @@ export const dining: Translation<'dining'> = {
     title: 'Karta dla obsługi',
     intro: 'Pokaż ją obsłudze w jej języku. Nie wymaga zasięgu.',
     language: 'Język karty',
+    search: 'Szukaj języka',
+    noMatch: 'Brak pasującego języka. Wpisz pierwsze litery jego nazwy.',
     show: 'Pokaż kartę',
     modelWritten: 'Przetłumaczone przez model AI, bez sprawdzenia przez rodzimego użytkownika języka.',
   },
