@@ -18,4 +18,5 @@ export const INTERFACE_LANGUAGES: Record<string, InterfaceLanguage> = {
   fr: { name: 'Français', load: () => import('./messages/fr') },
   es: { name: 'Español', load: () => import('./messages/es') },
   it: { name: 'Italiano', load: () => import('./messages/it') },
+  pt: { name: 'Português', load: () => import('./messages/pt') },
 };

@@ -1,0 +1,73 @@
+import type { Translation } from '../../translation';
+
+export const result: Translation<'result'> = {
+  title: 'Resultado',
+  checking: 'A verificar os ingredientes…',
+  gone: { title: 'Esta leitura já não existe', message: 'Pode ter sido eliminada.' },
+  scanNext: 'Ler o seguinte',
+  photograph: 'Fotografar os ingredientes',
+  addPhoto: 'Juntar uma foto ou corrigir o texto',
+  lookUpAgain: 'Procurar de novo',
+  stillNoAnswer: 'A base de produtos continua sem responder',
+  star: 'Marcar como favorito',
+  notSaved: {
+    title: 'Esta leitura não foi guardada',
+    message: 'O resultado é válido, mas perde-se ao fechar a app. O armazenamento pode estar cheio.',
+  },
+  worsened: { title: 'Este resultado piorou', message: 'Da última vez era «{{verdict}}».' },
+  claimConflict: {
+    title: 'A embalagem contradiz-se',
+    message: 'Diz sem glúten, mas também indica um ingrediente com glúten. Guie-se pelo ingrediente.',
+  },
+  labelSetAside: {
+    title: 'O seu rótulo não deu resposta',
+    message: 'O aviso da ficha do produto mantém-se, por isso são mostrados os ingredientes da ficha.',
+  },
+  recipeChanged: {
+    title: 'A receita mudou',
+    message: 'Detetado em {{date}}. Este resultado é o da nova lista.',
+    show: 'Ver a lista anterior',
+    earlier: 'Ingredientes anteriores',
+  },
+  shopCode: { named: 'É {{name}}?', unnamed: 'É o produto que guardou antes?', yes: 'Sim', no: 'Não' },
+  ingredients: 'O que diz o rótulo',
+  photo: 'Foto do rótulo {{number, number}}',
+  groups: {
+    ingredients: 'Encontrado nos ingredientes',
+    traces: 'Pode conter',
+    warnings: 'Outros avisos',
+    claims: 'Menções da embalagem',
+  },
+  origins: {
+    allergens: 'Dos alergénios da ficha do produto',
+    traces: 'Dos vestígios da ficha do produto',
+    surroundingText: 'Impresso fora da lista',
+  },
+  explanation: { action: 'O que fazer', local: 'Convém saber' },
+  about: 'Sobre este resultado',
+  source: 'Fonte',
+  recordDate: 'Data da ficha',
+  fetched: 'Consultada',
+  labelDate: 'Rótulo lido',
+  noDate: 'Sem data',
+  scanned: 'Lido',
+  actions: 'Alterar esta leitura',
+  editDetails: 'Nome e notas',
+  editText: 'Editar o texto',
+  typeText: 'Escrever os ingredientes',
+  retake: 'Repetir a foto',
+  correctWithPhoto: 'Corrigir com uma foto',
+  removeWarnings: {
+    action: 'Remover os avisos adicionais',
+    title: 'Remover estes avisos?',
+    message:
+      'Vêm da ficha do produto ou de texto fora da lista. Remova-os só se confirmou que não se aplicam a esta embalagem.',
+    confirm: 'Confirmei, remover',
+  },
+  details: {
+    name: 'Nome do produto',
+    notes: 'Notas',
+    discardQuestion: 'As alterações ainda não foram guardadas.',
+    discard: 'Descartar alterações',
+  },
+};

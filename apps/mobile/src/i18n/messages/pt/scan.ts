@@ -1,0 +1,55 @@
+import type { Translation } from '../../translation';
+
+export const scan: Translation<'scan'> = {
+  title: 'Ler',
+  modes: { label: 'O que ler', barcode: 'Código', photo: 'Rótulo' },
+  hints: { barcode: 'Aponte para o código de barras', photo: 'Enquadre toda a lista de ingredientes' },
+  torch: 'Lanterna',
+  shutter: 'Tirar uma foto dos ingredientes',
+  choosePhoto: 'Escolher foto',
+  typeIngredients: 'Escrever ou colar',
+  photoFailed: 'Não foi tirada nenhuma foto. Tente de novo.',
+  entry: {
+    label: 'Número do código de barras',
+    placeholder: 'Escreva o código',
+    submit: 'Procurar',
+    invalid: 'Código de barras inválido',
+    invalidAdvice: 'Verifique os 8, 12 ou 13 dígitos sob as barras.',
+  },
+  lookingUp: 'A procurar…',
+  labelFor: { title: 'Ingredientes de {{name}}', unlink: 'Ler outra coisa' },
+  addPhoto: {
+    title: 'Juntar outra foto',
+    retakeTitle: 'Repetir a foto',
+    hint: 'Rode a embalagem e deixe à vista algumas palavras da foto anterior',
+  },
+  camera: {
+    ask: { title: 'Leia com a sua câmara', message: 'Lê códigos e rótulos. As fotos ficam neste dispositivo.' },
+    blocked: {
+      title: 'O acesso à câmara está desligado',
+      message: 'Permita a câmara para ler embalagens. Ainda pode escrever um código ou escolher uma foto.',
+    },
+    failed: {
+      title: 'A câmara não arrancou',
+      message:
+        'Outra app pode estar a usá-la, ou o dispositivo não tem câmara. Ainda pode escrever um código ou escolher uma foto.',
+    },
+    allow: 'Permitir a câmara',
+    openSettings: 'Abrir definições',
+    browserSettings: {
+      title: 'Permita a câmara no navegador',
+      steps:
+        'Toque no ícone junto ao endereço, abra as definições do site e permita a câmara. Numa app instalada, veja nas definições de sites do navegador.',
+    },
+  },
+  connection: {
+    offline: 'Offline – pesquisa de códigos indisponível, fotografe o rótulo',
+    savedStillWork: 'Os produtos guardados continuam a funcionar.',
+    offlineWithPacks: 'Offline – a usar os pacotes offline e os produtos guardados',
+    offlineWithoutReader: 'Offline – a app ainda não foi toda transferida',
+    typeInstead: 'Se uma foto não puder ser lida, escreva os ingredientes.',
+    noServer: 'Esta app não tem base de produtos, fotografe o rótulo',
+    preparing: 'A preparar o uso offline: {{percent, number}}%',
+    ready: 'Pronta para uso offline',
+  },
+};
