@@ -19,4 +19,5 @@ export const INTERFACE_LANGUAGES: Record<string, InterfaceLanguage> = {
   es: { name: 'Español', load: () => import('./messages/es') },
   it: { name: 'Italiano', load: () => import('./messages/it') },
   pt: { name: 'Português', load: () => import('./messages/pt') },
+  nl: { name: 'Nederlands', load: () => import('./messages/nl') },
 };

@@ -1,0 +1,73 @@
+import type { Translation } from '../../translation';
+
+export const result: Translation<'result'> = {
+  title: 'Resultaat',
+  checking: 'Ingrediënten controleren…',
+  gone: { title: 'Deze scan is er niet meer', message: 'Hij is misschien verwijderd.' },
+  scanNext: 'Volgende scannen',
+  photograph: 'Ingrediënten fotograferen',
+  addPhoto: 'Foto toevoegen of tekst verbeteren',
+  lookUpAgain: 'Opnieuw opzoeken',
+  stillNoAnswer: 'Nog steeds geen antwoord van de productdatabase',
+  star: 'Als favoriet markeren',
+  notSaved: {
+    title: 'Deze scan is niet opgeslagen',
+    message: 'De uitslag geldt, maar is weg als je de app sluit. Misschien is je opslag vol.',
+  },
+  worsened: { title: 'Deze uitslag is verslechterd', message: 'De vorige keer was het “{{verdict}}”.' },
+  claimConflict: {
+    title: 'De verpakking spreekt zichzelf tegen',
+    message: 'Er staat glutenvrij, maar ook een ingrediënt met gluten. Ga af op het ingrediënt.',
+  },
+  labelSetAside: {
+    title: 'Je etiket gaf geen antwoord',
+    message: 'De waarschuwing uit de productgegevens blijft gelden, daarom zie je hier die ingrediënten.',
+  },
+  recipeChanged: {
+    title: 'Het recept is veranderd',
+    message: 'Opgemerkt op {{date}}. Deze uitslag geldt voor de nieuwe lijst.',
+    show: 'Eerdere lijst tonen',
+    earlier: 'Eerdere ingrediënten',
+  },
+  shopCode: { named: 'Is dit {{name}}?', unnamed: 'Is dit het product dat je eerder opsloeg?', yes: 'Ja', no: 'Nee' },
+  ingredients: 'Wat het etiket zegt',
+  photo: 'Etiketfoto {{number, number}}',
+  groups: {
+    ingredients: 'Gevonden in de ingrediënten',
+    traces: 'Kan bevatten',
+    warnings: 'Andere waarschuwingen',
+    claims: 'Claims op de verpakking',
+  },
+  origins: {
+    allergens: 'Uit de allergenen in de productgegevens',
+    traces: 'Uit de sporen in de productgegevens',
+    surroundingText: 'Staat buiten de lijst',
+  },
+  explanation: { action: 'Wat nu?', local: 'Goed om te weten' },
+  about: 'Over dit resultaat',
+  source: 'Bron',
+  recordDate: 'Gegevens van',
+  fetched: 'Opgezocht',
+  labelDate: 'Etiket gelezen',
+  noDate: 'Geen datum',
+  scanned: 'Gescand',
+  actions: 'Deze scan wijzigen',
+  editDetails: 'Naam en notities',
+  editText: 'Tekst bewerken',
+  typeText: 'Ingrediënten typen',
+  retake: 'Nieuwe foto maken',
+  correctWithPhoto: 'Verbeteren met een foto',
+  removeWarnings: {
+    action: 'Extra waarschuwingen verwijderen',
+    title: 'Deze waarschuwingen verwijderen?',
+    message:
+      'Ze komen uit de productgegevens of uit tekst buiten de lijst. Verwijder ze alleen als je hebt gecontroleerd dat ze niet voor deze verpakking gelden.',
+    confirm: 'Gecontroleerd, verwijderen',
+  },
+  details: {
+    name: 'Productnaam',
+    notes: 'Notities',
+    discardQuestion: 'Je wijzigingen zijn nog niet opgeslagen.',
+    discard: 'Wijzigingen weggooien',
+  },
+};
