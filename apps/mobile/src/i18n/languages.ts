@@ -20,4 +20,5 @@ export const INTERFACE_LANGUAGES: Record<string, InterfaceLanguage> = {
   it: { name: 'Italiano', load: () => import('./messages/it') },
   pt: { name: 'Português', load: () => import('./messages/pt') },
   nl: { name: 'Nederlands', load: () => import('./messages/nl') },
+  sv: { name: 'Svenska', load: () => import('./messages/sv') },
 };

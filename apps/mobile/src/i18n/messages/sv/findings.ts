@@ -1,0 +1,140 @@
+import type { Translation } from '../../translation';
+
+export const concepts: Translation<'concepts'> = {
+  wheat: 'Vete',
+  spelt: 'Dinkel',
+  ancientWheat: 'Urvete',
+  barley: 'Korn',
+  rye: 'Råg',
+  hybridGrain: 'Vetekorsning',
+  gluten: 'Gluten',
+  oats: 'Havre',
+  malt: 'Malt',
+  semolina: 'Mannagryn',
+  wheatProduct: 'Gjort av vete',
+  brewersYeast: 'Öljäst',
+  bread: 'Bröd',
+  pasta: 'Pasta',
+  bakery: 'Kex eller bakverk',
+  beer: 'Öl',
+  flour: 'Mjöl',
+  cereal: 'Spannmål',
+  soySauce: 'Sojasås',
+  beerYeast: 'Öl- eller bagerijäst',
+  starch: 'Stärkelse',
+  glucoseSyrup: 'Glukossirap',
+  dextrin: 'Dextrin',
+  yeastExtract: 'Jästextrakt',
+  notForCoeliacs: 'Inte vid celiaki',
+  veryLowGluten: 'Mycket låg glutenhalt',
+  glutenFree: 'Märkt ”glutenfri”',
+};
+
+export const conceptNotes: Translation<'conceptNotes'> = {
+  wheat: 'Alla sorters vete innehåller gluten, även durum.',
+  spelt: 'Dinkel är en sorts vete och innehåller också gluten.',
+  ancientWheat: 'Khorasan, enkorn, emmer och farro är gamla vetesorter. Alla innehåller gluten.',
+  barley: 'Korn innehåller gluten. Det står ofta som malt, maltextrakt eller maltvinäger.',
+  rye: 'Råg innehåller gluten.',
+  hybridGrain: 'Rågvete och tritordeum är framodlade ur vete och innehåller gluten.',
+  gluten: 'Gluten är proteinet i vete, korn och råg.',
+  oats: 'Vanlig havre blandas med vete och korn på åkern och i kvarnen.',
+  malt: 'Malt görs av korn, om inget annat sädesslag anges.',
+  semolina: 'Mannagryn och semolina är grovmalet vete, om inget annat sädesslag anges.',
+  wheatProduct: 'Bulgur, couscous, freekeh och seitan görs av vete.',
+  brewersYeast: 'Jäst från bryggning har rester av korn i sig.',
+  bread: 'Bröd och ströbröd görs av vete eller råg, om förpackningen inte anger något annat.',
+  pasta: 'Pasta och nudlar görs av vete, om förpackningen inte anger något annat.',
+  bakery: 'Kex, rån, kakor och bakverk görs av vete, om förpackningen inte anger något annat.',
+  beer: 'Öl bryggs på korn eller vete.',
+  flour: 'Mjöl utan angivet sädesslag är oftast vetemjöl.',
+  cereal: 'Spannmål, kli och surdeg utan angivet sädesslag kommer ofta från vete, korn eller råg.',
+  soySauce: 'Sojasås bryggs oftast med vete. En del tamari gör det inte.',
+  beerYeast: 'Orden kan betyda vanlig bagerijäst, eller bryggerijäst med rester av korn.',
+  starch: 'Stärkelse görs oftast av majs eller potatis, och ibland av vete.',
+  glucoseSyrup: 'Glukossirap kan göras av vete, men renas tills nästan inget gluten finns kvar.',
+  dextrin: 'Dextrin görs oftast av majs eller potatis, och ibland av vete.',
+  yeastExtract: 'Jästextrakt görs ibland av använd bryggerijäst, med rester av korn.',
+  notForCoeliacs: 'Tillverkaren anger att detta inte passar personer med celiaki.',
+  veryLowGluten: '”Mycket låg glutenhalt” tillåter upp till 100 mg gluten per kg, fem gånger gränsen för glutenfritt.',
+  glutenFree: 'Enligt förpackningen är livsmedlet, eller en del av det, glutenfritt.',
+};
+
+export const rules: Translation<'rules'> = {
+  glutenIngredient: {
+    name: 'Ingrediens med gluten',
+    finding: '{{meaning}}',
+    why: 'En ingrediens med gluten räknas oavsett mängd, vad förpackningen än påstår i övrigt.',
+    action: 'Ät inte detta om du äter glutenfritt.',
+  },
+  oats: {
+    name: 'Inte märkt glutenfri',
+    finding: '{{meaning}}, inte märkt glutenfri',
+    why: 'Havre räknas som gluten i läget Strikt och ger Se upp i läget Standard.',
+    action: 'Undvik havre som inte är märkt glutenfri om du har celiaki.',
+  },
+  misread: {
+    name: 'Kan vara felläst',
+    finding: '{{meaning}}, kan vara felläst',
+    why: 'Ordet är mycket likt namnet på ett sädesslag med gluten. Det kan vara feltryckt eller felläst.',
+    action: 'Leta upp ordet på förpackningen och kontrollera stavningen.',
+  },
+  precaution: {
+    name: 'Varning på förpackningen',
+    finding: 'Kan innehålla: {{meaning}}',
+    why: 'Tillverkaren varnar för att det kan finnas gluten i livsmedlet. Mängden är okänd.',
+    action: 'Undvik detta om du har celiaki eller reagerar på spår.',
+  },
+  usuallyGluten: {
+    name: 'Innehåller ofta gluten',
+    finding: '{{meaning}}',
+    why: 'Listan anger inte vad just den här ingrediensen är gjord av.',
+    action: 'Räkna det som gluten, om inte förpackningen eller tillverkaren bekräftar att det är glutenfritt.',
+  },
+  glutenFreeOats: {
+    name: 'Märkt glutenfri',
+    finding: 'Glutenfri havre',
+    why: 'Havre som är märkt glutenfri hålls åtskild från andra sädesslag. Några få reagerar ändå på själva havren.',
+    action: 'De flesta med celiaki tål den. Följ din dietists råd.',
+  },
+  exemptDerivative: {
+    name: 'Starkt renat',
+    finding: '{{meaning}}, starkt renat',
+    why: 'Det kommer från ett sädesslag med gluten, men renas eller tvättas tills nästan inget gluten finns kvar.',
+    action: 'Tåls oftast vid celiaki. Var försiktig om du har veteallergi.',
+  },
+  unsourcedDerivative: {
+    name: 'Ursprung anges inte',
+    finding: '{{meaning}}, ursprung anges inte',
+    why: 'Listan anger inte vad det är gjort av. Det tyder sällan på gluten.',
+    action:
+      'Sällan ett problem: i EU och Storbritannien måste sädesslag med gluten anges. Leta efter märkningen glutenfri i andra länder.',
+  },
+  claim: {
+    name: 'Tillverkarens påstående',
+    finding: '{{meaning}}',
+    why: 'Appen kan inte testa ett påstående. En ingrediens med gluten räknas ändå alltid.',
+    action: 'Kontrollera att påståendet gäller hela livsmedlet, och läs listan också.',
+  },
+};
+
+export const findings: Translation<'findings'> = {
+  withTerm: '{{finding}}: {{term}}',
+  declaredAllergen: 'Angivet allergen: {{meaning}}',
+  elsewhereOnPack: 'På annat ställe på förpackningen: {{term}}',
+  elsewhereAction: 'Det står utanför listan som lästes. Kontrollera hela förpackningen.',
+  freeFrom: 'Uppges vara utan: {{meaning}}',
+  nothingFound: 'Läs alltid på förpackningen också',
+  nothingFoundAdvice: 'Recept ändras, och tillverkare måste inte varna för spår.',
+  nothingInOldList: 'Ingen ingrediens med gluten hittades i den.',
+};
+
+export const localCatches: Translation<'localCatches'> = {
+  undeclaredBarley:
+    'I USA och Japan behöver korn och råg inte anges som allergener. Läs hela listan, inte bara allergenraden.',
+  starch: 'I USA betyder enbart ”starch” majs, utom i kött- och fågelprodukter, där det kan vara vete.',
+  claim: 'I EU, Storbritannien och USA tillåter ”glutenfri” upp till 20 mg gluten per kg.',
+  oats: 'I Australien och Nya Zeeland får inget livsmedel med havre kallas glutenfritt.',
+  beer: 'Kornöl där glutenet tagits bort får kallas glutenfritt i Storbritannien, men inte i USA.',
+  brazil: 'I Brasilien står det ”contém glúten” även när det bara kan finnas spår.',
+};

@@ -1,0 +1,78 @@
+import type { Translation } from '../../translation';
+
+export const result: Translation<'result'> = {
+  title: 'Resultat',
+  checking: 'Kontrollerar ingredienserna…',
+  gone: { title: 'Skanningen finns inte längre', message: 'Den kan ha raderats.' },
+  scanNext: 'Skanna nästa',
+  photograph: 'Fotografera ingredienserna',
+  addPhoto: 'Lägg till ett foto eller rätta texten',
+  lookUpAgain: 'Sök igen',
+  stillNoAnswer: 'Fortfarande inget svar från produktdatabasen',
+  star: 'Markera som favorit',
+  notSaved: {
+    title: 'Skanningen sparades inte',
+    message: 'Beskedet gäller, men försvinner när du stänger appen. Lagringen kan vara full.',
+  },
+  worsened: { title: 'Det här beskedet har försämrats', message: 'Förra gången var det ”{{verdict}}”.' },
+  claimConflict: {
+    title: 'Förpackningen motsäger sig själv',
+    message: 'Det står glutenfri, men också en ingrediens med gluten. Gå efter ingrediensen.',
+  },
+  labelSetAside: {
+    title: 'Din etikett gav inget svar',
+    message: 'Varningen i produktposten gäller fortfarande, så här visas dess ingredienser.',
+  },
+  recipeChanged: {
+    title: 'Receptet har ändrats',
+    message: 'Upptäckt {{date}}. Beskedet gäller den nya listan.',
+    show: 'Visa den tidigare listan',
+    earlier: 'Tidigare ingredienser',
+  },
+  shopCode: {
+    named: 'Är det här {{name}}?',
+    unnamed: 'Är det här produkten du sparade tidigare?',
+    yes: 'Ja',
+    no: 'Nej',
+  },
+  ingredients: 'Det här står på etiketten',
+  photo: 'Etikettfoto {{number, number}}',
+  groups: {
+    ingredients: 'Hittat i ingredienserna',
+    traces: 'Kan innehålla',
+    warnings: 'Andra varningar',
+    claims: 'Förpackningens påståenden',
+  },
+  origins: {
+    allergens: 'Från produktpostens allergener',
+    traces: 'Från produktpostens spår',
+    surroundingText: 'Står utanför listan',
+  },
+  explanation: { action: 'Gör så här', local: 'Bra att veta' },
+  about: 'Om resultatet',
+  source: 'Källa',
+  recordDate: 'Postens datum',
+  fetched: 'Hämtad',
+  labelDate: 'Etiketten lästes',
+  noDate: 'Inget datum',
+  scanned: 'Skannad',
+  actions: 'Ändra skanningen',
+  editDetails: 'Namn och anteckningar',
+  editText: 'Redigera texten',
+  typeText: 'Skriv ingredienserna',
+  retake: 'Ta om fotot',
+  correctWithPhoto: 'Rätta med ett foto',
+  removeWarnings: {
+    action: 'Ta bort de extra varningarna',
+    title: 'Ta bort de här varningarna?',
+    message:
+      'De kommer från produktposten eller från text utanför listan. Ta bara bort dem om du har kontrollerat att de inte gäller den här förpackningen.',
+    confirm: 'Kontrollerat, ta bort dem',
+  },
+  details: {
+    name: 'Produktnamn',
+    notes: 'Anteckningar',
+    discardQuestion: 'Dina ändringar är inte sparade än.',
+    discard: 'Släng ändringarna',
+  },
+};

@@ -1,0 +1,59 @@
+import type { Translation } from '../../translation';
+
+export const scan: Translation<'scan'> = {
+  title: 'Skanna',
+  modes: { label: 'Vad ska skannas?', barcode: 'Streckkod', photo: 'Etikettfoto' },
+  hints: { barcode: 'Rikta mot streckkoden', photo: 'Få in hela ingredienslistan i ramen' },
+  torch: 'Lampa',
+  shutter: 'Ta ett foto av ingredienserna',
+  choosePhoto: 'Välj foto',
+  typeIngredients: 'Skriv in text',
+  photoFailed: 'Inget foto togs. Försök igen.',
+  entry: {
+    label: 'Streckkodens nummer',
+    placeholder: 'Skriv streckkoden',
+    submit: 'Sök',
+    invalid: 'Ogiltig streckkod',
+    invalidAdvice: 'Kontrollera alla 8, 12 eller 13 siffror under strecken.',
+  },
+  lookingUp: 'Söker…',
+  labelFor: { title: 'Ingredienser för {{name}}', unlink: 'Skanna något annat' },
+  addPhoto: {
+    title: 'Ett foto till',
+    retakeTitle: 'Ta om fotot',
+    hint: 'Vrid förpackningen och ha några ord från förra fotot kvar i bild',
+  },
+  camera: {
+    ask: {
+      title: 'Skanna med kameran',
+      message: 'Den läser streckkoder och etiketter. Foton stannar på den här enheten.',
+    },
+    blocked: {
+      title: 'Kameraåtkomsten är avstängd',
+      message:
+        'Tillåt kameran för att skanna förpackningar. Du kan fortfarande skriva en streckkod eller välja ett foto.',
+    },
+    failed: {
+      title: 'Kameran startade inte',
+      message:
+        'En annan app kan använda den, eller så saknar enheten kamera. Du kan fortfarande skriva en streckkod eller välja ett foto.',
+    },
+    allow: 'Tillåt kameran',
+    openSettings: 'Öppna inställningar',
+    browserSettings: {
+      title: 'Tillåt kameran i webbläsaren',
+      steps:
+        'Tryck på ikonen bredvid webbadressen, öppna webbplatsens inställningar och tillåt kameran. I en installerad app finns det i webbläsarens webbplatsinställningar.',
+    },
+  },
+  connection: {
+    offline: 'Offline – streckkoder kan inte slås upp, använd ett etikettfoto',
+    savedStillWork: 'Sparade produkter fungerar fortfarande.',
+    offlineWithPacks: 'Offline – dina offlinepaket och sparade produkter används',
+    offlineWithoutReader: 'Offline – appen är inte färdighämtad',
+    typeInstead: 'Om ett foto inte går att läsa, skriv ingredienserna.',
+    noServer: 'Appen har ingen produktdatabas, använd ett etikettfoto',
+    preparing: 'Förbereder offlineläge: {{percent, number}} %',
+    ready: 'Klar att använda offline',
+  },
+};
