@@ -9,6 +9,7 @@ describe('fold', () => {
     ['ｗｈｅａｔ，ﬂour', 'wheat,flour'],
     ['_Weizen_mehl 12,5 %', 'weizenmehl125'],
     ['bl&eacute; &amp;quot;x&amp;quot; blÃ©', 'blexble'],
+    ['<b>Wei</b>zen, <span class="allergen">Ei</span>', 'weizen,ei'],
     ['ライ麦', 'らい麦'],
     ['חִטָּה', 'חטה'],
   ])('folds %s', (text, letters) => {

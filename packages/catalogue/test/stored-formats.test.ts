@@ -1,0 +1,29 @@
+// Each fixture is what a format version really wrote. Add one for a new version, and never change an old one.
+import { copyFileSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { findInShard } from '@gluten/products/packs';
+import { expect, it } from 'vitest';
+import { ProductStore } from '../src';
+import { scratchCatalogue } from './scratch';
+
+const fixture = (name) => new URL(`fixtures/${name}`, import.meta.url);
+const RECORD = {
+  barcode: '09521234567899',
+  productName: 'Müsli crème',
+  brand: 'Sample Foods',
+  ingredientText: 'rice, sugar, oil',
+  traces: 'gluten',
+  updatedAt: expect.stringContaining('2026-11-25'),
+};
+
+it('opens a version 1 catalogue', () => {
+  const copy = join(scratchCatalogue().folder, 'old.db');
+  copyFileSync(fixture('catalogue-1.db'), copy);
+  const store = new ProductStore(copy);
+  expect(store.find(RECORD.barcode)).toMatchObject(RECORD);
+  store.close();
+});
+
+it('reads a version 1 shard', () => {
+  expect(findInShard(readFileSync(fixture('shard-1.bin')), RECORD.barcode)).toMatchObject(RECORD);
+});
