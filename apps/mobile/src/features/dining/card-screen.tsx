@@ -15,7 +15,7 @@ export function CardScreen(): ReactElement {
     <Screen title={t('dining.card.title')} onBack={() => goBack('/dining')}>
       <WithCards>{(cards) => <CardLines cards={cards} />}</WithCards>
       <Text variant="detail" tone="quiet">
-        {t('dining.card.modelWritten')}
+        {t('dining.card.localFoods')} {t('dining.card.modelWritten')}
       </Text>
     </Screen>
   );

@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     search: 'Sprache suchen',
     noMatch: 'Keine passende Sprache. Versuche die ersten Buchstaben ihres Namens.',
     show: 'Restaurantkarte zeigen',
+    localFoods: 'Jede Sprache nennt landestypische Speisen, daher können die Beispiele abweichen.',
     modelWritten: 'Von einem KI-Modell übersetzt und nicht muttersprachlich geprüft.',
   },
   menu: {

@@ -7,6 +7,7 @@ export const dining = {
     search: 'Search languages',
     noMatch: 'No language matches. Try the first letters of its name.',
     show: 'Show the dining card',
+    localFoods: 'Each language names its own local foods, so the examples can differ.',
     modelWritten: 'Translated by an AI model, and not checked by a native speaker.',
   },
   menu: {

@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     search: 'Buscar idioma',
     noMatch: 'Ningún idioma coincide. Prueba con las primeras letras de su nombre.',
     show: 'Mostrar la tarjeta',
+    localFoods: 'Cada idioma menciona sus alimentos locales, así que los ejemplos pueden variar.',
     modelWritten: 'Traducida por un modelo de IA, sin revisión de un hablante nativo.',
   },
   menu: {

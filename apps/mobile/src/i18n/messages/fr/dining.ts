@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     search: 'Rechercher une langue',
     noMatch: 'Aucune langue ne correspond. Essayez les premières lettres de son nom.',
     show: 'Afficher la carte',
+    localFoods: 'Chaque langue cite ses aliments locaux : les exemples peuvent donc différer.',
     modelWritten: 'Traduite par un modèle d’IA, sans vérification par un locuteur natif.',
   },
   menu: {

@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     search: 'Cerca una lingua',
     noMatch: 'Nessuna lingua corrisponde. Prova con le prime lettere del nome.',
     show: 'Mostra il biglietto',
+    localFoods: 'Ogni lingua cita i propri cibi locali, quindi gli esempi possono variare.',
     modelWritten: 'Tradotto da un modello di IA, senza controllo di un madrelingua.',
   },
   menu: {

@@ -7,6 +7,9 @@ export const dining: Translation<'dining'> = {
     intro: 'Laat hem aan het personeel zien, in hun taal. Je hebt geen bereik nodig.',
     language: 'Taal van de kaart',
     show: 'Dieetkaart tonen',
+    search: 'Zoek een taal',
+    noMatch: 'Geen taal gevonden',
+    localFoods: 'Elke taal noemt eigen lokale gerechten, dus de voorbeelden kunnen verschillen.',
     modelWritten: 'Vertaald door een AI-model, niet nagekeken door een moedertaalspreker.',
   },
   menu: {

@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     search: 'Szukaj języka',
     noMatch: 'Brak pasującego języka. Wpisz pierwsze litery jego nazwy.',
     show: 'Pokaż kartę',
+    localFoods: 'Każda wersja językowa wymienia lokalne potrawy, więc przykłady mogą się różnić.',
     modelWritten: 'Przetłumaczone przez model AI, bez sprawdzenia przez rodzimego użytkownika języka.',
   },
   menu: {

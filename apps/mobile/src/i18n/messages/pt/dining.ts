@@ -7,6 +7,9 @@ export const dining: Translation<'dining'> = {
     intro: 'Mostre-o aos funcionários, na língua deles. Não precisa de rede.',
     language: 'Língua do cartão',
     show: 'Mostrar o cartão',
+    search: 'Procurar uma língua',
+    noMatch: 'Nenhuma língua corresponde',
+    localFoods: 'Cada idioma refere os seus alimentos locais, por isso os exemplos podem variar.',
     modelWritten: 'Traduzido por um modelo de IA, sem revisão de um falante nativo.',
   },
   menu: {

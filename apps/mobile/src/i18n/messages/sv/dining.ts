@@ -7,6 +7,9 @@ export const dining: Translation<'dining'> = {
     intro: 'Visa det för personalen, på deras språk. Det kräver ingen täckning.',
     language: 'Kortets språk',
     show: 'Visa restaurangkortet',
+    search: 'Sök språk',
+    noMatch: 'Inget språk matchar',
+    localFoods: 'Varje språk nämner sin egen lokala mat, så exemplen kan skilja sig åt.',
     modelWritten: 'Översatt av en AI-modell och inte granskat av en modersmålstalare.',
   },
   menu: {
