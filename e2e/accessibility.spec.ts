@@ -1,39 +1,16 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support';
+import { layoutFaults } from './support/layout';
 import { TOURS } from './support/tours';
 
 const SMALL_PHONE = { width: 320, height: 640 };
-const SMALLEST_TARGET = 44;
-const CONTROLS = ['button', 'radio', 'checkbox', 'switch', 'tab'].map((role) => `[role=${role}]`).join();
 
 async function seriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)=".*?"/g, '')}`));
-}
-
-/** Words that stick out of the window, and controls too small for a thumb. */
-function layoutFaults(page: Page): Promise<string[]> {
-  return page.evaluate(
-    ({ controls, smallest }) => {
-      const shown = (selector: string) =>
-        [...document.querySelectorAll<HTMLElement>(selector)].filter((element) => element.checkVisibility());
-      const sticksOut = (element: HTMLElement) => {
-        const { left, right } = element.getBoundingClientRect();
-        return left < -1 || right > window.innerWidth + 1;
-      };
-      const isSmall = (element: HTMLElement) => Math.min(element.offsetWidth, element.offsetHeight) < smallest;
-      const describe = (fault: string) => (element: HTMLElement) =>
-        `${fault}: ${element.ariaLabel ?? element.innerText}`;
-      return [
-        ...shown(`[dir=auto], ${controls}`).filter(sticksOut).map(describe('sticks out')),
-        ...shown(controls).filter(isSmall).map(describe('too small')),
-      ];
-    },
-    { controls: CONTROLS, smallest: SMALLEST_TARGET },
-  );
 }
 
 /** As the font size in the browser's settings does. */

@@ -32,7 +32,7 @@ export function ZoomablePhoto({ maxHeight = 260, focus, ...photo }: ZoomablePhot
         onPress={() => setOpen(true)}
         onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
         feedback="fade"
-        style={[styles.frame, { backgroundColor: theme.raised, height: frame.height }]}
+        style={[styles.frame, { backgroundColor: theme.raised, borderColor: theme.hairline, height: frame.height }]}
       >
         <View style={{ transform: [{ translateX: x }, { translateY: y }] }}>
           <MarkedPhoto photo={photo} shown={shown} />
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   frame: {
     minHeight: size.target,
     borderRadius: size.radius,
+    borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { useCameraPermission } from '@/platform/camera';
 import { useServices, useSettings } from '@/services';
-import { Button, IconButton, ModePicker, Notice, Screen, size, space, Text, useAnnouncement, useTheme } from '@/ui';
+import { Button, IconButton, ModePicker, Screen, size, space, Text, useAnnouncement, useTheme } from '@/ui';
 import { BarcodePicture, LabelPicture, VerdictLegend } from './pictures';
 
 const STEPS = ['barcode', 'label', 'limits', 'mode'] as const;
@@ -41,6 +41,9 @@ export function OnboardingScreen(): ReactElement {
   const actions =
     step === 'mode' ? (
       <>
+        <Text variant="tab" tone="quiet" style={styles.note}>
+          {t('onboarding.cameraNote')}
+        </Text>
         <Button label={t('onboarding.allowCamera')} icon="camera" busy={asking} onPress={() => void askForCamera()} />
         <Button label={t('onboarding.notNow')} variant="plain" onPress={finish} />
       </>
@@ -67,14 +70,7 @@ export function OnboardingScreen(): ReactElement {
         </Text>
         <Text tone="quiet">{t(`onboarding.${step}.message`)}</Text>
       </View>
-      {step === 'mode' && (
-        <>
-          <View style={styles.modes}>
-            <ModePicker value={mode} onChange={(choice) => void settings.update({ mode: choice })} />
-          </View>
-          <Notice icon="camera" message={t('onboarding.cameraNote')} />
-        </>
-      )}
+      {step === 'mode' && <ModePicker value={mode} onChange={(choice) => void settings.update({ mode: choice })} />}
     </Screen>
   );
 }
@@ -106,5 +102,5 @@ const styles = StyleSheet.create({
   mark: { width: space.margin, height: size.heavyRule },
   picture: { flexGrow: 1, justifyContent: 'center' },
   words: { gap: space.sm },
-  modes: { flexGrow: 1 },
+  note: { textAlign: 'center', fontWeight: '400' },
 });

@@ -53,7 +53,7 @@ export const scan: Translation<'scan'> = {
     offlineWithoutReader: 'Offline – die App ist noch nicht ganz heruntergeladen',
     typeInstead: 'Lässt sich ein Foto nicht lesen, tippe die Zutaten ein.',
     noServer: 'Diese App hat keine Produktdatenbank, nutze ein Etikettfoto',
-    preparing: 'Offline-Nutzung wird vorbereitet: {{percent, number}} %',
+    preparing: 'Offline-Nutzung wird vorbereitet: {{percent, number}} %',
     ready: 'Bereit für die Offline-Nutzung',
   },
 };

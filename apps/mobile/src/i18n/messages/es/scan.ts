@@ -52,7 +52,7 @@ export const scan: Translation<'scan'> = {
     offlineWithoutReader: 'Sin conexión – la app no ha terminado de descargarse',
     typeInstead: 'Si no se puede leer una foto, escribe los ingredientes.',
     noServer: 'Esta app no tiene base de productos, fotografía la etiqueta',
-    preparing: 'Preparando el uso sin conexión: {{percent, number}} %',
+    preparing: 'Preparando el uso sin conexión: {{percent, number}} %',
     ready: 'Lista para usar sin conexión',
   },
 };

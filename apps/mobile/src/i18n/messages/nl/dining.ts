@@ -8,7 +8,7 @@ export const dining: Translation<'dining'> = {
     language: 'Taal van de kaart',
     show: 'Dieetkaart tonen',
     search: 'Zoek een taal',
-    noMatch: 'Geen taal gevonden',
+    noMatch: 'Geen taal gevonden. Probeer de eerste letters van de naam.',
     localFoods: 'Elke taal noemt eigen lokale gerechten, dus de voorbeelden kunnen verschillen.',
     modelWritten: 'Vertaald door een AI-model, niet nagekeken door een moedertaalspreker.',
   },

@@ -8,7 +8,7 @@ export const dining: Translation<'dining'> = {
     language: 'Língua do cartão',
     show: 'Mostrar o cartão',
     search: 'Procurar uma língua',
-    noMatch: 'Nenhuma língua corresponde',
+    noMatch: 'Nenhuma língua corresponde. Tente as primeiras letras do nome.',
     localFoods: 'Cada idioma refere os seus alimentos locais, por isso os exemplos podem variar.',
     modelWritten: 'Traduzido por um modelo de IA, sem revisão de um falante nativo.',
   },

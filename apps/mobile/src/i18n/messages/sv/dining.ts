@@ -8,7 +8,7 @@ export const dining: Translation<'dining'> = {
     language: 'Kortets språk',
     show: 'Visa restaurangkortet',
     search: 'Sök språk',
-    noMatch: 'Inget språk matchar',
+    noMatch: 'Inget språk matchar. Prova de första bokstäverna i namnet.',
     localFoods: 'Varje språk nämner sin egen lokala mat, så exemplen kan skilja sig åt.',
     modelWritten: 'Översatt av en AI-modell och inte granskat av en modersmålstalare.',
   },

@@ -53,7 +53,7 @@ export const scan: Translation<'scan'> = {
     offlineWithoutReader: 'Offline – appen är inte färdighämtad',
     typeInstead: 'Om ett foto inte går att läsa, skriv ingredienserna.',
     noServer: 'Appen har ingen produktdatabas, använd ett etikettfoto',
-    preparing: 'Förbereder offlineläge: {{percent, number}} %',
+    preparing: 'Förbereder offlineläge: {{percent, number}} %',
     ready: 'Klar att använda offline',
   },
 };
