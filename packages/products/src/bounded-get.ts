@@ -59,7 +59,8 @@ export async function boundedGet(url: string, options: GetOptions): Promise<Repl
   signal?.addEventListener('abort', abort);
 
   try {
-    const request = send(url, { signal: controller.signal, credentials: 'omit', redirect: 'error' });
+    // A browser's cache would keep a record of what was scanned, which clearing history could not remove.
+    const request = send(url, { signal: controller.signal, cache: 'no-store', credentials: 'omit', redirect: 'error' });
     return await Promise.race([request.then((response) => toReply(response, maxBytes)), aborted]);
   } catch {
     return { status: 'couldNotAsk' };
