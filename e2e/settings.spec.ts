@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { type App, expect, test } from './support';
+import { download, restore } from './support/backups';
 
 const CHIPS_ON_SERVER = '9520000001025';
 
@@ -8,16 +8,6 @@ async function scanAndOpenSettings(app: App, barcode: string): Promise<void> {
   await app.typeBarcode(barcode);
   await app.scanNext();
   await app.openTab('Settings');
-}
-
-async function download(app: App, button: string): Promise<Buffer> {
-  const [file] = await Promise.all([app.page.waitForEvent('download'), app.button(button).click()]);
-  return readFile(await file.path());
-}
-
-async function restore(app: App, buffer: Buffer): Promise<void> {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.button('Restore a backup').click()]);
-  await chooser.setFiles({ name: 'backup.jsonl', mimeType: 'application/octet-stream', buffer });
 }
 
 test('onboarding preselects Strict, can go back, and is shown once', async ({ app, page }) => {

@@ -2,4 +2,4 @@ export { expect } from '@playwright/test';
 export { App } from './app';
 export { test } from './fixtures';
 export { drawBarcode, drawBlank, drawLabel } from './pictures';
-export { importProducts, runCommand, startServer } from './server';
+export { importProducts, runCommand } from './server';
