@@ -22,7 +22,7 @@ function isFile(path: string): boolean {
   return existsSync(path) && statSync(path).isFile();
 }
 
-export function classifyInput(value: string): Input {
+function classifyInput(value: string): Input {
   if (MEANT_AS_BARCODE.test(tidyDigits(value)) || parseBarcode(value).valid) return { kind: 'barcode', value };
   if (LINK.test(value)) throw new Error('Links are never opened. Download the photo, and give its path.');
   // A path that does not exist must fail as a photo, not pass as a text.

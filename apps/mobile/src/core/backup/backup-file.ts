@@ -14,7 +14,7 @@ import { pageSchema, scanSchema } from './scan-schema';
 const FORMAT = 'gluten-scanner-backup';
 const FORMAT_VERSION = 1;
 
-export const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
+const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
 export const MAX_BACKUP_SCANS = 20_000;
 const MAX_HEADER_LENGTH = 4_096;
 const MAX_LINE_LENGTH = 32 * 1024 ** 2;

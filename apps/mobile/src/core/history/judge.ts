@@ -28,7 +28,7 @@ function isWorse(verdict: Verdict, than: Verdict): boolean {
 }
 
 /** Judges the later of the label and the record. A text that may be incomplete cannot lower the other's alarm. */
-export function judge(scan: StoredScan, { engine, mode, now }: Conditions): Judgement {
+function judge(scan: StoredScan, { engine, mode, now }: Conditions): Judgement {
   function judgeText(label: Label | null): Judgement {
     const evidence = label ? labelEvidence(scan, label, now) : recordEvidence(scan, now);
     return { label, evidence, analysis: engine.analyse(evidence, mode) };

@@ -4,7 +4,7 @@ import type { Dismissals } from '../storage/scan-tables';
 import { holdsUsersWork, type StoredScan } from './stored-scan';
 
 /** Early enough for a shopping trip or two before anything is pruned. */
-export const LIMIT_WARNING_AT = 950;
+const LIMIT_WARNING_AT = 950;
 export const BACKUP_OFFER_AT = 50;
 
 export function noticeFor(scans: readonly StoredScan[], dismissed: Dismissals): HistoryState['notice'] {

@@ -23,7 +23,7 @@ const FIELD_BY_NAME = new Map(
   Object.entries(NAMES).flatMap(([field, names]) => names.map((name) => [name, field as Field])),
 );
 
-export function plainName(name: string): string {
+function plainName(name: string): string {
   return name.toLowerCase().replace(/[^\p{L}\d]/gu, '');
 }
 
