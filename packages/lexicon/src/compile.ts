@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { CONCEPT_KINDS, type Concept, type Lexicon } from '@gluten/engine';
 import { isUnspaced, packTable, Role, type Entry, type LexiconLanguage } from '@gluten/engine/compile';
 import type { LanguageFile } from './language-file';
-import { keyOf, patternsOf, withLostAccents, type Pattern } from './patterns';
+import { keyOf, patternsOf, withLostAccents, withoutAccentedLetters, type Pattern } from './patterns';
 
 /** Losing one of these to a wrong encoding would not change a finding. */
 const ORDINARY = Role.Food | Role.Filler | Role.Prose | Role.Dish;
@@ -34,7 +34,8 @@ export function compileLexicon(files: LanguageFile[]): Lexicon {
     const patterns = patternsOf(file);
     for (const { spelling, role, concept, openStart, openEnd } of patterns) {
       const tables = openStart ? [words, fragments] : [words];
-      for (const variant of role & ORDINARY ? [spelling] : [spelling, ...withLostAccents(spelling)]) {
+      const damaged = role & ORDINARY ? [] : [...withLostAccents(spelling), ...withoutAccentedLetters(spelling)];
+      for (const variant of [spelling, ...damaged]) {
         const { key, spaces } = keyOf(variant);
         for (const table of tables) {
           const entry = table.get(key) ?? { senses: [], spaces: 0 };

@@ -79,6 +79,12 @@ export function keyOf(spelling: string): { key: string; spaces: number } {
   return { key: letters, spaces };
 }
 
+/** Text recognition leaves out the letters that it lacks: "peautre", "jczmienny". */
+export function withoutAccentedLetters(spelling: string): string[] {
+  const rest = spelling.normalize('NFC').replace(/[\u00c0-\u024f]/g, '');
+  return rest !== spelling && /^[a-z]{7,}$/.test(rest) ? [rest] : [];
+}
+
 /** A wrong encoding replaces exactly the accented letters: "bl�", "n�o contém". */
 export function withLostAccents(spelling: string): string[] {
   const accented = /[\u00c0-\u024f]/g;

@@ -8,7 +8,7 @@ import { whyIllegible } from './illegible';
 import { joinBlocks } from './join-photos';
 import { measureRows } from './measure-rows';
 import { splitIntoParagraphs, type Paragraph } from './paragraphs';
-import { piecesOf, wordsOf, type Piece } from './pieces';
+import { piecesOf, spellOut, wordsOf, type Piece } from './pieces';
 import { textOfRows, type Row } from './row';
 import { splitIntoSections } from './sections';
 import { sortParagraphs, type SortedParagraph } from './select-list';
@@ -35,13 +35,9 @@ export function composeLabel(engine: Engine, pages: readonly LabelPage[]): Label
 
 /** A gluten ingredient among the lines read so far. It may raise an alert, and never stands for a verdict. */
 export function findEarlyAlarm(engine: Engine, partial: PageReading, mode: Mode): Match | null {
-  const text = partial.lines.map((line) => wordsOf(line).map(spell).join('').trim()).join('\n');
+  const text = partial.lines.map((line) => spellOut(wordsOf(line))).join('\n');
   const { matches } = engine.analyse({ text }, mode);
   return matches.find(({ severity, end }) => severity === 'gluten' && end + SETTLING_LETTERS <= text.length) ?? null;
-}
-
-function spell({ text, spaced }: { text: string; spaced: boolean }): string {
-  return spaced ? ` ${text}` : text;
 }
 
 function viewOf({ reading, crop }: LabelPage): { blocks: Row[][]; croppedOut: string[] } {

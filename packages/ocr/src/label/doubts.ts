@@ -4,14 +4,13 @@ import { PHOTO_DOUBTS, type PhotoDoubt } from '../types';
 import type { Paragraph } from './paragraphs';
 import { endsSentence, textOf, type Row, type RowEnd } from './row';
 import type { Section } from './sections';
-import { T } from '../pipeline/tune';
 
 /** A translation has at least this share of the food words of the longest list. Less is only a part. */
 const WHOLE_TRANSLATION = 0.6;
 const SQUEEZED = 0.72;
 const VERY_SQUEEZED = 0.55;
-const UNSURE_WORD = T('UW', 0.45);
-const UNSURE_ROW = T('UR', 0.8);
+const UNSURE_WORD = 0.45;
+const UNSURE_ROW = 0.8;
 
 /** A row's end, and whether the word there looks like part of a longer one. */
 interface Ending extends RowEnd {
@@ -102,12 +101,15 @@ function hasHiddenPart(list: Paragraph): boolean {
   const { starts, ends } = endingsOf(list);
   const heading = list.headings[0];
   const rowAt = (offset: number): number => list.text.slice(0, offset).split('\n').length - 1;
+  // A row may end on a comma well before the margin only where most rows do, as in a list of one item a line.
+  const runsOn = list.rows.filter(({ isFull }) => isFull).length > list.rows.length / 2;
+  const mayEndEarly = runsOn ? /[.:;。]$/ : /[.,:;。]$/;
   const afterHeading = heading ? rowAt(heading.start) + 1 : 0;
   const firstFood = rowAt(list.profile.foodWords.find(({ start }) => start >= (heading?.end ?? 0))?.start ?? 0);
   return (
     hasHole(list) ||
     starts.slice(afterHeading).some(({ isHidden }) => isHidden) ||
-    ends.slice(firstFood).some(({ isHidden, text }) => isHidden && !/[.,:;。]$/.test(text))
+    ends.slice(firstFood).some(({ isHidden, text }) => isHidden && !mayEndEarly.test(text))
   );
 }
 

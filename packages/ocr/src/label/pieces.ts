@@ -35,6 +35,10 @@ export function wordsOf(line: Line): PrintedWord[] {
   }));
 }
 
+export function spellOut(words: PrintedWord[]): string {
+  return words.map(({ text, spaced }, index) => (spaced && index > 0 ? ` ${text}` : text)).join('');
+}
+
 /** The print of a page, parted into what lies inside the crop and what lies outside it. */
 export function piecesOf(page: PageReading, crop?: Box | null): { inside: Piece[]; outside: Piece[] } {
   const isInside = (quad: Quad): boolean => !crop || depthIn(crop, centreOf(quad)) >= 0;

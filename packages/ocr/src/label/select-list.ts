@@ -23,7 +23,7 @@ export function sortParagraphs(engine: Engine, blocks: Paragraph[][]): SortedPar
   let open: Paragraph | undefined;
 
   for (const block of blocks) {
-    let previous: Role = 'other';
+    let previous = 'other' as Role;
     let followsList = false;
     for (const paragraph of block) {
       const goesOn: boolean = open !== undefined && continuesList(open, paragraph, previous === 'list');

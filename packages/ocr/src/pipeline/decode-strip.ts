@@ -1,7 +1,5 @@
-import { T } from './tune';
-
 /** The recogniser was trained mostly on Chinese and under-predicts spaces, so a faint one counts. */
-const SPACE_THRESHOLD = T('SP', 0.02);
+const SPACE_THRESHOLD = 0.02;
 const BLANK = 0;
 
 export interface Letter {

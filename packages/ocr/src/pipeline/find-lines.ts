@@ -5,15 +5,14 @@ import type { Box, Point } from '../types';
 import type { Models } from './models';
 import type { Column, Raster } from './raster';
 import { traceLines, type TracedLine } from './trace-lines';
-import { T } from './tune';
 
-const OVERVIEW_PIXELS = T('OP', 450_000);
-const CLOSE_UP_PIXELS = T('CP', 1_600_000);
-const MAX_ENLARGEMENT = T('ME', 3);
+const OVERVIEW_PIXELS = 450_000;
+const CLOSE_UP_PIXELS = 1_600_000;
+const MAX_ENLARGEMENT = 3;
 /** Heights of type in the detector's view: lines start to merge and break up below the first. */
-const MIN_TYPE_HEIGHT = T('MH', 13);
-const GOOD_TYPE_HEIGHT = T('GH', 18);
-const MAX_SLANT = T('SL', 0.2);
+const MIN_TYPE_HEIGHT = 13;
+const GOOD_TYPE_HEIGHT = 18;
+const MAX_SLANT = 0.2;
 /** The detector misses print that touches the edge of its view. */
 const VIEW_MARGIN = 8;
 const VIEW_STEP = 32;
@@ -31,7 +30,7 @@ interface View {
  */
 export async function findLines(raster: Raster, models: Models): Promise<Track[]> {
   const frame = { x: 0, y: 0, width: raster.width, height: raster.height };
-  const overview = { box: frame, angle: 0, scale: Math.min(T('OE', 2), scaleToFit(frame, OVERVIEW_PIXELS)) };
+  const overview = { box: frame, angle: 0, scale: Math.min(2, scaleToFit(frame, OVERVIEW_PIXELS)) };
   const lines = await detect(raster, overview, models);
   const closeUp = planCloseUp(lines, overview);
   const tracks = lines.map(({ track }) => track);

@@ -45,7 +45,7 @@ function strokesBeside(raster: Raster, track: Track, rim: Point[]): Point[] {
   return strokes;
 }
 
-function shadesOf(raster: Raster, track: Track): { paper: number; ink: number } {
+export function shadesOf(raster: Raster, track: Track): { paper: number; ink: number } {
   const paper = median(paperBeside(track).map((point) => raster.brightness(point)));
   const core = Array.from({ length: 200 }, (_, index) => raster.brightness(track.at((track.length * index) / 200)));
   return { paper, ink: quantile(core, mean(core) < paper ? 0.08 : 0.92) };

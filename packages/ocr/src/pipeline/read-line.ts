@@ -1,14 +1,14 @@
-import { clamp, mean, median, quantile } from '../statistics';
+import { clamp, mean, median } from '../statistics';
 import type { Track } from '../track';
 import type { Line, Point, Word } from '../types';
 import { decodeStrip, type Letter } from './decode-strip';
+import { toInkOnPaper } from './ink';
 import type { Models } from './models';
-import type { Column, Planes, Raster } from './raster';
-import { T } from './tune';
+import type { Column, Raster } from './raster';
 
 /** Blank paper round the type in a strip, in heights of type. */
-const STRIP_COVER = T('SC', 1.2);
-const END_MARGIN = T('EM', 0.3);
+const STRIP_COVER = 1.2;
+const END_MARGIN = 0.3;
 const MIN_STRIP_WIDTH = 32;
 const MAX_STRIP_WIDTH = 4096;
 
@@ -46,7 +46,7 @@ export async function readLine(
     return { top, down: [(bottom[0] - top[0]) / stripHeight, (bottom[1] - top[1]) / stripHeight] };
   });
   const strip = raster.sample(columns, stripHeight, raster.colourAt(paperBeside(track)));
-  if (T('CS', 1)) stretchContrast(strip);
+  toInkOnPaper(strip);
   const letters = decodeStrip(await models.recognise(strip), models.alphabet);
   return toLineReading(
     track,
@@ -61,16 +61,6 @@ export function paperBeside(track: Track): Point[] {
   );
 }
 
-function stretchContrast({ data }: Planes): void {
-  const samples = Array.from(
-    { length: 600 },
-    (_, index) => data[Math.floor(((index * 0.618034) % 1) * data.length)] ?? 0,
-  );
-  const low = quantile(samples, 0.01);
-  const gain = Math.min(4, 255 / (quantile(samples, 0.99) - low + 1));
-  for (let at = 0; at < data.length; at++) data[at] = clamp(((data[at] ?? 0) - low) * gain, 0, 255);
-}
-
 /** Each letter's place is now its distance along the track. */
 function toLineReading(track: Track, letters: Letter[]): LineReading {
   const pitches = letters.slice(1).map((letter, index) => letter.place - (letters[index]?.place ?? 0));
@@ -79,7 +69,7 @@ function toLineReading(track: Track, letters: Letter[]): LineReading {
 
   let text = '';
   const words: Word[] = [];
-  for (const word of splitIntoWords(letters, T('WG', 4) * 2 * halfLetter)) {
+  for (const word of splitIntoWords(letters, 4 * 2 * halfLetter)) {
     const start = text === '' ? 0 : text.length + 1;
     text += (text === '' ? '' : ' ') + word.map((letter) => letter.text).join('');
     const places = word.map(({ place }) => place);

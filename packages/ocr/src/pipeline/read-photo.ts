@@ -9,13 +9,21 @@ import type { Models } from './models';
 import { orientLines } from './orient-lines';
 import { Raster, type Pixels } from './raster';
 import { readLine, type LineReading, type Sampling } from './read-line';
-import { T } from './tune';
+import { findUnreadPrint } from './unread-print';
 
-const QUICK: Sampling = { stripHeight: T('QH', 32), pixelsPerLetter: T('QP', 16) };
-const CAREFUL: Sampling = { stripHeight: T('CH', 48), pixelsPerLetter: T('CPP', 22) };
-const USUAL_LETTER_PITCH = T('LP', 0.42);
+const QUICK: Sampling = { stripHeight: 32, pixelsPerLetter: 16 };
+const CAREFUL: Sampling = { stripHeight: 48, pixelsPerLetter: 22 };
+/** Capitals and serifs that stand close together are read only when pulled this far apart. */
+const STRETCHED: Sampling = { stripHeight: 48, pixelsPerLetter: 34 };
+const USUAL_LETTER_PITCH = 0.42;
 /** A word with a letter less certain than this has its line read again. */
-const SURE_LETTER = T('SU', 0.6);
+const SURE_LETTER = 0.6;
+/** Below this mean confidence, letters have usually been dropped. */
+const SURE_LINE = 0.92;
+const FAIR_LINE = 0.88;
+const HOPELESS_LINE = 0.45;
+/** In heights of type. */
+const SHORTEST_LIST_LINE = 5;
 const ILLEGIBLE = 0.6;
 /** Far above the densest pack. Lines past it are reported as unread. */
 const MAX_LINES = 400;
@@ -48,7 +56,8 @@ export async function readPhoto(photo: DecodedPhoto, models: Models, report?: Pr
     const fraction = Math.min(1, FINDING_SHARE + (1 - FINDING_SHARE) * done);
     await report?.({ stage: 'readingText', fraction, partial: toPage(photo, { lines, glare: [] }) });
   }
-  lines.push(...tracks.slice(MAX_LINES).map((track) => ({ text: '', quad: track.quad(), confidence: 0, words: [] })));
+  const unread = tracks.length > MAX_LINES ? tracks.slice(MAX_LINES) : findUnreadPrint(raster, tracks);
+  lines.push(...unread.map((track) => ({ text: '', quad: track.quad(), confidence: 0, words: [] })));
 
   const print = readings.filter(({ line }) => line.text.length >= 3).map(({ track }) => track);
   return toPage(photo, { lines, glare: findGlare(raster, print), edgeInk: findEdgeInk(raster, print) });
@@ -82,17 +91,26 @@ async function readWithCare(raster: Raster, models: Models, track: Track, pitch:
   }
 
   const ownPitch = clamp(best.letterPitch ?? pitch, 0.2, 0.6);
-  const wasCramped = ownPitch < T('CR', 0.8) * pitch;
-  const hasUnsureWord = best.line.words.some(({ confidence = 1 }) => confidence < SURE_LETTER);
-  if (!wasCramped && !hasUnsureWord && best.confidence >= ILLEGIBLE) return best;
+  const wasCramped = ownPitch < 0.8 * pitch;
+  if (!wasCramped && isSure(best)) return best;
+  // Figures in a table and scraps of a logo are not worth a second reading.
+  if (best.line.text.replace(/\P{L}/gu, '').length < 3 && workOf(track) < SHORTEST_LIST_LINE) return best;
 
-  const careful = await readLine(raster, models, best.track, CAREFUL, Math.min(ownPitch, 1.2 * pitch));
-  return sureLetters(careful) >= sureLetters(best) ? careful : best;
+  for (const sampling of [CAREFUL, STRETCHED]) {
+    const again = await readLine(raster, models, best.track, sampling, Math.min(ownPitch, 1.2 * pitch));
+    if (sureLetters(again) >= sureLetters(best)) best = again;
+    if (best.confidence >= FAIR_LINE || best.confidence < HOPELESS_LINE || workOf(track) < SHORTEST_LIST_LINE) break;
+  }
+  return best;
+}
+
+function isSure({ line, confidence }: LineReading): boolean {
+  return confidence >= SURE_LINE && line.words.every((word) => (word.confidence ?? 1) >= SURE_LETTER);
 }
 
 /** Mean confidence alone would favour a reading that skips the hard letters. */
 function sureLetters({ line, confidence }: LineReading): number {
-  return line.text.replaceAll(' ', '').length * (confidence - T('SB', 0.6));
+  return line.text.replaceAll(' ', '').length * (confidence - 0.6);
 }
 
 /** Scales to the photo's own size, and rounds so that the stored form is small. */

@@ -3,17 +3,16 @@ import { mean, median } from '../statistics';
 import { Track } from '../track';
 import type { Point, Size } from '../types';
 import { findRegions } from './regions';
-import { T } from './tune';
 
-const CORE_THRESHOLD = T('CT', 0.3);
-const MIN_MEAN_PROBABILITY = T('MP', 0.5);
+const CORE_THRESHOLD = 0.3;
+const MIN_MEAN_PROBABILITY = 0.5;
 const MIN_CELLS = 12;
 /** The detector marks a line's core. The type reaches this far past it, in units of area over perimeter. */
-const GROWTH = T('GR', 1.4);
+const GROWTH = 1.4;
 /** Below this ratio of length to thickness a core has no direction of its own. */
 const MIN_ELONGATION = 2.5;
 /** The centre line gets a point every so many thicknesses. */
-const BEND_SPACING = T('BS', 8);
+const BEND_SPACING = 8;
 
 export interface TracedLine {
   track: Track;
