@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import tseslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
@@ -45,7 +45,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
-      ...Object.assign({}, ...tseslint.configs.strict.map((config) => config.rules)),
+      ...Object.assign({}, ...typescriptConfigs.strict.map((config) => config.rules)),
       // TypeScript checks imports, and knows the workspace and platform suffixes.
       'import/no-unresolved': 'off',
       'import/namespace': 'off',

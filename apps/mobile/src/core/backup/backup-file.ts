@@ -15,7 +15,7 @@ const FORMAT = 'gluten-scanner-backup';
 const FORMAT_VERSION = 1;
 
 const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
-export const MAX_BACKUP_SCANS = 20_000;
+const MAX_BACKUP_SCANS = 20_000;
 const MAX_HEADER_LENGTH = 4_096;
 const MAX_LINE_LENGTH = 32 * 1024 ** 2;
 

@@ -5,7 +5,7 @@ import { holdsUsersWork, type StoredScan } from './stored-scan';
 
 /** Early enough for a shopping trip or two before anything is pruned. */
 const LIMIT_WARNING_AT = 950;
-export const BACKUP_OFFER_AT = 50;
+const BACKUP_OFFER_AT = 50;
 
 export function noticeFor(scans: readonly StoredScan[], dismissed: Dismissals): HistoryState['notice'] {
   if (scans.length >= LIMIT_WARNING_AT && !dismissed.limit) return 'limit';

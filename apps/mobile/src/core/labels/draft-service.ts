@@ -101,8 +101,8 @@ export function createDraftService(context: AppContext, keeper: ScanKeeper): Dra
     return true;
   }
 
-  /** Reads one photo in its turn and hands it to `use`, unless it is cancelled or fails. */
-  function read(uri: string, use: (photo: DraftPhoto, engine: Engine) => void): Promise<void> {
+  /** Reads one photo in its turn and hands it to `onRead`, unless it is cancelled or fails. */
+  function read(uri: string, onRead: (photo: DraftPhoto, engine: Engine) => void): Promise<void> {
     const { signal } = readings;
     const report = (state: Partial<DraftState>): void => {
       if (!signal.aborted) store.setState(state);
@@ -115,7 +115,7 @@ export function createDraftService(context: AppContext, keeper: ScanKeeper): Dra
         const photo = await readPhoto(context, uri, { languageHint: draft.language, signal, onProgress });
         const loaded = await loadEngine();
         if (!loaded) throw new PhotoError('readerUnavailable');
-        if (!signal.aborted) use(photo, loaded);
+        if (!signal.aborted) onRead(photo, loaded);
       } catch (error) {
         const code = error instanceof PhotoError ? error.code : 'readerFailed';
         if (code !== 'cancelled') report({ photoProblem: code });
