@@ -109,3 +109,4 @@
 - { text: 'Ingredients: sugar, cocoa butter, milk powder, whe', verdict: unknown, reason: cutOff }
 - { text: 'Ingredients: sugar, cocoa butter, milk powder. May contain', verdict: unknown, reason: cutOff }
 - { text: 'Ingredients: sugar, qxzrt bnmkl, salt, vvrtpq jjkl, zzwpt.', verdict: unknown }
+- { text: 'No artificial colours, flavours or hydrogenated fat.', verdict: unknown, reason: notAList }

@@ -14,6 +14,12 @@ export interface Sentence {
 const WORDY = Role.Prose | Role.Serving | Role.Negation | Role.Menu;
 const GRAMMATICAL = Role.Linker | Role.Joiner | Role.Qualifier | Role.Filler;
 
+function opensWithDenial(tokens: Token[]): boolean {
+  const firstFood = tokens.findIndex(({ roles }) => roles & EDIBLE && !(roles & Role.Prose));
+  const isDenied = ((tokens[firstFood - 1]?.roles ?? 0) & Role.FreeFromBefore) !== 0 && !tokens[firstFood]?.mention;
+  return isDenied && !tokens.some(({ roles }) => roles & (Role.Colon | Role.Heading));
+}
+
 function describe(tokens: Token[], warned: Set<Token>): Sentence {
   const hasHeading = ((tokens[0]?.roles ?? 0) & Role.Heading) !== 0;
   let foods = 0;
@@ -22,6 +28,8 @@ function describe(tokens: Token[], warned: Set<Token>): Sentence {
   let nutrients = 0;
   let isAllergenStatement = false;
   let isSuggestion = false;
+  // "No artificial colours, flavours or preservatives" names what is not there.
+  const isDenial = opensWithDenial(tokens);
   for (const token of tokens) {
     const { roles, mention } = token;
     if (roles & Role.Comma) commas++;
@@ -29,7 +37,7 @@ function describe(tokens: Token[], warned: Set<Token>): Sentence {
     else if (roles & (Role.Contains | MAY_CONTAIN)) isAllergenStatement ||= foods === 0 && !hasHeading;
     else if (roles & EDIBLE && !(roles & (GRAMMATICAL | Role.Prose))) {
       const isAllergenName = warned.has(token) || (isAllergenStatement && roles & Role.Allergen);
-      if (!isAllergenName && mention?.status !== 'absent') foods++;
+      if (!isAllergenName && !isDenial && mention?.status !== 'absent') foods++;
     } else if (roles & WORDY && !(roles & (GRAMMATICAL | EDIBLE))) prose++;
     if (roles & Role.Serving && foods <= 1 && !hasHeading) isSuggestion = true;
   }

@@ -42,7 +42,8 @@ export function sortParagraphs(engine: Engine, blocks: Paragraph[][]): SortedPar
 
 function isList({ headings, profile, itemMarks, foodShare, isTable }: Paragraph, isAlone: boolean): boolean {
   if (headings.length > 0) return true;
-  if (isTable) return false;
+  const isStatement = profile.allergenCues.length > 0 && profile.doubt === 'notAList';
+  if (isTable || isStatement) return false;
   const foods = profile.foodWords.length;
   if (isAlone) return itemMarks >= 1 && foods >= 2 && foodShare >= 0.4;
   return itemMarks >= 2 && foods >= 3 && foodShare >= 0.4;

@@ -56,11 +56,17 @@ export async function readPhoto(photo: DecodedPhoto, models: Models, report?: Pr
     const fraction = Math.min(1, FINDING_SHARE + (1 - FINDING_SHARE) * done);
     await report?.({ stage: 'readingText', fraction, partial: toPage(photo, { lines, glare: [] }) });
   }
-  const unread = tracks.length > MAX_LINES ? tracks.slice(MAX_LINES) : findUnreadPrint(raster, tracks);
+  const unread =
+    tracks.length > MAX_LINES ? tracks.slice(MAX_LINES) : findUnreadPrint(raster, readings.map(partThatWasRead));
   lines.push(...unread.map((track) => ({ text: '', quad: track.quad(), confidence: 0, words: [] })));
 
   const print = readings.filter(({ line }) => line.text.length >= 3).map(({ track }) => track);
   return toPage(photo, { lines, glare: findGlare(raster, print), edgeInk: findEdgeInk(raster, print) });
+}
+
+function partThatWasRead({ track, line }: LineReading): Track {
+  const [first, last] = [line.words[0], line.words.at(-1)];
+  return first && last ? track.slice(track.locate(first.quad[0]).along, track.locate(last.quad[1]).along) : track;
 }
 
 function workOf(track: Track): number {
