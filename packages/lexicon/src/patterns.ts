@@ -12,7 +12,7 @@ export interface Pattern {
 }
 
 /** `pszen{na|ny}` is `pszenna` and `pszenny`. */
-export function expand(pattern: string): string[] {
+function expand(pattern: string): string[] {
   const choice = /\{([^{}]*)\}/.exec(pattern);
   if (!choice) return [pattern];
   const [head, tail] = [pattern.slice(0, choice.index), pattern.slice(choice.index + choice[0].length)];

@@ -27,7 +27,3 @@ export function narrow(meaning: Meaning, keep: (sense: Sense) => boolean): Meani
 export function withoutRoles(meaning: Meaning, roles: number): Meaning | null {
   return meaning.roles & roles ? narrow(meaning, (sense) => !(sense.role & roles)) : meaning;
 }
-
-export function sharesLanguage(a: readonly number[], b: readonly number[]): boolean {
-  return a.some((language) => b.includes(language));
-}
