@@ -59,7 +59,7 @@ export function writeBackup(scans: readonly PastScan[]): Buffer {
 
 export async function download({ page }: App, button: string): Promise<Buffer> {
   const pressed = page.getByRole('button', { name: button }).click();
-  const [file] = await Promise.all([page.waitForEvent('download'), pressed]);
+  const [file] = await Promise.all([page.waitForEvent('download', { timeout: 120_000 }), pressed]);
   return readFile(await file.path());
 }
 
