@@ -5,3 +5,4 @@
 - { text: 'Složení: ovesné vločky, med, rozinky.', verdict: caution, strict: contains }
 - { text: 'Složení: kukuřičná krupice, bramborový škrob, sladidlo, sůl. Bez lepku.', verdict: noGluten }
 - { text: 'Složení: kakao, cukr. Může obsahovat stopy mléka a obilovin obsahujících lepek.', verdict: caution }
+- { text: 'Složení: cukr, sůl, voda, kvas na žitu.', verdict: contains, marks: [žitu] }

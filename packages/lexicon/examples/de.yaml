@@ -20,3 +20,4 @@
 - { text: 'Zutaten: Zucker, HartweizengrieB, weizenmeht, Salz', verdict: contains }
 - { text: 'Zutaten: Zucker, Roqgenflocken, Salz', verdict: caution, reason: misread }
 - { text: 'Trocken lagern und vor Wärme schützen.', verdict: unknown }
+- { text: 'Zutaten: Zucker, Kakaobutter, Vollmilchpulver, Wei', verdict: unknown, reason: cutOff }

@@ -12,3 +12,5 @@
 - { text: 'Ingredientes: tomate, aceite de oliva, sal. Ideal para untar en pan.', verdict: noGluten }
 - { text: 'Ingredientes: azúcar, proteína de trgo, sal.', verdict: caution, reason: misread }
 - { text: 'Conservar en lugar fresco y seco, protegido de la luz.', verdict: unknown }
+- { text: 'Ingredientes: azúcar, sal, maíz. No apto para intolerantes al gluten.', verdict: caution }
+- { text: 'Ingredientes: azúcar, sal, maíz. Apto para intolerantes al gluten.', verdict: noGluten }

@@ -11,3 +11,6 @@
 - { text: 'Ingredienti: pomodoro, basilico, sale. Ideale per condire spaghetti e gnocchi.', verdict: noGluten }
 - { text: 'zucchero farina di frurnento burro', verdict: caution, reason: misread }
 - { text: 'Conservare in frigorifero dopo l’apertura.', verdict: unknown }
+- { text: 'Ingredienti: riso, sale, acqua. Non adatto alle persone intolleranti al glutine.', verdict: caution }
+- { text: 'Ingredienti: amido di cereali (mais, riso), zucchero, uova.', verdict: noGluten }
+- { text: 'Ingredienti: amido di cereali, zucchero, uova.', verdict: caution }

@@ -5,3 +5,4 @@
 - { text: 'Sudėtis: avižiniai dribsniai, medus, razinos.', verdict: caution, strict: contains }
 - { text: 'Sudėtis: ryžių miltai, bulvių krakmolas, cukrus, druska. Be glitimo.', verdict: noGluten }
 - { text: 'Sudėtis: kakavos masė, cukrus. Gali būti pieno ir kviečių pėdsakų.', verdict: caution }
+- { text: 'Sudėtis: cukrus, druska, vanduo, raugas rugiuose.', verdict: contains, marks: [rugiuose] }

@@ -4,20 +4,27 @@ terms:
   wheat: '*pšenic*, *pšenič*'
   spelt: špald*
   ancientWheat: kamut*, jednozrnk*, dvouzrnk*
-  barley: ječmen*, ječn*, kroupy, krupky
-  rye: žit{o|a|em}, žitn*
+  barley: >-
+    ječmen*, ječn*, kroupy, krupky, krup, kroupami
+  rye: >-
+    žit{o|a|em}, žitn*, žit{u|ě}
   hybridGrain: tritikale, žitovec
-  gluten: lepek, lepk{u|em}, lepkov*, gluten*
-  oats: oves, ovs{a|em}, ovesn*
-  malt: slad{|u|em|y}, sladov*
+  gluten: >-
+    lepek, lepk{u|em}, lepkov*, gluten*, lepk{y|ů}
+  oats: >-
+    oves, ovs{a|em}, ovesn*, ovs{u|e}
+  malt: >-
+    slad{|u|em|y}, sladov*, sladů
   semolina: krupic*, krupičk*, semolin*
   wheatProduct: bulgur*, kuskus*, seitan*, graham*
   brewersYeast: pivovarsk{é|ých} kvasnic*
-  bread: chléb, chleb{a|ový}, strouhank*, housk*, rohlík*, pečivo, těsto, kruton*, knedlík*
+  bread: >-
+    chléb, chleb{a|ový}, strouhank*, housk*, rohlík*, pečivo, těsto, kruton*, knedlík*, chleb{u|em}, bageta, veka
   pasta: těstovin*, nudl{e|í}, špaget*
   bakery: sušenk*, oplat{ka|ky|ek}, piškot*, perník*
   beer: piv{o|a}
-  flour: mouk{a|y|u|ou}
+  flour: >-
+    mouk{a|y|u|ou}, mouce
   cereal: obilovin*, otrub*, cereálie
   soySauce: sójov{á|é} omáčk*
   starch: škrob{|u|y|em}

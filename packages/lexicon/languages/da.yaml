@@ -4,8 +4,10 @@ terms:
   wheat: '*hvede*, durum*'
   spelt: '*spelt*'
   ancientWheat: kamut*, enkorn*, emmer*
-  barley: byg, byg{malt|mel|gryn|flager|fiber|ekstrakt|kerner}*, *bygmalt*, perlebyg, fuldkornsbyg*
-  rye: rug, rug{mel|kerner|flager|sigte|surdej|malt|brød|klid}*, *fuldkornsrug*, sigtemel
+  barley: >-
+    byg, byg{malt|mel|gryn|flager|fiber|ekstrakt|kerner}*, *bygmalt*, perlebyg, fuldkornsbyg*, byggen
+  rye: >-
+    rug, rug{mel|kerner|flager|sigte|surdej|malt|brød|klid}*, *fuldkornsrug*, sigtemel, rugen
   gluten: '*gluten*, glutenholdig{t|e} korn{|sorter|produkter}'
   oats: '*havre*'
   malt: malt, malt{ekstrakt|sirup|mel|eddike}*, maltet

@@ -14,12 +14,17 @@ terms:
   wheatProduct: '*bulgur*, *couscous*, *seitan*, graham*, ebly'
   brewersYeast: '*bierhefe*'
   bread: >-
-    *brot, *brote, brot{krum|würfel|brösel|chips|stück}*, *brötchen*, *brösel, *semmel*, paniermehl*, panade, *panierung, paniert*, *zwieback*, croûton*, toast, baguette*,
-    *brezel*, panko, mehlschwitze, {blätter|mürbe|mürb|hefe|pizza|back|bier|strudel|nudel|filo}teig*, teig
+    *brot, *brote, brot{krum|würfel|brösel|chips|stück}*, *brötchen*, *brösel, *semmel*, paniermehl*, panade,
+    *panierung, paniert*, *zwieback*, croûton*, toast, baguette*, *brezel*, panko, mehlschwitze,
+    {blätter|mürbe|mürb|hefe|pizza|back|bier|strudel|nudel|filo}teig*, teig, ciabatta, fladenbrot*,
+    *laugen{gebäck|stange}*, tempura*, *knödelbrot
   pasta: >-
     *nudel, *nudeln, *teigwaren, *spätzle, spaghetti, makkaroni, penne, fusilli, tagliatelle, tortellini, ravioli,
-    lasagne*, maultasche*, gnocchi, knöpfle, *teigware, pasta
-  bakery: '*keks*, *waffel*, *biskuit*, *gebäck*, *kuchen, *oblate*, spekulatius*, cookie*, cracker*, kräcker*, brownie*, amarettini, printen'
+    lasagne*, maultasche*, gnocchi, knöpfle, *teigware, pasta, rigatoni, farfalle, cannelloni, *fleckerl, *flädle,
+    backerbsen, schupfnudeln
+  bakery: >-
+    *keks*, *waffel*, *biskuit*, *gebäck*, *kuchen, *oblate*, spekulatius*, cookie*, cracker*, kräcker*, brownie*,
+    amarettini, printen, *plätzchen, stollen, *krapfen, *streusel
   beer: '*bier, pils, pilsener'
   flour: '*mehl, *mehle'
   cereal: '*getreide, getreide{flocken|erzeugnis|crispies|extrudat|mischung}*, cerealien, zerealien, *kleie, *sauerteig*, vollkornschrot, müsli, tortilla*'
@@ -31,14 +36,15 @@ terms:
   yeastExtract: '*hefeextrakt*, hefeautolysat'
   notForCoeliacs: nicht {|geeignet }{für|bei} {|menschen mit |personen mit }zöliakie*
   veryLowGluten: sehr geringer glutengehalt, glutenarm*, glutenreduziert*
-  glutenFree: '{bei|für menschen mit} glutenunverträglichkeit'
+  glutenFree: geeignet {bei|für menschen mit} glutenunverträglichkeit, bei glutenunverträglichkeit geeignet
 lookalikes: >-
   *buchweizen*, *schmalz*, schäfer*, *dunkel*, winkel*, *rogen, erste{|r|n|s}, heizen, reizen, beizen, mahlzeit,
   glutam*, *glutamat*, guten, gluco{n|no}*, *maltodextrin*, malto dextrin, cyclodextrin, maltit*, {reis|mais}waffel*,
   glasnudel{|n}, {ingwer|wurzel}bier, {johannis|affen}brot*, {press|öl}kuchen, lebkuchengewürz*, spekulatiusgewürz*,
   {keks|waffel|kuchen|biskuit}{aroma|geschmack}, {zucker|kakao|mandel|haselnuss}grieß,
   {geschmacks|schärfe|röst|kaffee}stärke, mehlbehandlung*, freiland*, *walze*, hafen, käfer, *gebacken*, *kernmehl,
-  *lagerste*, seetang*, seite{|n}, seiten*, bulgari*, {erdbeer|himbeer|frucht}grieß, ofengebacken*, johannesbrot*
+  *lagerste*, seetang*, seite{|n}, seiten*, bulgari*, {erdbeer|himbeer|frucht}grieß, ofengebacken*, johannesbrot*,
+  {schoko|schokoladen|zucker|kakao}streusel, {schoko|schokoladen}plätzchen
 staples: >-
   *reis*, *mais*, *buchweizen*, *hirse*, *quinoa*, sorghum*, teff*, *amarant*, *tapioka*, *maniok*, *linsen*, *kichererbse*, konjak*, mungo*, sago*, pfeilwurzel*, polenta, cassava*
 sources: >-

@@ -12,20 +12,24 @@ terms:
   malt: malt, malts, malted, malting, malty
   semolina: semolina, farina, semola
   wheatProduct: >-
-    bulg{u|a}r, bulghur, burghul, couscous, cous cous, seitan, freekeh, frikeh, graham{|s}, atta, maida, sooji, suji, rava, matz{o|a|ah|oh},
-    fregola, orzo
+    bulg{u|a}r, bulghur, burghul, couscous, cous cous, seitan, freekeh, frikeh, graham{|s}, atta, maida, sooji, suji,
+    rava, matz{o|a|ah|oh}, fregola, orzo, farfel, wheatberr{y|ies}
   brewersYeast: brewer{s|'s|} yeast, brewing yeast, beer yeast, spent grain{|s}
   bread: >-
     bread, breads, bread crumb{|s}, breadstick{|s}, breading, breaded, crumb{|s}, panko, rusk{|s}, crouton{|s}, toast,
     baguette{|s}, bagel{|s}, brioche, ciabatta, focaccia, naan, pita, pitta, flatbread{|s}, crispbread{|s}, cornbread,
-    corn bread, bun, buns, chapati{|s}, pretzel{|s}, batter, battered, tempura, roux, dough, pizza base, pizza crust, stuffing
+    corn bread, bun, buns, chapati{|s}, pretzel{|s}, batter, battered, tempura, roux, dough, pizza base, pizza crust,
+    stuffing, challah, melba, zwieback, lavash, paratha, roti, crostini
   pasta: >-
-    pasta, pastas, noodle{|s}, macaroni, spaghetti, penne, fusilli, linguin{e|i}, fettuc{c|}in{e|i}, tagliatelle, rigatoni,
-    rotini, farfalle, lasagn{e|a}, ravioli, tortell{i|o}ni, vermicelli, udon, ramen, soba, gnocchi, dumpling{|s}, wonton{|s}
+    pasta, pastas, noodle{|s}, macaroni, spaghetti, penne, fusilli, linguin{e|i}, fettuc{c|}in{e|i}, tagliatelle,
+    rigatoni, rotini, farfalle, lasagn{e|a}, ravioli, tortell{i|o}ni, vermicelli, udon, ramen, soba, gnocchi,
+    dumpling{|s}, wonton{|s}, orecchiette, conchiglie, pappardelle, cannelloni, bucatini, capellini, ditalini, gemelli,
+    cavatappi, ziti, spaetzle, pierogi{|es}, lo mein
   bakery: >-
     biscuit{|s}, cookie{|s}, wafer{|s}, cracker{|s}, cake, cakes, pastry, pastries, shortbread, shortcake, shortcrust,
-    gingerbread, brownie{|s}, muffin{|s}, waffle{|s}, croissant{|s}, do{ugh|}nut{|s}, filo, phyllo, pie crust,
-    sponge, ladyfinger{|s}, biscotti, speculoos, pancake{|s}, scone{|s}, crumble, streusel, digestive{s}
+    gingerbread, brownie{|s}, muffin{|s}, waffle{|s}, croissant{|s}, do{ugh|}nut{|s}, filo, phyllo, pie crust, sponge,
+    ladyfinger{|s}, biscotti, speculoos, pancake{|s}, scone{|s}, crumble, streusel, digestive{s}, madeleine{|s},
+    churro{|s}, baklava, strudel, oreo{|s}, stroopwafel{|s}, panettone
   beer: beer, beers, ale, lager, stout, porter
   flour: flour, flours, wholemeal, whole meal
   cereal: >-

@@ -14,11 +14,15 @@ terms:
   wheatProduct: bulgur, cuscús, couscous, cous cous, seitán, gofio, graham
   brewersYeast: levadura de cerveza
   bread: >-
-    pan, panes, pan {rallado|molido|tostado}, panko, picatoste{|s}, crutones, rebozado, empanado, empanizado{|r}, biscote{|s}, tempura, hojaldre, masa {quebrada|brisa|filo|de pizza},
-    miga{|s} de pan, panecillo{|s}, colines, bollo{|s}
+    pan, panes, pan {rallado|molido|tostado}, panko, picatoste{|s}, crutones, rebozado, empanado, empanizado{|r},
+    biscote{|s}, tempura, hojaldre, masa {quebrada|brisa|filo|de pizza}, miga{|s} de pan, panecillo{|s}, colines,
+    bollo{|s}, regañá{|s}, chapata, baguette, tostadas de pan, bolillo{|s}
   pasta: >-
-    pasta{|s} {alimenticia{|s}|cocida|fresca|seca|al huevo}, fideo{|s}, macarr{ón|ones}, espagueti{|s}, spaghetti, tallarines, lasaña, canelones, ravioli{|s}, tortellini{|s}, ñoquis, noodles
-  bakery: galleta{|s}, galletita{|s}, barquillo{|s}, oblea{|s}, bizcocho{|s}, cookie{|s}, brownie, magdalena{|s}, gofre{|s}, wafer
+    pasta{|s} {alimenticia{|s}|cocida|fresca|seca|al huevo}, fideo{|s}, macarr{ón|ones}, espagueti{|s}, spaghetti,
+    tallarines, lasaña, canelones, ravioli{|s}, tortellini{|s}, ñoquis, noodles, tortelloni
+  bakery: >-
+    galleta{|s}, galletita{|s}, barquillo{|s}, oblea{|s}, bizcocho{|s}, cookie{|s}, brownie, magdalena{|s}, gofre{|s},
+    wafer, sobao{|s}, polvor{ón|ones}, mantecado{|s}, crackers
   beer: cerveza{|s}
   flour: harina{|s}
   cereal: >-
@@ -63,7 +67,8 @@ cues:
     after: en trazas
   freeFrom:
     before: sin, ni, libre{|s} de, exent{o|a} de, no {contiene|contienen|lleva}, ausencia de, cero
-  negation: no es, no podemos garantizar, no garantizado
+  negation: >-
+    no es, no podemos garantizar, no garantizado, no
   serving: >-
     servir, sirva, sírvase, {ideal|ideales|perfecto|perfecta|delicioso|deliciosa} {para|con|en|sobre}, acompañar, acompañe, disfrut*, untar {en|sobre}, sugerencia de presentación, modo de {empleo|preparación|uso}
   nutrition: '{información|valor|valores|declaración} nutri*, valor energético, energía, hidratos de carbono, carbohidratos, de l{a|o}s cuales, saturadas'

@@ -3,10 +3,13 @@ sourceSide: before
 terms:
   wheat: nisu*, *nisujahu*, täisteranisu*, durum*
   spelt: spelta*
-  barley: oder, otra, odra*, *odralinna*, kruup, kruubid
-  rye: rukis, rukist, *rukki*
+  barley: >-
+    oder, otra, odra*, *odralinna*, kruup, kruubid, otrast, odrast
+  rye: >-
+    rukis, rukist, *rukki*, rukkis, rukkist
   gluten: '*gluteen*'
-  oats: kaer, *kaera*
+  oats: >-
+    kaer, *kaera*, kaerast
   malt: '*linnas*'
   semolina: manna
   wheatProduct: bulgur*, kuskuss*, seitan*, kama, kamajahu

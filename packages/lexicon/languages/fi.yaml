@@ -3,7 +3,8 @@ sourceSide: before
 terms:
   wheat: '*vehn*, durum*'
   spelt: '*speltti*, speltin'
-  barley: '*ohra*'
+  barley: >-
+    *ohra*, ohri*
   rye: '*ruis*, *rukii*, ruista'
   gluten: '*gluteeni*'
   oats: '*kaura*'

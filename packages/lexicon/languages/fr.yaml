@@ -14,15 +14,19 @@ terms:
   wheatProduct: boulg{h|}our, bulgur, couscous, seitan, pil pil, ebly, frik, freekeh
   brewersYeast: levure{|s} de bière, levure maltée
   bread: >-
-    pain{|s}, chapelure{|s}, panure{|s}, pané{|e|s|es}, biscotte{|s}, croûton{|s}, brioche{|s}, baguette{|s}, toast{|s}, gressin{|s},
-    bretzel{|s}, panko, roux, feuille{|s} de brick, pâte {feuilletée|brisée|sablée|filo|à pizza|à choux|à beignet|à frire|à crêpe{|s}|à tarte|levée}
+    pain{|s}, chapelure{|s}, panure{|s}, pané{|e|s|es}, biscotte{|s}, croûton{|s}, brioche{|s}, baguette{|s}, toast{|s},
+    gressin{|s}, bretzel{|s}, panko, roux, feuille{|s} de brick,
+    pâte {feuilletée|brisée|sablée|filo|à pizza|à choux|à beignet|à frire|à crêpe{|s}|à tarte|levée}, mie de pain,
+    fougasse, pita, kadaïf, tempura
   pasta: >-
     pâtes {alimentaires|fraîches|cuites|sèches|aux oeufs|précuites|complètes}, nouille{|s}, spaghetti{|s}, macaroni{|s},
     coquillette{|s}, tagliatelle{|s}, penne, fusilli{|s}, torsades, farfalle{|s}, ravioli{|s}, raviole{|s}, lasagne{|s},
-    tortellini{|s}, vermicelle{|s}, gnocchi{|s}, crozet{|s}, spaetzle, quenelle{|s}, pâtes
+    tortellini{|s}, vermicelle{|s}, gnocchi{|s}, crozet{|s}, spaetzle, quenelle{|s}, pâtes, conchiglie, orecchiette,
+    cannelloni{|s}, linguine, rigatoni, trofie, orzo
   bakery: >-
-    biscuit{|s}, gaufrette{|s}, gaufre{|s}, génoise, sp{é|e}culo{o|}s, cookie{|s}, crêpe{|s}, brownie{|s}, cracker{|s}, crumble, feuilletine,
-    boudoir{|s}, madeleine{|s}, croissant{|s}, gâteau{|x}, petit beurre, pain d'épice{|s}, feuilletage
+    biscuit{|s}, gaufrette{|s}, gaufre{|s}, génoise, sp{é|e}culo{o|}s, cookie{|s}, crêpe{|s}, brownie{|s}, cracker{|s},
+    crumble, feuilletine, boudoir{|s}, madeleine{|s}, croissant{|s}, gâteau{|x}, petit beurre, pain d'épice{|s},
+    feuilletage, sablé{|s}, palet{|s} breton{|s}, langue{|s} de chat, pailleté feuilletine
   beer: bière{|s}
   flour: farine{|s}
   cereal: >-
@@ -73,7 +77,8 @@ cues:
     after: en trace{|s}, à l'état de trace{|s}, traces {possibles|éventuelles}, {peut|peuvent} être présent{|s|e|es}
   freeFrom:
     before: sans, ni, {exempt|exempte|exempts|dépourvu} {de|d}, ne contient {pas de|pas d|ni|aucun}, absence {de|d}, pas de, zéro
-  negation: n'est pas, non garanti{|e}, pas garanti, ne pouvons {|pas }garantir, non
+  negation: >-
+    n'est pas, non garanti{|e}, pas garanti, ne pouvons {|pas }garantir, non, pas
   serving: >-
     servir, servez, {idéal|idéale|parfait|parfaite|délicieux|délicieuse|excellent|excellente} {avec|sur|pour|en|dans}, déguster, dégustez, accompagner, accompagnera,
     accompagnez, en accompagnement, suggestion de présentation, conseil{|s} {de|d} {préparation|utilisation|dégustation}, tartinez, versez, mode d'emploi

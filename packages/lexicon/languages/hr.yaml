@@ -5,11 +5,14 @@ terms:
   spelt: pir{|a}, pirov*, spelt*
   ancientWheat: kamut*, khorasan*
   barley: ječam*, ječm*
-  rye: raž, raži, ražen*, ražev*
+  rye: >-
+    raž, raži, ražen*, ražev*, ražju
   hybridGrain: pšenoraž*, tritikale
   gluten: gluten*
-  oats: zob, zobi, zoben*, ovas, ovsen*
-  malt: slad{|a|om}, sladn{i|og|o}, sladov*
+  oats: >-
+    zob, zobi, zoben*, ovas, ovsen*, zoblju
+  malt: >-
+    slad{|a|om}, sladn{i|og|o}, sladov*, sladu
   semolina: krupic*, griz{|a}
   wheatProduct: bulgur*, kus kus, kuskus*, seitan*, graham*
   brewersYeast: pivski kvasac
@@ -17,7 +20,8 @@ terms:
   pasta: tjestenin*, rezanc*, špaget*, njok*
   bakery: keks*, vafel*, vafl*, oblatn*, biskvit*, napolitank*, piškot*
   beer: piv{o|a}
-  flour: brašn{o|a|om}
+  flour: >-
+    brašn{o|a|om}, brašnu
   cereal: žitaric*, mekinj*, posij{e|a}
   soySauce: sojin umak, umak od soje, soja umak
   starch: škrob{|a|ovi|om}

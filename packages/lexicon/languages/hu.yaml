@@ -8,7 +8,8 @@ terms:
   rye: rozs*
   hybridGrain: tritikálé
   gluten: '*glutén*, sikér{|t}'
-  oats: zab{|ot|ból|bal}, zab{pehely|pelyh|liszt|korpa|rost|dara|ital|tej|kása}*
+  oats: >-
+    zab{|ot|ból|bal}, zab{pehely|pelyh|liszt|korpa|rost|dara|ital|tej|kása}*, zab{os|ot|bal|ról}*
   malt: '*maláta*, malátá*'
   semolina: '*dara, gríz'
   wheatProduct: bulgur*, kuszkusz*, szejtán*, graham*
@@ -46,13 +47,17 @@ cues:
   nutrition: tápérték*, energia, szénhidrát, amelyből, ebből, telített
 dishes: lángos, palacsint*, rántott, pogácsa, rétes, lángos, kürtőskalács, fasírt, főzelék
 foods: >-
-  cukor, só, víz, olaj, *cukor, *olaj*, *sav, *savak*, *víz, *aroma, *aromák, *kivonat*, *tejpor, *zsír*, *szirup, *fehérje, *sűrítmény*, *paprika, *ecet, *hagyma,
-  alma*, antioxidáns*, anyag*, ásvány*, bab, banán*, baromfi*, bevon*, bors, citr*, csirke*, csokoládé*, csomósodást, édesítő*, élesztő, emulgeáló*, eper, étkezési,
-  fahéj*, fehér, fekete, fényező*, finomított, foszfát*, difoszfát*, friss, füst*, fűszer*, gomba*, gumi, gyümölcs*, hidrogén*, hús*, ízfokozó*, jódozott, joghurt*, kakaó*,
-  kalcium*, kálium*, káposzta, karamell*, karbonát*, karotin*, kávé*, komló*, kömény*, kristály*, kultúr*, lé, lecitin*, málna*, marha*, massza, mazsola, meggy*, méz,
-  mono*, diglicerid*, napraforgó*, narancs*, nátrium*, nitrit*, növényi, olíva*, oltó*, őrölt, pálma*, paradicsom*, pasztőr*, pektin*, petrezselyem*, por, pörkölt, püré*,
-  repce*, rost*, sajt*, savanyú*, savó*, sertés*, sovány, stabilizátor*, sűrít*, szabályozó*, szalonna, szárított, szárazanyag*, színezék*, szorbát*, szőlő*, tartósító*,
-  tea, tej*, tengeri, térfogatnövelő*, természetes, töltelék*, túró*, uborka*, vaj, vaníli*, vitamin*, xantán*, zöld*, zselatin*, zselésítő*,
-  saláta, ivóvíz, homogén*, hőkezelt, *tenyészet, *baktérium*, enzim*, laktáz, klorid, nitrát, dioxid, szén, koffein, kurkum*, aszkorb*, hering*, *filé, ízesít*, keverék*, áfonya*
+  cukor, só, víz, olaj, *cukor, *olaj*, *sav, *savak*, *víz, *aroma, *aromák, *kivonat*, *tejpor, *zsír*, *szirup,
+  *fehérje, *sűrítmény*, *paprika, *ecet, *hagyma, alma*, antioxidáns*, anyag*, ásvány*, bab, banán*, baromfi*, bevon*,
+  bors, citr*, csirke*, csokoládé*, csomósodást, édesítő*, élesztő, emulgeáló*, eper, étkezési, fahéj*, fehér, fekete,
+  fényező*, finomított, foszfát*, difoszfát*, friss, füst*, fűszer*, gomba*, gumi, gyümölcs*, hidrogén*, hús*,
+  ízfokozó*, jódozott, joghurt*, kakaó*, kalcium*, kálium*, káposzta, karamell*, karbonát*, karotin*, kávé*, komló*,
+  kömény*, kristály*, kultúr*, lé, lecitin*, málna*, marha*, massza, mazsola, meggy*, méz, mono*, diglicerid*,
+  napraforgó*, narancs*, nátrium*, nitrit*, növényi, olíva*, oltó*, őrölt, pálma*, paradicsom*, pasztőr*, pektin*,
+  petrezselyem*, por, pörkölt, püré*, repce*, rost*, sajt*, savanyú*, savó*, sertés*, sovány, stabilizátor*, sűrít*,
+  szabályozó*, szalonna, szárított, szárazanyag*, színezék*, szorbát*, szőlő*, tartósító*, tea, tej*, tengeri,
+  térfogatnövelő*, természetes, töltelék*, túró*, uborka*, vaj, vaníli*, vitamin*, xantán*, zöld*, zselatin*,
+  zselésítő*, saláta, ivóvíz, homogén*, hőkezelt, *tenyészet, *baktérium*, enzim*, laktáz, klorid, nitrát, dioxid, szén,
+  koffein, kurkum*, aszkorb*, hering*, *filé, ízesít*, keverék*, áfonya*, shiitake
 fillers: legalább, tartalom, változó, arányban, szer, szerek, gátló, hozzáadott, teljes, ízű, magas, ultramagas, hőmérsékleten, részben
 prose: tárol*, hűvös, száraz, helyen, minőségét, megőrzi, fogyaszt*, felbontás*, után, gyárt*, forgalmaz*, csomagol*, nettó, tömeg, termék*, készült, között, lásd, származ*

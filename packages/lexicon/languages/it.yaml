@@ -15,11 +15,16 @@ terms:
   brewersYeast: lievito di birra {inattivo|disattivato|in scaglie}
   beerYeast: lievito di birra
   bread: >-
-    pane, pani, pangrattato, pan grattato, pancarré, panatura, impanatura, impanat{o|a|i|e}, mollica, crostini, grissini, fette biscottate, focaccia, piadina, pastella, taralli, panko,
-    pasta {sfoglia|frolla|brisée|fillo}, pastafrolla
+    pane, pani, pangrattato, pan grattato, pancarré, panatura, impanatura, impanat{o|a|i|e}, mollica, crostini,
+    grissini, fette biscottate, focaccia, piadina, pastella, taralli, panko, pasta {sfoglia|frolla|brisée|fillo},
+    pastafrolla, friselle, bruschette, michetta, ciabatta, pancarrè
   pasta: >-
-    pasta {all'uovo|alimentare|fresca|secca|cotta|precotta}, spaghetti, maccheroni, penne, fusilli, tagliatelle, lasagn{a|e}, ravioli, tortell{i|ini|oni}, cappelletti, gnocchi, orecchiette, ditalini, noodles, pastina, trofie, rigatoni
-  bakery: biscott{o|i|ini}, wafer, ciald{a|e}, savoiard{o|i}, pan di spagna, frollin{o|i}, cracker{|s}, cookie{|s}, panettone, pandoro, brioche
+    pasta {all'uovo|alimentare|fresca|secca|cotta|precotta}, spaghetti, maccheroni, penne, fusilli, tagliatelle,
+    lasagn{a|e}, ravioli, tortell{i|ini|oni}, cappelletti, gnocchi, orecchiette, ditalini, noodles, pastina, trofie,
+    rigatoni, farfalle, tagliolini, cannelloni, agnolotti, paccheri, conchiglie, stelline, passatelli
+  bakery: >-
+    biscott{o|i|ini}, wafer, ciald{a|e}, savoiard{o|i}, pan di spagna, frollin{o|i}, cracker{|s}, cookie{|s}, panettone,
+    pandoro, brioche, cantucci{|ni}, sfogliatin{a|e}, pavesini
   beer: birra
   flour: farin{a|e}, sfarinat{o|i}
   cereal: >-
@@ -63,7 +68,8 @@ cues:
     after: in tracce
   freeFrom:
     before: senza, né, priv{o|a|i|e} di, non {contiene|contengono}, esente da, assenza di, zero
-  negation: non è, non garantito, non {possiamo|si può} garantire
+  negation: >-
+    non è, non garantito, non {possiamo|si può} garantire, non
   serving: >-
     servire, servite, {ideale|ideali|ottimo|ottima|ottimi|perfetto|perfetta} {per|con|su|sul|sulla|come}, gustare, accompagnare, condire, spalmare {su|sul}, suggerimento di presentazione, {modalità|consigli} {d'uso|di preparazione}
   nutrition: '{valori|dichiarazione|informazioni} nutrizional*, valore energetico, energia, carboidrati, di cui {zuccheri|acidi grassi saturi|saturi}'
@@ -110,7 +116,7 @@ fillers: >-
   prodotti, aggiunt*, finito, sul, pari, cui, suolo, superiore, categoria, ottenut*, direttamente, unicamente, mediante,
   procedimenti, meccanic*, coltivat*, trattato, controll*, fusione, superficie, zona, fao, oceano, doppio, pur{o|a},
   mist{o|a|i|e}, selezionat*, sostanze, freddo, dalle, nell, dell, dello, paes{e|i}, europea, unione, pinne, allevate,
-  aperto, all
+  aperto, all, termizzato, pastorizzato, non
 prose: >-
   agitare, alcuni, aperto, aperta, apertura, asciutto, atmosfera, calore, che, come, confezion*,
   conserv{are|azione|arsi}, consum*, cottura, cuocere, dalla, data, dopo, entro, essere, fonti, frigo*, giorn{o|i},

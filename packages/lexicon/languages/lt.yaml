@@ -4,7 +4,8 @@ terms:
   wheat: '*kvieč*, *kviet{in|ys|rug}*'
   spelt: spelt*
   barley: miež*, perlinės kruopos
-  rye: rugi{ai|ų|us|ais}, rugin*
+  rye: >-
+    rugi{ai|ų|us|ais}, rugin*, rug{ys|io|iuose|iams}
   gluten: glitim*, gliuten*
   oats: aviž*
   malt: salykl*
@@ -15,7 +16,8 @@ terms:
   pasta: makaron*, lakštini*
   bakery: sausain*, vafli*, biskvit*
   beer: alus, alaus
-  flour: milt{ai|ų|us}
+  flour: >-
+    milt{ai|ų|us}, milt{ais|uose}
   cereal: javai, javų, grūdai, sėlenos
   soySauce: soj{ų|os} padažas
   starch: krakmol{as|o|ai}

@@ -4,8 +4,10 @@ terms:
   wheat: '*hvete*, durum*'
   spelt: '*spelt*'
   ancientWheat: kamut*, enkorn*, emmer*
-  barley: bygg, bygg{malt|mel|ryn|gryn|flak|fiber|ekstrakt|ris}*, *byggmalt*
-  rye: rug, rug{mel|flak|kli|malt|surdeig|korn|brød}*, fullkornsrug*
+  barley: >-
+    bygg, bygg{malt|mel|ryn|gryn|flak|fiber|ekstrakt|ris}*, *byggmalt*, bygget
+  rye: >-
+    rug, rug{mel|flak|kli|malt|surdeig|korn|brød}*, fullkornsrug*, rugen
   gluten: '*gluten*, glutenholdig{|e} korn{|slag}'
   oats: '*havre*'
   malt: malt, malt{ekstrakt|sirup|mel|eddik}*, maltet

@@ -14,9 +14,12 @@ terms:
   wheatProduct: '*bulgur*, *couscous*, seitan*'
   brewersYeast: '*biergist*'
   bread: >-
-    *brood, brood{kruim|blok}*, broodje*, *paneermeel*, paneer{laag|mix}, gepaneerd*, *beschuit*, crouton*, panko, toast, {blader|pizza|filo}deeg, deeg, beslag
+    *brood, brood{kruim|blok}*, broodje*, *paneermeel*, paneer{laag|mix}, gepaneerd*, *beschuit*, crouton*, panko,
+    toast, {blader|pizza|filo}deeg, deeg, beslag, knäckebröd, stokbrood*, matze*
   pasta: '*noedel*, noodles, *macaroni, spaghetti, penne, fusilli, tagliatelle, tortellini, ravioli, lasagne*, *vermicelli, mie, eiermie, deegwaren, gnocchi, {gekookte|verse} pasta'
-  bakery: '*koek, *koeken, *koekje*, koek{kruim|stuk}*, *biscuit*, *wafel*, speculaas, speculoos, cracker*, cake, cookie*, brownie*'
+  bakery: >-
+    *koek, *koeken, *koekje*, koek{kruim|stuk}*, *biscuit*, *wafel*, speculaas, speculoos, cracker*, cake, cookie*,
+    brownie*, *krokantjes, kruidnoten, pepernoten, lange vingers
   beer: '*bier, pils'
   flour: '*meel, bloem, patentbloem, volkorenbloem'
   cereal: >-
@@ -32,7 +35,7 @@ lookalikes: >-
   *boekweit*, johannesbrood*, sint jans brood*, *maltodextrine*, maltitol, glutam*, *glutamaat, {rijst|maïs}wafel*,
   glasnoedel*, gemberbier, {speculaas|koek}kruiden, {speculaas|koekjes}{aroma|smaak}, meelverbeter*, *karamel*, kameel,
   vrije uitloop, haven, eerst*, kerst*, speelt, smelt*, spel, tarte, {chocolade|cacao}vermicelli, *gerstof*, *magerst*,
-  *raspelt*, gezouten, ongezouten, *pitmeel, biscuiterie
+  *raspelt*, gezouten, ongezouten, *pitmeel, biscuiterie, pepernotenkruiden
 staples: '*rijst*, *maïs*, *boekweit*, *gierst*, quinoa*, sorghum*, teff*, amarant*, *tapioca*, cassave*, maniok*, *linzen*, *kikkererwt*, konjac*, mungbon*, sago*'
 sources: >-
   *aardappel*, *erwt*, *bonen*, *soja*, *amandel*, *kokos*, *noten*, hazelnoot*, kastanje*, *lupine*, johannesbrood*,

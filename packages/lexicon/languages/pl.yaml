@@ -5,19 +5,26 @@ terms:
   spelt: '*orkisz*'
   ancientWheat: kamut*, samopsz*, płaskur*, khorasan
   barley: '*jęczmi*, pęcza*, kasza {perłowa|mazurska|wiejska}'
-  rye: żyt{o|a|em}, *żytni*, żytnio
+  rye: >-
+    żyt{o|a|em}, *żytni*, żytnio, żytu, żytn*, na życie
   hybridGrain: pszenżyt*
   gluten: '*gluten*, zb{oża|óż|ożami} zawierając{e|ych|ymi} gluten'
-  oats: owies, ows{a|em|ie}, owsian*
-  malt: słód, słod{u|em|y|ów}, słodow*
-  semolina: semolin*, kasz{a|y|ka|ki} mann{a|y}, manna, grysik*
+  oats: >-
+    owies, ows{a|em|ie}, owsian*, owsu
+  malt: >-
+    słód, słod{u|em|y|ów}, słodow*, słodzie
+  semolina: >-
+    semolin*, kasz{a|y|ka|ki} mann{a|y}, manna, grysik*, kaszą manną, kaszce mannie
   wheatProduct: bulgur*, kuskus*, kus kus, seitan*, graham*
   brewersYeast: drożdż{e|y} {piwne|piwnych|piwowarskie|browarnicze}
-  bread: chleb{|a|em}, chlebow*, bułk{a|i|ą}, bułk{a|i} tart{a|ej}, pieczyw{o|a}, panier*, grzank*, suchar*, ciast{o|a}
+  bread: >-
+    chleb{|a|em}, chlebow*, bułk{a|i|ą}, bułk{a|i} tart{a|ej}, pieczyw{o|a}, panier*, grzank*, suchar*, ciast{o|a},
+    bułeczk*, bagietk*, tost{|y|owy}
   pasta: makaron*, klusk*, kluseczk*, spaghetti, łazank*, zacierk*
   bakery: herbatnik*, ciastk*, ciastecz*, wafel*, wafl*, biszkopt*, krakers*, piernik{|i}, opłat{ek|ki}, precel*
   beer: piw{o|a}
-  flour: mąk{a|i|ę|ą}, mączk{a|i}
+  flour: >-
+    mąk{a|i|ę|ą}, mączk{a|i}, mące
   cereal: >-
     zb{oże|oża|óż}, otręb*, zakwas{|u}, musli, płatki zbożowe, zbożow*
   soySauce: sos{|u} sojow{y|ego}
@@ -29,7 +36,9 @@ terms:
   veryLowGluten: bardzo niska zawartość glutenu, niskoglutenow*
   glutenFree: bez glutenow*, bezglutenow*
 lookalikes: >-
-  {chleba|chleb} świętojański*, wafl{e|i} {ryżow|kukurydzian}*, słodk*, słodz*, glutam*, maltodekstryn*, maltitol, użyt*, zużyt*, spożyt*, miodow*, lodow*, sodow*, środk*, {aromat|smaku} {ciasteczkow|biszkoptow|herbatnikow}*, owoc*
+  {chleba|chleb} świętojański*, wafl{e|i} {ryżow|kukurydzian}*, słodk*, słodz*, glutam*, maltodekstryn*, maltitol,
+  użyt*, zużyt*, spożyt*, miodow*, lodow*, sodow*, środk*, {aromat|smaku} {ciasteczkow|biszkoptow|herbatnikow}*, owoc*,
+  słodzik*
 staples: ryż*, kukurydz*, gryk*, gryczan*, jagl*, pros{o|a}, komos*, quinoa, sorgo, amarant*, tapiok*, maniok*, soczewic*, ciecierzyc*, cieciork*, teff, konjac
 sources: >-
   ziemnia*, kartofl*, groch*, grosz*, fasol*, bobu, soj{a|i}, sojow*, migdał*, kokos*, orzech*, kasztan*, arachid*, łubin*, {chleba|chleb} świętojański*, karob*, guar*, konop*, lnian*, lnu, chia, sezam*, słonecznik*, dyni*, gorczyc*, banan*, rybn*, jabł*
@@ -83,7 +92,7 @@ foods: >-
   melis*, agaw*, napój, krokosz*, posypk*, gujaw*, papai, liczi, kiwi, limon*, nać, kozi*, bzu, leśn*, susz, traw*,
   farsz, mandaryn*, puder, deserow*, bakłażan*, pigw*, jarmuż*, rzodk*, szalotk*, alg{i|a}, surow*, kandyzowan*,
   lukrecj*, borowik*, moszcz*, sok*, kasz{a|y|ka|ki}, dorsz*, mintaj*, pstrąg*, cielęc*, kacz*, gęs*, palon*, arabik*,
-  ziarnist*, nierafinowan*, ostropest*
+  ziarnist*, nierafinowan*, ostropest*, maca
 fillers: >-
   w, tym, o, do, na, od, minimum, min, zmiennych, proporcjach, zawierając*, zawartoś*, obniżon*, częściowo, całkowicie,
   pochodzeni*, rolnictw*, upraw*, mechanicznie, oddzielon*, dodat*, łącznie, niskiej, wytworzenia, sporządzono,

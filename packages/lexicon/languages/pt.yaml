@@ -13,8 +13,12 @@ terms:
   semolina: sêmola{|s}, semolina
   wheatProduct: bulgur, cuscuz, couscous, seitan
   brewersYeast: '{levedura|levedo} de cerveja'
-  bread: pão, pães, pão ralado, farinha de {rosca|pão}, panado{|s}, empanado{|s}, tosta{|s}, crouton{|s}, panko, massa {folhada|quebrada}
-  pasta: macarrão, massa{|s} {alimentícia{|s}|cozida|fresca|com ovos}, espaguete, esparguete, talharim, lasanha, ravioli, nhoque, aletria, noodles
+  bread: >-
+    pão, pães, pão ralado, farinha de {rosca|pão}, panado{|s}, empanado{|s}, tosta{|s}, crouton{|s}, panko,
+    massa {folhada|quebrada}, broa
+  pasta: >-
+    macarrão, massa{|s} {alimentícia{|s}|cozida|fresca|com ovos}, espaguete, esparguete, talharim, lasanha, ravioli,
+    nhoque, aletria, noodles, penne, fusilli, cotovelinhos, capeletti, tortellini, canelone
   bakery: bolacha{|s}, biscoito{|s}, wafer{|s}, waffer, bolo{|s}, pão de ló, cookie{|s}, brownie, obreia, hóstia
   beer: cerveja{|s}
   flour: farinha{|s}
@@ -55,7 +59,8 @@ cues:
       {que|onde se|também} {processa|processam|utiliza|utilizam|manipula}, contaminação cruzada, não podemos garantir
   freeFrom:
     before: sem, nem, isent{o|a|os|as} de, livre{|s} de, não {contém|contêm|possui}, zero, ausência de
-  negation: não é, não podemos garantir
+  negation: >-
+    não é, não podemos garantir, não
   serving: sirva, servir, {ideal|ideais|ótimo|perfeito|delicioso} {para|com|em}, acompanhar, sugestão de {apresentação|consumo}, modo de {preparo|preparação|usar|utilização}
   nutrition: '{informação|declaração|valor|valores|tabela} nutriciona*, valor energético, energia, hidratos de carbono, carboidratos, lípidos, dos quais, gorduras {totais|saturadas|trans}, valores diários'
   menu: ementa, cardápio, entradas, pratos, sobremesas, petiscos, prato do dia

@@ -1,9 +1,11 @@
 name: Romanian
 sourceSide: after
 terms:
-  wheat: grâu, grâul{|ui}, grîu
+  wheat: >-
+    grâu, grâul{|ui}, grîu, grâne
   spelt: spelta, alac
-  barley: orz, orzul{|ui}, arpacaș, orzoaică
+  barley: >-
+    orz, orzul{|ui}, arpacaș, orzoaică, orzuri
   rye: secar{ă|ei}
   hybridGrain: triticale
   gluten: '*gluten*, cereale {care conțin|cu conținut de|ce conțin} gluten'
@@ -17,7 +19,8 @@ terms:
   pasta: paste {făinoase|alimentare|fierte}, tăi{e|}ței, fidea, macaroane, spaghete
   bakery: biscui{t|te|ți}, napolitan*, vaf{ă|e}, pișcot*, blat, fursec*
   beer: bere
-  flour: făin{ă|uri}
+  flour: >-
+    făin{ă|uri}, făinii
   cereal: cereale, tărâțe, maia, borș
   soySauce: sos {|de }soia
   starch: amidon{|uri}

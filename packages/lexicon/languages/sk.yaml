@@ -5,10 +5,13 @@ terms:
   spelt: špald*
   ancientWheat: kamut*
   barley: jačme*, jačm*, krúpy
-  rye: raž, raž{e|i|ou}, ražn{á|é|ý|ej|ého|ú}, žit{o|a}
+  rye: >-
+    raž, raž{e|i|ou}, ražn{á|é|ý|ej|ého|ú}, žit{o|a}, žit{e|om|ný|ná|né}, ražn{om|ou|ých|ým}
   gluten: lepok, lepk{u|om}, glutén*
-  oats: ovos, ovs{a|om}, ovsen*
-  malt: slad{|u|om}, sladov*
+  oats: >-
+    ovos, ovs{a|om}, ovsen*, ovs{e|u}
+  malt: >-
+    slad{|u|om}, sladov*, slade
   semolina: krupic*, krupičk*, semolin*
   wheatProduct: bulgur*, kuskus*, seitan*, graham*
   brewersYeast: pivovarské kvasnice
@@ -16,7 +19,8 @@ terms:
   pasta: cestovin*, rezanc*, špaget*, halušk*
   bakery: sušienk*, oblátk*, piškót*, perník*, keks*
   beer: piv{o|a}
-  flour: múk{a|y|u|ou}
+  flour: >-
+    múk{a|y|u|ou}, múke
   cereal: obilnin*, otrub*
   soySauce: sójov{á|ej} omáčk*
   starch: škrob{|u|y|om}

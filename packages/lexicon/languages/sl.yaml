@@ -5,18 +5,22 @@ terms:
   spelt: pir{a|e|o}, pirin{|a|e|i|o|ega|ih}
   ancientWheat: kamut*, korasan*
   barley: ječmen*, ješprenj*
-  rye: rž, rži, ržen*
+  rye: >-
+    rž, rži, ržen*, ržjo
   gluten: gluten*
-  oats: oves, ovs{a|om}, ovsen*
+  oats: >-
+    oves, ovs{a|om}, ovsen*, ovsu
   malt: slad{|u|a|om}, sladn{i|ega|a}
-  semolina: zdrob{|a}
+  semolina: >-
+    zdrob{|a}, zdrob{u|om}
   wheatProduct: bulgur*, kuskus*, sejtan*, seitan*, graham*
   brewersYeast: pivski kvas
   bread: kruh{|a}, drobtin*, testo
   pasta: testenin*, rezanc*, špaget*
   bakery: piškot*, keks*, vafelj, vafl*, oblat{|i}, biskvit*
   beer: piv{o|a}
-  flour: mok{a|e|o}
+  flour: >-
+    mok{a|e|o}, moki
   cereal: žit{a|o}, žitaric*, otrob*
   soySauce: sojin{a|e} omak*
   starch: škrob{|a|i}

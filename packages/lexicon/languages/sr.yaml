@@ -5,7 +5,8 @@ terms:
   wheat: '*pšenic*, *pšenič*, durum, *пшениц*, *пшенич*, дурум'
   spelt: 'spelt*, krupnik*, спелт*, крупник*'
   barley: 'ječam*, ječm*, geršl*, јечам*, јечм*, гершл*'
-  rye: 'raž, raži, ražan*, ražen*, раж, ражи, ражан*, ражен*'
+  rye: >-
+    raž, raži, ražan*, ražen*, раж, ражи, ражан*, ражен*, ražju, ражју
   gluten: 'gluten*, глутен*'
   oats: 'ovas, ovs{a|om}, ovsen*, zob, zoben*, овас, овс{а|ом}, овсен*, зоб, зобен*'
   malt: 'slad{|a|om}, sladn{i|og|o}, слад{|а|ом}, сладн{и|ог|о}'
@@ -18,7 +19,8 @@ terms:
   pasta: 'testenin*, rezanc*, špaget*, makaron*, тестенин*, резанц*, шпагет*, макарон*'
   bakery: 'keks*, vafl*, obland*, biskvit*, piškot*, кекс*, вафл*, обланд*, бисквит*, пишкот*'
   beer: 'piv{o|a}, пив{о|а}'
-  flour: 'brašn{o|a|om}, брашн{о|а|ом}'
+  flour: >-
+    brašn{o|a|om}, брашн{о|а|ом}, brašnu, брашну
   cereal: 'žitaric*, mekinj*, житариц*, мекињ*'
   soySauce: 'soja sos, sojin sos, соја сос, сојин сос'
   starch: 'skrob{|a|om}, скроб{|а|ом}'

@@ -4,8 +4,10 @@ terms:
   wheat: '*vete*, durum*'
   spelt: '*dinkel*, spelt*'
   ancientWheat: kamut*, enkorn*, emmer*
-  barley: korn, korn{malt|mjöl|gryn|flingor|fiber|stärkelse|sirap|extrakt|kross}*, *kornmalt*, fullkornskorn*, matkorn
-  rye: råg, råg{mjöl|sikt|flingor|kross|korn|kli|malt|surdeg|fiber|kärn|bröd}*, *fullkornsråg*, *rågmjöl*
+  barley: >-
+    korn, korn{malt|mjöl|gryn|flingor|fiber|stärkelse|sirap|extrakt|kross}*, *kornmalt*, fullkornskorn*, matkorn, kornet
+  rye: >-
+    råg, råg{mjöl|sikt|flingor|kross|korn|kli|malt|surdeg|fiber|kärn|bröd}*, *fullkornsråg*, *rågmjöl*, rågen
   hybridGrain: rågvete, triticale
   gluten: '*gluten*, spannmål som innehåller gluten'
   oats: '*havre*'
@@ -14,8 +16,11 @@ terms:
   wheatProduct: bulgur*, couscous*, seitan*, graham*
   brewersYeast: öljäst, bryggerijäst
   bread: >-
-    *bröd, brödsmul*, skorp{or|mjöl}, panering, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg, deg, pizzabotten
-  pasta: '*nudlar, makaroner, spag{h|}etti, penne, fusilli, tagliatelle, tortellini, lasagne*, {kokt|färsk} pasta'
+    *bröd, brödsmul*, skorp{or|mjöl}, panering, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg, deg, pizzabotten,
+    knäcke*, tortillabröd
+  pasta: >-
+    *nudlar, makaroner, spag{h|}etti, penne, fusilli, tagliatelle, tortellini, lasagne*, {kokt|färsk} pasta, gnocchi,
+    ravioli
   bakery: '*kex, kex*, *kakor, kaksmul*, kakbit*, rån, *våffl*, pepparkak*, sockerkaka, wafer'
   beer: '{lätt|stark|folk}öl, öl'
   flour: '*mjöl'
@@ -74,6 +79,8 @@ foods: >-
   majonnäs, visp*, safflor*, riven, grillad*, mosad*, soltorka*, schalotten*, druv*, sallad*, skalad*, passerade,
   stekt*, palsternack*, ansjovis, räk*, rödbet*, kalv*, höns*, järn*, hackad*, skivad*, pistage*, salmiak, *korv,
   torsk*, sej, *blandning, *beredning, *lösning, kärnmjölk*, råris
-fillers: med, i, varav, minst, varierande, mängd, ursprung, sverige, svensk*, odling, delvis, helt, tillsatt*, motsvarar, inkl, krav, eu, som, per
+fillers: >-
+  med, i, varav, minst, varierande, mängd, ursprung, sverige, svensk*, odling, delvis, helt, tillsatt*, motsvarar, inkl,
+  krav, eu, som, per, kalifornisk*
 prose: >-
   att, bäst, dag{|ar}, datum, de, den, denna, det, efter, en, ett, för, före, förpack*, förvara*, förvaring, har, högst, hållbar*, inom, kyl*, minuter, netto*, ovansida, produkt{|en}, på, rumstemperatur, se, skakas, svalt, till, tillverk*, torrt, under, vid, vikt, är, öppna*, över

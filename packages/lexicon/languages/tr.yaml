@@ -4,7 +4,8 @@ terms:
   wheat: '*buğday*, durum'
   spelt: kavuzlu, spelt, dinkel
   ancientWheat: siyez*, kavılca*, kamut
-  barley: arpa{|sı|dan|lı}
+  barley: >-
+    arpa{|sı|dan|lı}, arpa{yı|nın|da}
   rye: çavdar*
   hybridGrain: tritikale
   gluten: gl{u|ü}ten*

@@ -38,6 +38,8 @@ function sourceAfter({ text, tokens }: Label, head: number, side: SourceSide, ne
       const isNatural = side === 'either' || (side === 'after' && !needsLink);
       return isLinked || isNatural || text.gaps[token.start] === Gap.Hyphen ? index : -1;
     }
+    // "amido di cereali (mais, riso)"
+    if (isLinked && token.mention?.concept === 'cereal') continue;
     if (token.roles & (Role.Linker | Role.Open | Role.Colon)) isLinked = true;
     else if (!(token.roles & (Role.Qualifier | Role.Number | Role.Refined)) && !isPartOfHead(token) && !isCode(token))
       break;

@@ -9,10 +9,22 @@ import type { Token } from '../words/token';
 const WANTS_MORE = Role.Comma | Role.Colon | Role.Open | Role.Joiner | Role.Linker | Role.Contains | Role.Heading;
 const ELLIPSIS = /^\s*(?:…|\.\s?\.\s?\.)/;
 
+/** German cut off at "Wei" has not turned into Dutch. */
+function isForeignScrap(last: Token, tokens: Token[]): boolean {
+  const words = tokens.filter((token) => token !== last && token.languages.length > 0);
+  const alike = words.filter(({ languages }) => languages.some((language) => last.languages.includes(language)));
+  return (
+    last.languages.length > 0 && last.end - last.start <= 4 && words.length >= 3 && alike.length < words.length / 3
+  );
+}
+
 /** The last word is unknown, and is the start of a word that is known. */
-function endsMidWord({ dictionary, text }: ParsedLabel, last: Token, before: Token | undefined): boolean {
+function endsMidWord({ dictionary, text }: ParsedLabel, last: Token, tokens: Token[]): boolean {
   if (text.gaps[last.end] === Gap.Hyphen) return true;
-  if (!(last.roles & Role.Unknown) || last.isAttached || isUnspaced(text.codes[last.start] as number)) return false;
+  if (last.isAttached || isUnspaced(text.codes[last.start] as number)) return false;
+  const before = tokens[tokens.length - 2];
+  const startsItem = ((before?.roles ?? 0) & Role.Comma) !== 0 && text.gaps[last.start] === Gap.Space;
+  if (!(last.roles & Role.Unknown) && !(startsItem && isForeignScrap(last, tokens))) return false;
   const letters = text.letters.slice(last.start, last.end);
   const followsNumber = /\d/.test(text.letters.charAt(last.start - 1));
   // "vitamin C"
@@ -52,7 +64,7 @@ export function stopsShort(label: ParsedLabel, sentence: Sentence): boolean {
     last.end - last.start === 1 &&
     /^vitam/.test(label.text.letters.slice(tokens[tokens.length - 2]?.start, last.start));
   if (last.roles & WANTS_MORE && !(last.roles & EDIBLE) && !closesWarning && !isVitamin) return true;
-  return endsMidWord(label, last, tokens[tokens.length - 2]) || endsInsideBracket(tokens);
+  return endsMidWord(label, last, tokens) || endsInsideBracket(tokens);
 }
 
 /** The start of the list is missing, and the main ingredient with it. */
