@@ -3,7 +3,7 @@ import type { Dictionary } from './lexicon/dictionary';
 import { PUNCTUATION, Role } from './lexicon/roles';
 import { sourceSpan } from './text/fold';
 import { MAX_TEXT_LENGTH, type MenuDish } from './types';
-import { matchesOf } from './verdict/matches';
+import { claimsGlutenFree, matchesOf } from './verdict/matches';
 
 function checkDish(dictionary: Dictionary, line: string, offset: number): MenuDish | null {
   const label = parseLabel(dictionary, line);
@@ -32,9 +32,7 @@ function checkDish(dictionary: Dictionary, line: string, offset: number): MenuDi
     end: offset + line.length,
     outcome: namesGluten ? 'namesGluten' : matches.length > 0 ? 'usuallyGluten' : 'ask',
     matches,
-    claimsGlutenFree: found.some(
-      ({ rule, concept }) => rule === 'claim' && (concept === 'gluten' || concept === 'glutenFree'),
-    ),
+    claimsGlutenFree: found.some(claimsGlutenFree),
   };
 }
 

@@ -22,3 +22,4 @@
 - { text: 'Ingrédients : sucre, son de bl�, beurre', verdict: contains }
 - { text: 'Ingrédients : sucre, germe de bié, beurre', verdict: caution, reason: misread }
 - { text: 'À conserver au sec et à consommer rapidement après ouverture.', verdict: unknown }
+- { text: 'Matières grasses dont acides gras saturés Glucides dont sucres Protéines Sel', verdict: unknown, reason: nutritionTable }

@@ -4,7 +4,7 @@ import type { Dictionary } from '../lexicon/dictionary';
 import { MAX_TEXT_LENGTH, type Analysis, type Evidence, type Match, type Mode, type Warning } from '../types';
 import { detectLanguage } from '../words/language-votes';
 import { findTextDoubt } from './list-evidence';
-import { matchesOf } from './matches';
+import { claimsGlutenFree, matchesOf } from './matches';
 import { isMoreSerious } from './severity';
 import { findWarnings } from './warnings';
 
@@ -18,10 +18,6 @@ const REFUSED: Analysis = {
   claimConflict: false,
   doubt: 'tooLong',
 };
-
-function claimsGlutenFree({ rule, concept }: Match): boolean {
-  return rule === 'claim' && (concept === 'gluten' || concept === 'glutenFree');
-}
 
 export function analyse<Doubt extends string>(
   dictionary: Dictionary,

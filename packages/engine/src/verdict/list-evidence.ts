@@ -6,6 +6,7 @@ import type { TextDoubt } from '../types';
 import { countVotes, leadingLanguage } from '../words/language-votes';
 import type { Token } from '../words/token';
 import { startsLate, stopsShort } from './cut-off';
+import { looksLikeMenu, looksLikeNutritionTable } from './other-texts';
 
 const SHORTEST_TEXT = 15;
 /** The mean of two shares that a list must reach: its letters in known words, and its items that name a known food. */
@@ -14,8 +15,6 @@ const LEGIBLE = 0.66;
 const FULLY_LEGIBLE = 0.74;
 /** Below this, the text is in another language and not merely damaged. */
 const RECOGNISABLE = 0.35;
-const MASS_UNIT = /^(?:m|mc|μ)?g$|^м?г$/;
-const PRICE = /[€$£¥₺₽]\s?\d|\d\s?(?:[€$£¥₺₽円元]|(?:kr|zł|kč|eur|chf|lei|ft)(?![a-z]))|\d[.,](?:\d\d|-)[ \t]*$/gim;
 
 interface Section {
   doubt: TextDoubt | null;
@@ -83,22 +82,6 @@ function namesFood(item: Token[]): boolean {
   return item.some(({ roles }) => roles & EDIBLE);
 }
 
-function looksLikeMenu({ text }: ParsedLabel, tokens: Token[]): boolean {
-  const count = (role: number): number => tokens.filter(({ roles }) => roles & role).length;
-  const prices = text.source.normalize('NFKC').match(PRICE)?.length ?? 0;
-  const namesDishes = count(Role.Dish) > 0 && count(Role.Dish) * 3 > count(Role.Comma);
-  return prices >= 2 || (prices > 0 && count(Role.Comma) < 3) || count(Role.Menu) + prices >= 2 || namesDishes;
-}
-
-/** "Fat 3 g, sugars 12 g, salt 0.4 g" is a nutrition table that lost its title. */
-function listsAmounts({ text }: ParsedLabel, tokens: Token[]): boolean {
-  const amounts = tokens.filter(
-    ({ roles, end }, index) =>
-      roles & Role.Number && MASS_UNIT.test(text.letters.slice(end, tokens[index + 1]?.end ?? end)),
-  ).length;
-  return amounts >= 3 && amounts * 2 > tokens.filter(({ roles }) => roles & EDIBLE).length;
-}
-
 function whyNoList(label: ParsedLabel, section: Sentence[], tokens: Token[], votes: number[]): TextDoubt {
   if (section.some(({ kind }) => kind === 'nutrition')) return 'nutritionTable';
   if (tokens.every(({ roles }) => roles & (Role.Heading | PUNCTUATION)))
@@ -117,7 +100,7 @@ function whyIllegible(tokens: Token[]): TextDoubt {
 function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], votes: number[]): TextDoubt | null {
   const hasHeading = section[0]?.hasHeading ?? false;
   if (!hasHeading && looksLikeMenu(label, tokens)) return 'menu';
-  if (!hasHeading && listsAmounts(label, tokens)) return 'nutritionTable';
+  if (!hasHeading && looksLikeNutritionTable(label, tokens)) return 'nutritionTable';
   const list = listIn(section);
   const first = list.find(({ kind }) => kind === 'list');
   if (!first) return whyNoList(label, section, tokens, votes);

@@ -58,3 +58,7 @@ export function matchesOf({ dictionary, text, tokens }: Label, mode: Mode): Matc
   }
   return matches;
 }
+
+export function claimsGlutenFree({ rule, concept }: Match): boolean {
+  return rule === 'claim' && (concept === 'gluten' || concept === 'glutenFree');
+}
