@@ -66,6 +66,7 @@ it('keeps a column beside the list out of it, in whatever order the lines were r
 it.each([
   ['runsOffFrame', page(print(CLEAN), { width: 480 })],
   ['runsOffFrame', page(print(CLEAN.slice(1), 100, 2))],
+  ['runsOffFrame', page(print([CLEAN[0], 'milk, hazelnuts, rice.']), { height: 150 })],
   ['glare', page(print(CLEAN), { glare: [{ x: 250, y: 120, width: 80, height: 40 }] })],
   ['glare', page(print(CLEAN.map((row) => row.replace('hazelnuts,', '          '))))],
   ['notAList', page(print(['Milk chocolate', 'with hazelnuts']))],

@@ -7,6 +7,7 @@ import type { Section } from './sections';
 
 /** A translation has at least this share of the food words of the longest list. Less is only a part. */
 const WHOLE_TRANSLATION = 0.6;
+const SHORT_ROW = 0.75;
 const SQUEEZED = 0.72;
 const VERY_SQUEEZED = 0.55;
 const UNSURE_WORD = 0.45;
@@ -57,8 +58,10 @@ function leavesByFoot({ rows, text }: Paragraph, isStatement: boolean): boolean 
   const last = rows.at(-1);
   if (!last || last.below === 'clear') return false;
   if (last.below === 'cut' || !endsSentence(text)) return true;
-  // A comma is often read as a full stop, so only a short last row proves that a list has ended.
-  return last.isFull && !isStatement && rows.length > 1;
+  if (isStatement) return false;
+  // A comma is often read as a full stop. Only a short last row, in a photo trimmed all round, shows that a list has ended.
+  const isShort = textOf(last).length < SHORT_ROW * Math.max(...rows.map((row) => textOf(row).length));
+  return last.below === 'near' || (rows.length > 1 && (last.isFull || !isShort));
 }
 
 function leavesBySide(paragraph: Paragraph): boolean {
