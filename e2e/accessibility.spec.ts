@@ -46,7 +46,7 @@ for (const [name, tour] of Object.entries(TOURS)) {
   test.describe('on a small dark phone with text at 200%', () => {
     test.use({ viewport: SMALL_PHONE, colorScheme: 'dark' });
 
-    test(`${name}: everything fits, and axe finds nothing serious`, async ({ app, page }) => {
+    test(`${name}: everything fits, and axe finds nothing serious @long`, async ({ app, page }) => {
       await doubleTextSize(page);
       await tour(app, async (screen) => {
         expect.soft(await layoutFaults(page), screen).toEqual([]);
