@@ -212,3 +212,14 @@ test('a hundred interrupted writes', { tag: '@long' }, async ({ launchApp }) => 
   test.setTimeout(900_000);
   await interruptWrites(await launchApp(), 100);
 });
+
+test('every photo of a scan comes out of the database as it went in', async ({ app, page }) => {
+  const photosIn = (backup: Buffer) => String(backup).match(/"jpeg":"[^"]+"/g);
+  const original = writeBackup([{ text: riceList(1), photoBytes: 20_000, photoCount: 3 }]);
+  await app.onboard();
+  await page.goto('/backup');
+  await restore(app, original);
+  await expect(app.text('Backup restored')).toBeVisible();
+  const photos = photosIn(await download(app, 'Make a backup'));
+  expect(photos?.map((photo, index) => photo === photosIn(original)?.[index])).toEqual([true, true, true]);
+});

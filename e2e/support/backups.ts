@@ -10,6 +10,7 @@ export interface PastScan {
   starred?: boolean;
   /** Gives the scan a photo of about this size. */
   photoBytes?: number;
+  photoCount?: number;
 }
 
 const PHOTO = { width: 60, height: 80 };
@@ -17,10 +18,16 @@ const jpeg = await sharp({ create: { ...PHOTO, channels: 3, background: 'wheat' 
   .jpeg()
   .toBuffer();
 
-function toEntry({ text, name, notes, starred = false, photoBytes }: PastScan, minutesAgo: number): object {
+function toEntry(
+  { text, name, notes, starred = false, photoBytes, photoCount = 1 }: PastScan,
+  minutesAgo: number,
+): object {
   const at = new Date(Date.now() - minutesAgo * 60_000).toISOString();
   const page = { reading: { version: 1, ...PHOTO, quarterTurns: 0, lines: [], glare: [] }, crop: null };
-  const photos = photoBytes ? [{ page, jpeg: Buffer.concat([jpeg], photoBytes).toString('base64') }] : [];
+  const photos = Array.from({ length: photoBytes ? photoCount : 0 }, (_, index) => ({
+    page,
+    jpeg: Buffer.concat([jpeg, Buffer.of(index)], photoBytes).toString('base64'),
+  }));
   const unknowns = { code: null, record: null, removedWarnings: null, recipeChange: null, seen: null };
   const label = { text, surroundingText: '', doubts: [], confirmedComplete: false, language: null };
   const scan = {
