@@ -6,3 +6,4 @@
 - { text: 'Složení: kukuřičná krupice, bramborový škrob, sladidlo, sůl. Bez lepku.', verdict: noGluten }
 - { text: 'Složení: kakao, cukr. Může obsahovat stopy mléka a obilovin obsahujících lepek.', verdict: caution }
 - { text: 'Složení: cukr, sůl, voda, kvas na žitu.', verdict: contains, marks: [žitu] }
+- { text: 'Složení: vepřové maso, sůl, marináda s pivem.', verdict: contains }

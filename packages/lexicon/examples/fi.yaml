@@ -5,3 +5,4 @@
 - { text: 'Ainesosat: kaurahiutale, hunaja, rusina.', verdict: caution, strict: contains }
 - { text: 'Ainesosat: tattarijauho, perunatärkkelys, vesi, suola. Gluteeniton.', verdict: noGluten }
 - { text: 'Ainesosat: kaakaomassa, sokeri. Saattaa sisältää pieniä määriä pähkinää ja vehnää.', verdict: caution }
+- { text: 'Ainekset: sokeri, suola, vesi, jauhoista tehty suurus.', verdict: caution }

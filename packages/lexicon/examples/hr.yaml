@@ -5,3 +5,4 @@
 - { text: 'Sastojci: zobene pahuljice, med, jabuka.', verdict: caution, strict: contains }
 - { text: 'Sastojci: kukuruzna krupica, brašno od riže, pire od rajčice, sol. Ne sadrži gluten.', verdict: noGluten }
 - { text: 'Sastojci: kakao, šećer. Može sadržavati mlijeko i gluten u tragovima.', verdict: caution }
+- { text: 'Sastojci: šećer, sol, voda, kiselo tijesto s pirom.', verdict: contains }

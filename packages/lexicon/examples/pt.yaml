@@ -9,3 +9,4 @@
 - { text: 'Ingredientes: leite, açúcar, coco. CONTÉM GLÚTEN.', verdict: contains }
 - { text: 'Ingredientes: cacau, açúcar. Pode conter vestígios de leite, glúten e soja.', verdict: caution }
 - { text: 'Manter em local seco, ao abrigo da luz.', verdict: unknown }
+- { text: 'Ingredientes: arroz, água, alheira, azeite, sal.', verdict: contains }

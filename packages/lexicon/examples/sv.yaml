@@ -7,3 +7,4 @@
 - { text: 'Ingredienser: kakao, socker. Kan innehålla spår av nötter, vete och mjölk.', verdict: caution }
 - { text: 'Ingredienser: socker, vetemjdl, smör.', verdict: contains }
 - { text: 'Förvaras torrt och svalt. Bäst före: se botten.', verdict: unknown }
+- { text: 'Ingredienser: socker, salt, vatten, malen kanel.', verdict: noGluten }

@@ -5,7 +5,7 @@ terms:
   spelt: špald*
   ancientWheat: kamut*, jednozrnk*, dvouzrnk*
   barley: >-
-    ječmen*, ječn*, kroupy, krupky, krup, kroupami
+    ječmen*, ječn*, kroupy, krupky, krup, kroupami, kroupách, krupkami, krupek
   rye: >-
     žit{o|a|em}, žitn*, žit{u|ě}
   hybridGrain: tritikale, žitovec
@@ -20,9 +20,9 @@ terms:
   brewersYeast: pivovarsk{é|ých} kvasnic*
   bread: >-
     chléb, chleb{a|ový}, strouhank*, housk*, rohlík*, pečivo, těsto, kruton*, knedlík*, chleb{u|em}, bageta, veka
-  pasta: těstovin*, nudl{e|í}, špaget*
+  pasta: těstovin*, nudl{e|í}, špaget*, noky
   bakery: sušenk*, oplat{ka|ky|ek}, piškot*, perník*
-  beer: piv{o|a}
+  beer: piv{o|a}, piv{u|em}
   flour: >-
     mouk{a|y|u|ou}, mouce
   cereal: obilovin*, otrub*, cereálie

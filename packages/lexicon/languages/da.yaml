@@ -17,15 +17,15 @@ terms:
   bread: '*brød, rasp, brødkrum*, panering, paneret, butterdej'
   pasta: '*nudler, makaroni, spaghetti, {kogt|frisk} pasta'
   bakery: '*kiks*, *vafler, vaffel*, småkage*'
-  beer: øl
-  flour: mel, fuldkornsmel
+  beer: øl, øllet
+  flour: mel, fuldkornsmel, melet
   cereal: korn, surdej, klid
   soySauce: soja{sauce|sovs}
   starch: '*stivelse'
   glucoseSyrup: '*glu{k|c}osesirup, glu{k|c}ose-fru{k|c}tosesirup'
   dextrin: dextrin
   yeastExtract: gærekstrakt
-lookalikes: '*boghvede*, johannesbrød*, *maltodextrin, {peber|majs|senneps}korn, fritgående'
+lookalikes: '*boghvede*, johannesbrød*, *maltodextrin, {peber|majs|senneps}korn, fritgående, malet'
 staples: ris, *majs*, *boghvede*, hirse*, quinoa*, tapioka*, linse*, kikært*
 sources: kartof{fel|ler}*, ært*, soja*, mand{el|ler}*, kokos*, johannesbrød*, guar*, hørfrø*, sesam*, solsikke*, sennep*
 refined: dextrose, *maltodextrin, glu{k|c}ose

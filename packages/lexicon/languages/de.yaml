@@ -25,7 +25,7 @@ terms:
   bakery: >-
     *keks*, *waffel*, *biskuit*, *gebäck*, *kuchen, *oblate*, spekulatius*, cookie*, cracker*, kräcker*, brownie*,
     amarettini, printen, *plätzchen, stollen, *krapfen, *streusel
-  beer: '*bier, pils, pilsener'
+  beer: '*bier, pils, pilsener, kölsch'
   flour: '*mehl, *mehle'
   cereal: '*getreide, getreide{flocken|erzeugnis|crispies|extrudat|mischung}*, cerealien, zerealien, *kleie, *sauerteig*, vollkornschrot, müsli, tortilla*'
   soySauce: '*soja{sauce|soße}*, soja {sauce|soße}, shoyu, teriyaki*'

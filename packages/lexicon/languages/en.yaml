@@ -4,7 +4,7 @@ terms:
   wheat: '*wheat*, durum*'
   spelt: spelt, dinkel
   ancientWheat: '*kamut*, khorasan, einkorn, emmer, farro'
-  barley: '*barley*, bere meal, beremeal'
+  barley: '*barley*, bere meal, beremeal, beremeal'
   rye: rye, ryes, ryemeal, pumpernickel
   hybridGrain: triticale, tritordeum
   gluten: '*gluten*, gliadin'
@@ -29,7 +29,7 @@ terms:
     biscuit{|s}, cookie{|s}, wafer{|s}, cracker{|s}, cake, cakes, pastry, pastries, shortbread, shortcake, shortcrust,
     gingerbread, brownie{|s}, muffin{|s}, waffle{|s}, croissant{|s}, do{ugh|}nut{|s}, filo, phyllo, pie crust, sponge,
     ladyfinger{|s}, biscotti, speculoos, pancake{|s}, scone{|s}, crumble, streusel, digestive{s}, madeleine{|s},
-    churro{|s}, baklava, strudel, oreo{|s}, stroopwafel{|s}, panettone
+    churro{|s}, baklava, strudel, oreo{|s}, stroopwafel{|s}, panettone, kataifi
   beer: beer, beers, ale, lager, stout, porter
   flour: flour, flours, wholemeal, whole meal
   cereal: >-

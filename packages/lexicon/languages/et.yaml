@@ -11,13 +11,13 @@ terms:
   oats: >-
     kaer, *kaera*, kaerast
   malt: '*linnas*'
-  semolina: manna
+  semolina: manna, mannast
   wheatProduct: bulgur*, kuskuss*, seitan*, kama, kamajahu
   bread: '*leib, riivsai*, sai, paneering*, tainas, taigen'
   pasta: '*nuudl*, makaron*, spaget*'
   bakery: '*küpsis*, vahv{el|li}*, biskviit*'
   beer: õlu
-  flour: '*jahu'
+  flour: '*jahu, *jahust, *jahuga'
   cereal: teravil*, kliid
   soySauce: sojakaste
   starch: '*tärklis'

@@ -8,7 +8,7 @@ terms:
   rye: '*ruis*, *rukii*, ruista'
   gluten: '*gluteeni*'
   oats: '*kaura*'
-  malt: '*mallas*, *maltaa*, maltaita'
+  malt: '*mallas*, *maltaa*, maltaita, *maltaiden, *maltaista'
   semolina: manna{suurimo|ryyni}*
   wheatProduct: bulgur*, kuskus*, couscous*, seitan*, graham*
   brewersYeast: oluthiiva*, panimohiiva*
@@ -16,7 +16,7 @@ terms:
   pasta: '*nuudeli*, makaroni*, spagetti*'
   bakery: '*keksi*, *vohveli*, piparkak*'
   beer: olut, olutta
-  flour: '*jauho, *jauhot, *jauhoa, *jauhoja'
+  flour: '*jauho, *jauhot, *jauhoa, *jauhoja, *jauhoista, *jauhosta, *jauhojen'
   cereal: vilja{|a|t|oja}, lese{|et}
   soySauce: soijakastike*
   starch: '*tärkkelys, *tärkkelystä'

@@ -17,7 +17,7 @@ terms:
     pain{|s}, chapelure{|s}, panure{|s}, pané{|e|s|es}, biscotte{|s}, croûton{|s}, brioche{|s}, baguette{|s}, toast{|s},
     gressin{|s}, bretzel{|s}, panko, roux, feuille{|s} de brick,
     pâte {feuilletée|brisée|sablée|filo|à pizza|à choux|à beignet|à frire|à crêpe{|s}|à tarte|levée}, mie de pain,
-    fougasse, pita, kadaïf, tempura
+    fougasse, pita, kadaïf, tempura, fouace{|s}
   pasta: >-
     pâtes {alimentaires|fraîches|cuites|sèches|aux oeufs|précuites|complètes}, nouille{|s}, spaghetti{|s}, macaroni{|s},
     coquillette{|s}, tagliatelle{|s}, penne, fusilli{|s}, torsades, farfalle{|s}, ravioli{|s}, raviole{|s}, lasagne{|s},
@@ -26,7 +26,7 @@ terms:
   bakery: >-
     biscuit{|s}, gaufrette{|s}, gaufre{|s}, génoise, sp{é|e}culo{o|}s, cookie{|s}, crêpe{|s}, brownie{|s}, cracker{|s},
     crumble, feuilletine, boudoir{|s}, madeleine{|s}, croissant{|s}, gâteau{|x}, petit beurre, pain d'épice{|s},
-    feuilletage, sablé{|s}, palet{|s} breton{|s}, langue{|s} de chat, pailleté feuilletine
+    feuilletage, sablé{|s}, palet{|s} breton{|s}, langue{|s} de chat, pailleté feuilletine, gavotte{|s}
   beer: bière{|s}
   flour: farine{|s}
   cereal: >-

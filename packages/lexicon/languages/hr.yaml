@@ -2,18 +2,18 @@ name: Croatian
 sourceSide: either
 terms:
   wheat: '*pšenic*, *pšenič*, durum'
-  spelt: pir{|a}, pirov*, spelt*
+  spelt: pir{|a}, pirov*, spelt*, pir{u|om}
   ancientWheat: kamut*, khorasan*
   barley: ječam*, ječm*
   rye: >-
-    raž, raži, ražen*, ražev*, ražju
+    raž, raži, ražen*, ražev*, ražju, ražom
   hybridGrain: pšenoraž*, tritikale
   gluten: gluten*
   oats: >-
     zob, zobi, zoben*, ovas, ovsen*, zoblju
   malt: >-
     slad{|a|om}, sladn{i|og|o}, sladov*, sladu
-  semolina: krupic*, griz{|a}
+  semolina: krupic*, griz{|a}, griz{u|om}
   wheatProduct: bulgur*, kus kus, kuskus*, seitan*, graham*
   brewersYeast: pivski kvasac
   bread: kruh{|a}, krušn{e|ih} mrvic*, prezl*, tijesto, peciv{o|a}, dvopek*

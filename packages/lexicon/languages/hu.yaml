@@ -11,14 +11,14 @@ terms:
   oats: >-
     zab{|ot|ból|bal}, zab{pehely|pelyh|liszt|korpa|rost|dara|ital|tej|kása}*, zab{os|ot|bal|ról}*
   malt: '*maláta*, malátá*'
-  semolina: '*dara, gríz'
+  semolina: '*dara, gríz, darával, gríz{zel|ből|t}'
   wheatProduct: bulgur*, kuszkusz*, szejtán*, graham*
   brewersYeast: sörélesztő*
   bread: kenyér*, zsemle*, prézli, panír*, kifli
   pasta: '*tészta, tarhonya, spagetti, galuska, nokedli'
   bakery: '*keksz*, *ostya, piskóta*, nápolyi, mézeskalács'
-  beer: sör
-  flour: '*liszt, *lisztek, *liszttel, *lisztet'
+  beer: sör, sörrel
+  flour: '*liszt, *lisztek, *liszttel, *lisztet, *lisztből'
   cereal: gabon{a|át|ák|ákat|afélék|aféléket}, korpa
   soySauce: szójaszósz*
   starch: '*keményítő, *keményítők'

@@ -3,7 +3,7 @@ sourceSide: after
 terms:
   wheat: '*frumento*, frumenti, grano, grani antichi, grani {duri|teneri}, granoduro, manitoba, senatore cappelli, saragolla, timilia'
   spelt: spelta
-  ancientWheat: farro, farri, kamut, khorasan, monococco, dicocco
+  ancientWheat: farro, farri, kamut, khorasan, monococco, dicocco, tumminia
   barley: orzo, orzi
   rye: segale, segala
   hybridGrain: triticale, tritordeum

@@ -9,7 +9,7 @@ terms:
   gluten: glitim*, gliuten*
   oats: aviž*
   malt: salykl*
-  semolina: manų
+  semolina: manų, manai
   wheatProduct: bulgur*, kuskus*, seitan*
   brewersYeast: alaus mielės
   bread: duon{a|os}, džiūvės*, tešl{a|os}, batonas

@@ -8,7 +8,7 @@ terms:
   gluten: glutēn*, lipekl*
   oats: auz{as|u|ām}
   malt: iesal*
-  semolina: mann{a|as}
+  semolina: mann{a|as}, mannu
   wheatProduct: bulgur*, kuskus*, seitan*
   brewersYeast: alus raugs
   bread: 'maize{|s}, rīvmaize, rupjmaize, baltmaize, sausiņ*, mīkla'

@@ -10,7 +10,7 @@ terms:
     rug, rug{mel|flak|kli|malt|surdeig|korn|brød}*, fullkornsrug*, rugen
   gluten: '*gluten*, glutenholdig{|e} korn{|slag}'
   oats: '*havre*'
-  malt: malt, malt{ekstrakt|sirup|mel|eddik}*, maltet
+  malt: malt, malt{ekstrakt|sirup|mel|eddik}*, maltet, vørter, vørterøl
   semolina: semule*
   wheatProduct: bulgur*, couscous*, seitan*, graham*
   brewersYeast: ølgjær
@@ -18,7 +18,7 @@ terms:
   pasta: '*nudler, makaroni, spag{h|}etti, {kokt|fersk} pasta'
   bakery: '*kjeks*, vaffel*, vafler'
   beer: øl
-  flour: mel, fullkornsmel
+  flour: mel, fullkornsmel, melet
   cereal: korn, surdeig, kli
   soySauce: soyasaus
   starch: '*stivelse'
@@ -28,7 +28,7 @@ terms:
 # "malt" is also "ground".
 lookalikes: >-
   *bokhvete*, johannesbrød*, *maltodekstrin, {pepper|mais|senneps}korn, frittgående, {sam|fin|grov}malt,
-  malt {kanel|ingefær|pepper|sort pepper|svart pepper|kaffe|kardemomme|nellik|muskat|koriander|spisskummen|chili|paprika|vanilje|mandel|gurkemeie}
+  malt {kanel|ingefær|pepper|sort pepper|svart pepper|kaffe|kardemomme|nellik|muskat|koriander|spisskummen|chili|paprika|vanilje|mandel|gurkemeie}, sorter
 staples: ris, *mais*, *bokhvete*, hirse*, quinoa*, tapioka*, linse*, kikert*
 sources: potet*, erte*, soya*, mand{el|ler}*, kokos*, johannesbrød*, guar*, linfrø*, sesam*, solsikke*, sennep*
 refined: dekstrose, *maltodekstrin, glukose, druesukker

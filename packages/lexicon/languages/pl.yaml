@@ -22,7 +22,7 @@ terms:
     bułeczk*, bagietk*, tost{|y|owy}
   pasta: makaron*, klusk*, kluseczk*, spaghetti, łazank*, zacierk*
   bakery: herbatnik*, ciastk*, ciastecz*, wafel*, wafl*, biszkopt*, krakers*, piernik{|i}, opłat{ek|ki}, precel*
-  beer: piw{o|a}
+  beer: piw{o|a}, piwem
   flour: >-
     mąk{a|i|ę|ą}, mączk{a|i}, mące
   cereal: >-

@@ -11,7 +11,7 @@ terms:
   oats: aveia{|s}
   malt: malte{|s}, maltad{o|a|os|as}
   semolina: sêmola{|s}, semolina
-  wheatProduct: bulgur, cuscuz, couscous, seitan
+  wheatProduct: bulgur, cuscuz, couscous, seitan, farinheira{|s}, alheira{|s}
   brewersYeast: '{levedura|levedo} de cerveja'
   bread: >-
     pão, pães, pão ralado, farinha de {rosca|pão}, panado{|s}, empanado{|s}, tosta{|s}, crouton{|s}, panko,

@@ -11,7 +11,7 @@ terms:
   gluten: '*gluten*, cereale {care conțin|cu conținut de|ce conțin} gluten'
   oats: ovăz{|ul|ului}
   malt: malț{|ul|ului}, malțificat*
-  semolina: griș
+  semolina: griș, griș{ul|ului}
   wheatProduct: bulgur, cușcuș, couscous, seitan, graham
   brewersYeast: drojdie {inactivă de bere|de bere inactivă}
   beerYeast: drojdie de bere

@@ -4,7 +4,7 @@ terms:
   wheat: '*pšenic*, *pšenič*'
   spelt: špald*
   ancientWheat: kamut*
-  barley: jačme*, jačm*, krúpy
+  barley: jačme*, jačm*, krúpy, krúp{ami|ach}
   rye: >-
     raž, raž{e|i|ou}, ražn{á|é|ý|ej|ého|ú}, žit{o|a}, žit{e|om|ný|ná|né}, ražn{om|ou|ých|ým}
   gluten: lepok, lepk{u|om}, glutén*
@@ -18,7 +18,7 @@ terms:
   bread: chlieb, chleba, strúhank*, žemľ*, rožok, pečivo, cesto
   pasta: cestovin*, rezanc*, špaget*, halušk*
   bakery: sušienk*, oblátk*, piškót*, perník*, keks*
-  beer: piv{o|a}
+  beer: piv{o|a}, pivom
   flour: >-
     múk{a|y|u|ou}, múke
   cereal: obilnin*, otrub*

@@ -10,7 +10,7 @@ terms:
   gluten: 'gluten*, глутен*'
   oats: 'ovas, ovs{a|om}, ovsen*, zob, zoben*, овас, овс{а|ом}, овсен*, зоб, зобен*'
   malt: 'slad{|a|om}, sladn{i|og|o}, слад{|а|ом}, сладн{и|ог|о}'
-  semolina: 'griz{|a}, krupic*, гриз{|а}, крупиц*'
+  semolina: 'griz{|a}, krupic*, гриз{|а}, крупиц*, griz{u|om}, гриз{у|ом}'
   wheatProduct: 'bulgur*, kuskus*, sejtan*, булгур*, кускус*, сејтан*'
   brewersYeast: 'pivski kvasac, пивски квасац'
   bread: >-

@@ -11,9 +11,9 @@ terms:
   hybridGrain: rågvete, triticale
   gluten: '*gluten*, spannmål som innehåller gluten'
   oats: '*havre*'
-  malt: malt, malt{extrakt|sirap|mjöl|vinäger|arom}*, *maltextrakt, mältat, mältad, {pilsner|karamell}malt
+  malt: malt, malt{extrakt|sirap|mjöl|vinäger|arom}*, *maltextrakt, mältat, mältad, {pilsner|karamell}malt, malten
   semolina: mannagryn*, semolina
-  wheatProduct: bulgur*, couscous*, seitan*, graham*
+  wheatProduct: bulgur*, couscous*, seitan*, graham*, kruskakli
   brewersYeast: öljäst, bryggerijäst
   bread: >-
     *bröd, brödsmul*, skorp{or|mjöl}, panering, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg, deg, pizzabotten,
@@ -23,7 +23,7 @@ terms:
     ravioli
   bakery: '*kex, kex*, *kakor, kaksmul*, kakbit*, rån, *våffl*, pepparkak*, sockerkaka, wafer'
   beer: '{lätt|stark|folk}öl, öl'
-  flour: '*mjöl'
+  flour: '*mjöl, mjölet'
   cereal: >-
     spannmål, kli, *surdeg, müsli, pasta
   soySauce: sojasås*
@@ -32,7 +32,7 @@ terms:
   dextrin: '*dextrin'
   yeastExtract: jästextrakt
   veryLowGluten: mycket låg glutenhalt
-lookalikes: '*bovete*, *maltodextrin*, maltitol, glutam*, *glutamat, *mjölk*, johannesbröd*, {ris|majs}kakor, glasnudlar, mjölbehandling*, veten*, samvete*, medvet*, {majs|peppar|senaps|ris}korn, frigående'
+lookalikes: '*bovete*, *maltodextrin*, maltitol, glutam*, *glutamat, *mjölk*, johannesbröd*, {ris|majs}kakor, glasnudlar, mjölbehandling*, veten*, samvete*, medvet*, {majs|peppar|senaps|ris}korn, frigående, malen, salten, halten'
 staples: ris, ris{gryn|puffar}*, *fullkornsris*, *majs*, *bovete*, hirs*, quinoa*, durra*, sorghum*, teff*, amarant*, tapioka*, kassava*, lins*, *kikärt*, konjak*
 sources: >-
   *potatis*, ärt*, bön, *bön{a|or}, *soja*, *mandel*, *kokos*, *nöt*, kastanj*, lupin*, johannesbröd*, fruktkärn*,

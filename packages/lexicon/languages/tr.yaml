@@ -10,13 +10,13 @@ terms:
   hybridGrain: tritikale
   gluten: gl{u|ü}ten*
   oats: yulaf*
-  malt: malt{|ı|lı}
+  malt: malt{|ı|lı}, malttan
   semolina: irmi{k|ği}*
   wheatProduct: bulgur*, kuskus*, firik, tarhana*, yarma, seitan
   brewersYeast: bira mayası
   bread: ekme{k|ği}*, galeta*, yufka*, hamur{|u}, lavaş, kadayıf*, simit
   pasta: makarna*, şehriye*, erişte*, mantı
-  bakery: bisküvi*, gofret*, kraker*, kek, kurabiye*
+  bakery: bisküvi*, gofret*, kraker*, kek, kurabiye*, unlu mamul*
   beer: bira{|sı}
   flour: un{|u|lar|ları}
   cereal: tahıl{|lar|ları}, kepe{k|ği}
