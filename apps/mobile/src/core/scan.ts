@@ -8,6 +8,8 @@ export type ScanDoubt =
   | ProductDoubt
   /** The user's own label is over two years old. */
   | 'oldLabel'
+  /** The text fills the length limit, so its end may have been dropped. */
+  | 'tooLong'
   /** The user said that the record for this shop code is of another product. */
   | 'otherProduct';
 
@@ -78,7 +80,7 @@ export interface LabelPhoto {
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 5_000;
-export const MAX_TEXT_LENGTH = 50_000;
+export { MAX_TEXT_LENGTH } from '@gluten/engine';
 export const MAX_PHOTOS_PER_SCAN = 8;
 export const HISTORY_LIMIT = 1_000;
 export const UNDO_MILLISECONDS = 5_000;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { HISTORY_LIMIT } from '@/core';
+import { HISTORY_LIMIT, MAX_TEXT_LENGTH } from '@/core';
 import { launchPhone } from './harness';
 
 const CLEAN = 'Ingredients: rice, sugar, salt.';
@@ -48,6 +48,12 @@ describe('verdicts in History', () => {
     await phone.launch();
     expect(await phone.scans()).toMatchObject([{ analysis: { verdict: 'unknown', reason: 'oldLabel' } }]);
   });
+});
+
+it('does not clear a text that was cut at the length limit', async () => {
+  const phone = await launchPhone();
+  const { analysis } = await phone.type(`${CLEAN.padEnd(MAX_TEXT_LENGTH)} Contains wheat.`);
+  expect(analysis).toMatchObject({ verdict: 'unknown', reason: 'tooLong' });
 });
 
 it('searches names, notes and ingredients, blind to case and accents', async () => {

@@ -1,7 +1,7 @@
 import type { Evidence } from '@gluten/engine';
 import { isOutdated, productEvidence } from '@gluten/products';
 
-import type { ScanDoubt } from '../scan';
+import { MAX_TEXT_LENGTH, type ScanDoubt } from '../scan';
 import { isReusedCode, type Label, type StoredScan } from './stored-scan';
 
 /** What the catalogue says, or why it says nothing. */
@@ -31,6 +31,7 @@ export function recordEvidence(scan: StoredScan, now: Date): Evidence<ScanDoubt>
 /** What the user's label says. It replaces the record's text, and never its warnings. */
 export function labelEvidence(scan: StoredScan, label: Label, now: Date): Evidence<ScanDoubt> {
   const doubts = label.confirmedComplete ? [] : [...label.doubts];
+  if (label.text.length >= MAX_TEXT_LENGTH) doubts.unshift('tooLong');
   if (isOutdated(label.readAt, now)) doubts.push('oldLabel');
   if (hasSharedCode(scan) && scan.code?.confirmed === 'nothing') doubts.push('unconfirmedShopCode');
   return {
