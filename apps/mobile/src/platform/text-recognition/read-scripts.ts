@@ -3,10 +3,12 @@ import type { PageReading } from '@gluten/ocr';
 export type Script = 'Latin' | 'Chinese' | 'Japanese' | 'Korean';
 
 const SCRIPT_OF_LANGUAGE: Record<string, Script> = { zh: 'Chinese', ja: 'Japanese', ko: 'Korean' };
-/** Japanese goes before Chinese because it reads both kinds of character. */
 const OTHER_SCRIPTS: Script[] = ['Japanese', 'Korean', 'Chinese'];
 const LATIN_WORD = /[a-zà-ž]{4,}/gi;
 const EASTERN_LETTER = /[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]/g;
+const KANA = /[\u3041-\u3096\u30a1-\u30fa]/g;
+/** Below this share of the letters, kana are more likely misread strokes. */
+const FEWEST_KANA = 0.1;
 /** An Asian pack has a few Latin words too: a brand, a slogan, an address. */
 const ENOUGH_LATIN_WORDS = 25;
 const ENOUGH_EASTERN_LETTERS = 8;
@@ -25,10 +27,13 @@ export async function readScripts(
     return best;
   }
 
+  let bestLetters = count(best, EASTERN_LETTER);
   for (const script of OTHER_SCRIPTS.filter((other) => other !== first)) {
     const page = await read(script);
     const letters = count(page, EASTERN_LETTER);
-    if (letters >= ENOUGH_EASTERN_LETTERS && letters > count(best, EASTERN_LETTER)) best = page;
+    // The Japanese reader finds as many letters on a Chinese pack, but lacks many of the simplified ones.
+    const credit = script === 'Japanese' && count(page, KANA) < FEWEST_KANA * letters ? letters / 2 : letters;
+    if (letters >= ENOUGH_EASTERN_LETTERS && credit > bestLetters) [best, bestLetters] = [page, credit];
   }
   return best;
 }
