@@ -2,7 +2,7 @@ import type { Span } from '@gluten/engine';
 import { mean, median } from '../statistics';
 import { PHOTO_DOUBTS, type PhotoDoubt } from '../types';
 import type { Paragraph } from './paragraphs';
-import { endsSentence, textOf, type Row, type RowEnd } from './row';
+import { endsSentence, rowAt, textOf, type Row, type RowEnd } from './row';
 import type { Section } from './sections';
 
 /** A translation has at least this share of the food words of the longest list. Less is only a part. */
@@ -103,12 +103,14 @@ function goesOutOfSight(endings: Ending[], { unknownShare }: Paragraph): boolean
 function hasHiddenPart(list: Paragraph): boolean {
   const { starts, ends } = endingsOf(list);
   const heading = list.headings[0];
-  const rowAt = (offset: number): number => list.text.slice(0, offset).split('\n').length - 1;
   // A row may end on a comma well before the margin only where most rows do, as in a list of one item a line.
   const runsOn = list.rows.filter(({ isFull }) => isFull).length > list.rows.length / 2;
   const mayEndEarly = runsOn ? /[.:;。]$/ : /[.,:;。]$/;
-  const afterHeading = heading ? rowAt(heading.start) + 1 : 0;
-  const firstFood = rowAt(list.profile.foodWords.find(({ start }) => start >= (heading?.end ?? 0))?.start ?? 0);
+  const afterHeading = heading ? rowAt(list.text, heading.start) + 1 : 0;
+  const firstFood = rowAt(
+    list.text,
+    list.profile.foodWords.find(({ start }) => start >= (heading?.end ?? 0))?.start ?? 0,
+  );
   return (
     hasHole(list) ||
     starts.slice(afterHeading).some(({ isHidden }) => isHidden) ||

@@ -92,22 +92,19 @@ function hasMarginPast(overhang: number[], least: number, tolerance: number): bo
   return past.some((value, index) => past.slice(index + 1).some((other) => Math.abs(value - other) < tolerance));
 }
 
+/** A centred row is short at both ends, and shows nothing by that. */
+function offCentreOverhangs(track: Track, neighbours: Track[], side: 'before' | 'after'): number[] {
+  return overhangs(track, neighbours)
+    .filter(({ before, after }) => Math.abs(before - after) > INDENT)
+    .map((overhang) => overhang[side]);
+}
+
 function startsLate(track: Track, neighbours: Track[]): boolean {
-  const offCentre = overhangs(track, neighbours).filter(({ before, after }) => Math.abs(before - after) > INDENT);
-  return hasMarginPast(
-    offCentre.map(({ before }) => before),
-    INDENT,
-    0.6,
-  );
+  return hasMarginPast(offCentreOverhangs(track, neighbours, 'before'), INDENT, 0.6);
 }
 
 function stopsEarly(track: Track, neighbours: Track[]): boolean {
-  const offCentre = overhangs(track, neighbours).filter(({ before, after }) => Math.abs(before - after) > INDENT);
-  return hasMarginPast(
-    offCentre.map(({ after }) => after),
-    NOTCH,
-    3,
-  );
+  return hasMarginPast(offCentreOverhangs(track, neighbours, 'after'), NOTCH, 3);
 }
 
 /** Letters narrow where a label curves away. `words` run from the end in question. */

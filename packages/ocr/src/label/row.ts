@@ -47,6 +47,11 @@ export function textOfRows(rows: readonly Row[]): string {
   return rows.map(textOf).join('\n');
 }
 
+/** The index of the row that holds a place in `textOfRows`. */
+export function rowAt(text: string, offset: number): number {
+  return text.slice(0, offset).split('\n').length - 1;
+}
+
 export function endsSentence(text: string): boolean {
   return /[.。!][\s)\]*"']*$/.test(text);
 }

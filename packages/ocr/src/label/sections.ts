@@ -1,6 +1,6 @@
 import type { Engine } from '@gluten/engine';
 import { describeRows, type Paragraph } from './paragraphs';
-import type { Row } from './row';
+import { rowAt, type Row } from './row';
 import type { SortedParagraph } from './select-list';
 
 /** One list with the statements that follow it: on a multilingual pack, one language. */
@@ -40,12 +40,11 @@ function addList(engine: Engine, sections: Section[], paragraph: SortedParagraph
 
 /** Lists in several languages often run on, so a row with a heading in its middle belongs to both sides. */
 function splitAtHeadings({ rows, text, headings }: Paragraph): Row[][] {
-  const rowAt = (offset: number): number => text.slice(0, offset).split('\n').length - 1;
-  const starts = [...new Set(headings.map(({ start }) => rowAt(start)))].filter((row) => row > 0);
+  const starts = [...new Set(headings.map(({ start }) => rowAt(text, start)))].filter((row) => row > 0);
   return [0, ...starts].map((first, index) => {
     const next = starts[index];
     if (next === undefined) return rows.slice(first);
-    const heading = headings.find(({ start }) => rowAt(start) === next)?.start ?? 0;
+    const heading = headings.find(({ start }) => rowAt(text, start) === next)?.start ?? 0;
     const column = heading - text.lastIndexOf('\n', heading) - 1;
     const shared = rows[next];
     if (!shared || column <= 4) return rows.slice(first, next);
