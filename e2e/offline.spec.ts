@@ -82,7 +82,7 @@ test.describe('on a static host', () => {
     let dropConnection!: (reason: Error) => void;
     const stalled = new Promise<void>((_, reject) => (dropConnection = reject));
     holdRequest = async (path) => {
-      if (!path.endsWith('.onnx')) return;
+      if (!path.endsWith('.tflite')) return;
       modelRequests.push(basename(path));
       if (modelRequests.length === 2) await stalled;
     };
@@ -101,13 +101,13 @@ test.describe('on a static host', () => {
       .poll(() => page.evaluate(async () => (await navigator.serviceWorker.getRegistration())?.installing?.state))
       .toBeUndefined();
 
-    holdRequest = async (path) => void (path.endsWith('.onnx') && modelRequests.push(basename(path)));
+    holdRequest = async (path) => void (path.endsWith('.tflite') && modelRequests.push(basename(path)));
     await page.context().setOffline(false);
     await expect(app.text(/^Ready for offline use/)).toBeVisible();
     expect(modelRequests.filter((name) => name === modelRequests[0])).toHaveLength(1);
   });
 
-  test('photos are read without threads, and the policy holds without headers', async ({ app, page, faults }) => {
+  test('photos are read, and the policy holds, without any headers', async ({ app, page, faults }) => {
     await app.onboard();
     expect(await page.evaluate(() => crossOriginIsolated)).toBe(false);
     await app.photographLabel(drawLabel(BARLEY_LABEL));

@@ -25,7 +25,7 @@ async function checkServe(command: string): Promise<void> {
     // The service worker lists every file that the app needs.
     const serviceWorker = await (await fetch(`${server.url}/sw.js`)).text();
     const paths = [...serviceWorker.matchAll(/url:"(\/[^"]+)"/g)].map(([, path = '']) => path);
-    assert.ok(paths.includes('/index.html') && paths.some((path) => path.endsWith('.onnx')));
+    assert.ok(paths.includes('/index.html') && paths.some((path) => path.endsWith('.tflite')));
     for (const path of paths) {
       assert.equal((await fetch(server.url + path, { method: 'HEAD' })).status, 200, `${path} is not served`);
     }

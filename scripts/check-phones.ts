@@ -13,7 +13,7 @@ import { DIST, MOBILE_APP } from './paths';
 const PROJECT_FILES = ['package.json', 'app.config.ts', 'permission-texts.json', 'assets', 'plugins'];
 const ANDROID_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET', 'VIBRATE'];
 const NATIVE_PACKAGES = ['@react-native-ml-kit/text-recognition', 'expo-camera', 'expo-sqlite'];
-const WEB_ONLY_NAMES = ['zxing_reader', 'wa-sqlite', '.onnx', 'ort-wasm'];
+const WEB_ONLY_NAMES = ['zxing_reader', 'wa-sqlite', '.tflite', 'litert_wasm'];
 /** Larger than any picture or font of the app, and smaller than the text reader's models and runtime. */
 const LARGEST_ASSET_BYTES = 2_000_000;
 

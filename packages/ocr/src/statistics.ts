@@ -9,7 +9,7 @@ export function mean(values: readonly number[]): number {
 
 /** The value that `share` of the others lie below. Zero for no values. */
 export function quantile(values: readonly number[], share: number): number {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = Float64Array.from(values).sort();
   return sorted[Math.min(sorted.length - 1, Math.floor(sorted.length * share))] ?? 0;
 }
 

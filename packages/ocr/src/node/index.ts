@@ -1,19 +1,15 @@
 import { readFile, stat } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
 import sharp from 'sharp';
 import { PhotoError, refuseAs } from '../photo-error';
 import { checkPhotoFile, checkPhotoLength } from '../photo-file';
-import { loadModels, type Models } from '../pipeline/models';
 import { workingSize } from '../pipeline/raster';
 import { readPhoto, type DecodedPhoto } from '../pipeline/read-photo';
 import type { PageReading } from '../types';
+import { startModelWorkers, type ModelWorkers } from './start-model-workers';
 
 export interface PhotoReaderOptions {
   /** A folder written by `buildModels`. */
   modelFolder: string;
-  /** By default, one for each core. */
-  threads?: number;
 }
 
 export interface PhotoReader {
@@ -23,18 +19,18 @@ export interface PhotoReader {
 }
 
 /** The models load with the first good photo. */
-export function createPhotoReader({ modelFolder, threads = availableParallelism() }: PhotoReaderOptions): PhotoReader {
-  let models: Promise<Models> | undefined;
+export function createPhotoReader({ modelFolder }: PhotoReaderOptions): PhotoReader {
+  let workers: ModelWorkers | undefined;
   return {
     async read(path) {
       const photo = await decodePhoto(path);
-      models ??= loadModels((name) => readFile(join(modelFolder, name)), threads);
-      return readPhoto(photo, await models);
+      workers ??= startModelWorkers(modelFolder);
+      return readPhoto(photo, await workers.models);
     },
     async close() {
-      const loaded = await models?.catch(() => undefined);
-      models = undefined;
-      await loaded?.release();
+      const started = workers;
+      workers = undefined;
+      await started?.stop();
     },
   };
 }

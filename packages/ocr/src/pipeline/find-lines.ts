@@ -2,8 +2,10 @@ import { angleBetween, boundsOf, cornersOf, depthIn, rotate } from '../geometry'
 import { maxBy, quantile, sum } from '../statistics';
 import { Track } from '../track';
 import type { Box, Point } from '../types';
+import { detectInBands, VIEW_STEP } from './detect-in-bands';
 import type { Models } from './models';
-import type { Column, Raster } from './raster';
+import type { Raster } from './raster';
+import type { Column } from './resample';
 import { traceLines, type TracedLine } from './trace-lines';
 
 const OVERVIEW_PIXELS = 450_000;
@@ -15,7 +17,6 @@ const GOOD_TYPE_HEIGHT = 18;
 const MAX_SLANT = 0.2;
 /** The detector misses print that touches the edge of its view. */
 const VIEW_MARGIN = 8;
-const VIEW_STEP = 32;
 
 /** A part of the photo, turned so that `angle` is level. The box is in the turned coordinates. */
 interface View {
@@ -84,8 +85,11 @@ async function detect(raster: Raster, { box, angle, scale }: View, models: Model
     rotate([box.x + (x - VIEW_MARGIN) / scale, box.y + (y - VIEW_MARGIN) / scale], angle);
 
   const down = rotate([0, 1 / scale], angle);
-  const columns = Array.from({ length: size.width }, (_, x): Column => ({ top: toPhoto([x + 0.5, 0]), down }));
-  const map = await models.detect(raster.sample(columns, size.height, raster.colourAt(rimOf(raster))));
+  const outside = raster.colourAt(rimOf(raster));
+  const map = await detectInBands(models, size, (top, rows) => {
+    const columns = Array.from({ length: size.width }, (_, x): Column => ({ top: toPhoto([x + 0.5, top]), down }));
+    return raster.sample(columns, rows, outside);
+  });
   return traceLines(map, size).map(({ track, tangled }) => ({
     track: new Track(track.points.map(toPhoto), track.height / scale),
     tangled,

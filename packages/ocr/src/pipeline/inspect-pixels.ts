@@ -59,16 +59,21 @@ export function findGlare(raster: Raster, tracks: readonly Track[]): Box[] {
   const typeHeight = median(tracks.map(({ height }) => height));
   const cell = Math.max(typeHeight / 3, raster.width / MAX_GRID_SIDE, raster.height / MAX_GRID_SIDE);
   const grid = { width: Math.ceil(raster.width / cell), height: Math.ceil(raster.height / cell) };
-  const darkestIn = (x: number, y: number): number =>
-    Math.min(...cornersOf({ x: x + 0.25, y: y + 0.25, width: 0.5, height: 0.5 }).map(brightnessAt));
-  const brightnessAt = ([x, y]: Point): number => raster.brightness([x * cell, y * cell]);
-  const shades = Float32Array.from({ length: grid.width * grid.height }, (_, at) =>
-    darkestIn(at % grid.width, Math.floor(at / grid.width)),
-  );
+  const brightnessAt = (x: number, y: number): number => raster.brightness([x * cell, y * cell]);
+  const shades = new Float32Array(grid.width * grid.height).map((_, at) => {
+    const x = (at % grid.width) + 0.25;
+    const y = Math.floor(at / grid.width) + 0.25;
+    return Math.min(
+      brightnessAt(x, y),
+      brightnessAt(x + 0.5, y),
+      brightnessAt(x, y + 0.5),
+      brightnessAt(x + 0.5, y + 0.5),
+    );
+  });
 
   const fades = (patch: Box): boolean => {
     const ring = new Track([...cornersOf(grown(patch, 1.5)), [patch.x - 1.5, patch.y - 1.5]], 0);
-    const around = Array.from({ length: 40 }, (_, index) => brightnessAt(ring.at((ring.length * index) / 40)));
+    const around = Array.from({ length: 40 }, (_, index) => brightnessAt(...ring.at((ring.length * index) / 40)));
     return quantile(around, 0.7) > paper + 0.25 * (255 - paper) && median(around) < WASHED_OUT;
   };
   return findRegions(shades, grid, WASHED_OUT)

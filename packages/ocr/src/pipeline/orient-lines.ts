@@ -10,14 +10,16 @@ const CLEAR_LEAD = 0.35;
 
 type Read = (track: Track) => Promise<LineReading>;
 
+export interface OrientedLines {
+  tracks: Track[];
+  /** The samples that were read, each the right way up. */
+  samples: LineReading[];
+}
+
 /** The detector cannot tell which way a line runs. Each set of parallel lines is settled by reading samples both ways. */
-export async function orientLines(tracks: readonly Track[], read: Read): Promise<Track[]> {
-  const oriented: Track[] = [];
-  for (const group of groupParallel(tracks)) {
-    const upsideDown = await isUpsideDown(group, read);
-    oriented.push(...group.map((track) => (upsideDown ? track.reversed() : track)));
-  }
-  return oriented;
+export async function orientLines(tracks: readonly Track[], read: Read): Promise<OrientedLines> {
+  const groups = await Promise.all(groupParallel(tracks).map((group) => orientGroup(group, read)));
+  return { tracks: groups.flatMap((group) => group.tracks), samples: groups.flatMap((group) => group.samples) };
 }
 
 /** Each group runs one way, with its longest lines first. */
@@ -31,15 +33,21 @@ function groupParallel(tracks: readonly Track[]): Track[][] {
   return groups.map(({ members }) => members);
 }
 
-async function isUpsideDown(group: Track[], read: Read): Promise<boolean> {
+async function orientGroup(group: Track[], read: Read): Promise<OrientedLines> {
+  const upright: LineReading[] = [];
+  const turned: LineReading[] = [];
   let lead = 0;
   for (const track of group.slice(0, SAMPLE_LINES)) {
     const half = Math.min(track.length, SAMPLE_LENGTH * track.height) / 2;
     const sample = track.slice(track.length / 2 - half, track.length / 2 + half);
-    const forwards = await read(sample);
-    if (lead >= 0 && forwards.confidence > SURELY_UPRIGHT && forwards.line.text.length >= 10) return false;
-    lead += forwards.confidence - (await read(sample.reversed())).confidence;
+    const [forwards, backwards] = await Promise.all([read(sample), read(sample.reversed())]);
+    upright.push(forwards);
+    turned.push(backwards);
+    if (lead >= 0 && forwards.confidence > SURELY_UPRIGHT && forwards.line.text.length >= 10) break;
+    lead += forwards.confidence - backwards.confidence;
     if (Math.abs(lead) > CLEAR_LEAD) break;
   }
-  return lead < 0;
+  return lead < 0
+    ? { tracks: group.map((track) => track.reversed()), samples: turned }
+    : { tracks: group, samples: upright };
 }

@@ -1,24 +1,9 @@
 import { clamp } from '../statistics';
 import type { Point, Size } from '../types';
+import { halve, sampleBilinear, type Column, type Pixels, type Samples } from './resample';
 
 /** Small print in a 12-megapixel frame is still over 20 pixels high at this size. */
 const MAX_WORKING_PIXELS = 6_000_000;
-
-/** Opaque RGBA, row by row. */
-export interface Pixels extends Size {
-  data: Uint8Array | Uint8ClampedArray;
-}
-
-/** Blue, green and red planes from 0 to 255, which is the order that the models were trained on. */
-export interface Planes extends Size {
-  data: Float32Array;
-}
-
-/** A column of samples: where its top lies in the photo, and the step from one sample to the next. */
-export interface Column {
-  top: Point;
-  down: Point;
-}
 
 /** The size to decode a photo at. */
 export function workingSize({ width, height }: Size): Size {
@@ -47,7 +32,7 @@ export class Raster implements Size {
   }
 
   /** Bilinear samples. Those outside the photo take `outside`, an RGB colour. */
-  sample(columns: readonly Column[], height: number, outside: readonly number[]): Planes {
+  sample(columns: readonly Column[], height: number, outside: readonly number[]): Samples {
     const spacing = Math.hypot(...(columns[0]?.down ?? [0, 0]));
     if (spacing >= 1.8 && Math.min(this.width, this.height) >= 4) {
       this.half ??= new Raster(halve(this.pixels));
@@ -68,64 +53,4 @@ export class Raster implements Size {
     const at = 4 * (Math.floor(y) * this.width + Math.floor(x));
     return [...this.pixels.data.subarray(at, at + 3)];
   }
-}
-
-function sampleBilinear(
-  source: Pixels,
-  columns: readonly Column[],
-  height: number,
-  outside: readonly number[],
-): Planes {
-  const width = columns.length;
-  const area = width * height;
-  const data = new Float32Array(3 * area);
-  const pixels = source.data;
-
-  columns.forEach(({ top: [topX, topY], down: [downX, downY] }, column) => {
-    for (let row = 0; row < height; row++) {
-      const x = topX + downX * (row + 0.5);
-      const y = topY + downY * (row + 0.5);
-      const target = row * width + column;
-      if (x < 0 || y < 0 || x > source.width || y > source.height) {
-        for (let channel = 0; channel < 3; channel++) data[(2 - channel) * area + target] = outside[channel] ?? 0;
-        continue;
-      }
-      const left = Math.max(0, Math.floor(x - 0.5));
-      const upper = Math.max(0, Math.floor(y - 0.5));
-      const shareRight = Math.max(0, x - 0.5 - left);
-      const shareBelow = Math.max(0, y - 0.5 - upper);
-      const toRight = left + 1 < source.width ? 4 : 0;
-      const toBelow = upper + 1 < source.height ? 4 * source.width : 0;
-      for (let channel = 0; channel < 3; channel++) {
-        const at = 4 * (upper * source.width + left) + channel;
-        const above = mix(pixels[at] ?? 0, pixels[at + toRight] ?? 0, shareRight);
-        const below = mix(pixels[at + toBelow] ?? 0, pixels[at + toBelow + toRight] ?? 0, shareRight);
-        data[(2 - channel) * area + target] = mix(above, below, shareBelow);
-      }
-    }
-  });
-  return { width, height, data };
-}
-
-function mix(a: number, b: number, share: number): number {
-  return a + (b - a) * share;
-}
-
-function halve(source: Pixels): Pixels {
-  const width = source.width >> 1;
-  const height = source.height >> 1;
-  const data = new Uint8Array(4 * width * height);
-  const pixels = source.data;
-  const stride = 4 * source.width;
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      for (let channel = 0; channel < 3; channel++) {
-        const at = 2 * y * stride + 8 * x + channel;
-        const above = (pixels[at] ?? 0) + (pixels[at + 4] ?? 0);
-        const below = (pixels[at + stride] ?? 0) + (pixels[at + stride + 4] ?? 0);
-        data[4 * (y * width + x) + channel] = (above + below + 2) >> 2;
-      }
-    }
-  }
-  return { width, height, data };
 }

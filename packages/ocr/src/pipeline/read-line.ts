@@ -1,10 +1,11 @@
 import { clamp, mean, median } from '../statistics';
 import type { Track } from '../track';
 import type { Line, Point, Word } from '../types';
-import { decodeStrip, type Letter } from './decode-strip';
+import type { Letter } from './decode-strip';
 import { toInkOnPaper } from './ink';
 import type { Models } from './models';
-import type { Column, Raster } from './raster';
+import type { Raster } from './raster';
+import type { Column } from './resample';
 
 /** Blank paper round the type in a strip, in heights of type. */
 const STRIP_COVER = 1.2;
@@ -18,40 +19,43 @@ export interface Sampling {
   pixelsPerLetter: number;
 }
 
+/** A part of a track, as distances along it. */
+export interface Stretch {
+  from: number;
+  to: number;
+}
+
 export interface LineReading {
   track: Track;
   line: Line;
+  /** The letters of each word. Their places are distances along the track. */
+  words: Letter[][];
   confidence: number;
   /** The distance from one letter to the next, in heights of type. */
   letterPitch: number | null;
 }
 
-export async function readLine(
-  raster: Raster,
-  models: Models,
-  track: Track,
-  { stripHeight, pixelsPerLetter }: Sampling,
-  letterPitch: number,
-): Promise<LineReading> {
-  const margin = END_MARGIN * track.height;
-  const span = track.length + 2 * margin;
-  const wanted = (span / (letterPitch * track.height)) * pixelsPerLetter;
-  const width = clamp(Math.ceil(wanted / 8) * 8, MIN_STRIP_WIDTH, MAX_STRIP_WIDTH);
-  const toAlong = (share: number): number => share * span - margin;
+export type ReadLetters = (track: Track, sampling: Sampling, letterPitch: number, part?: Stretch) => Promise<Letter[]>;
 
-  const reach = (STRIP_COVER * track.height) / 2;
-  const columns = Array.from({ length: width }, (_, x): Column => {
-    const top = track.at(toAlong((x + 0.5) / width), -reach);
-    const bottom = track.at(toAlong((x + 0.5) / width), reach);
-    return { top, down: [(bottom[0] - top[0]) / stripHeight, (bottom[1] - top[1]) / stripHeight] };
-  });
-  const strip = raster.sample(columns, stripHeight, raster.colourAt(paperBeside(track)));
-  toInkOnPaper(strip);
-  const letters = decodeStrip(await models.recognise(strip), models.alphabet);
-  return toLineReading(
-    track,
-    letters.map((letter) => ({ ...letter, place: toAlong(letter.place) })),
-  );
+export function letterReader(raster: Raster, models: Models): ReadLetters {
+  return async (track, { stripHeight, pixelsPerLetter }, letterPitch, part = { from: 0, to: track.length }) => {
+    const margin = END_MARGIN * track.height;
+    const start = Math.max(0, part.from) - margin;
+    const span = Math.min(track.length, part.to) + margin - start;
+    const wanted = (span / (letterPitch * track.height)) * pixelsPerLetter;
+    const width = clamp(Math.ceil(wanted / 8) * 8, MIN_STRIP_WIDTH, MAX_STRIP_WIDTH);
+    const toAlong = (share: number): number => start + share * span;
+
+    const reach = (STRIP_COVER * track.height) / 2;
+    const columns = Array.from({ length: width }, (_, x): Column => {
+      const top = track.at(toAlong((x + 0.5) / width), -reach);
+      const bottom = track.at(toAlong((x + 0.5) / width), reach);
+      return { top, down: [(bottom[0] - top[0]) / stripHeight, (bottom[1] - top[1]) / stripHeight] };
+    });
+    const strip = raster.sample(columns, stripHeight, raster.colourAt(paperBeside(track)));
+    const letters = await models.recognise(toInkOnPaper(strip));
+    return letters.map((letter) => ({ ...letter, place: toAlong(letter.place) }));
+  };
 }
 
 /** Points just above and below the type, where there is mostly paper. */
@@ -61,15 +65,16 @@ export function paperBeside(track: Track): Point[] {
   );
 }
 
-/** Each letter's place is now its distance along the track. */
-function toLineReading(track: Track, letters: Letter[]): LineReading {
+export function toLineReading(track: Track, letters: Letter[]): LineReading {
   const pitches = letters.slice(1).map((letter, index) => letter.place - (letters[index]?.place ?? 0));
-  const pitch = pitches.length >= 5 ? mean(pitches.filter((gap) => gap <= 3 * median(pitches))) : null;
+  const widest = 3 * median(pitches);
+  const pitch = pitches.length >= 5 ? mean(pitches.filter((gap) => gap <= widest)) : null;
   const halfLetter = (pitch ?? track.height / 2) / 2;
 
   let text = '';
   const words: Word[] = [];
-  for (const word of splitIntoWords(letters, 4 * 2 * halfLetter)) {
+  const spellings = splitIntoWords(letters, 4 * 2 * halfLetter);
+  for (const word of spellings) {
     const start = text === '' ? 0 : text.length + 1;
     text += (text === '' ? '' : ' ') + word.map((letter) => letter.text).join('');
     const places = word.map(({ place }) => place);
@@ -85,6 +90,7 @@ function toLineReading(track: Track, letters: Letter[]): LineReading {
   return {
     track,
     line: { text, quad: track.quad(), confidence, words },
+    words: spellings,
     confidence,
     letterPitch: pitch === null ? null : pitch / track.height,
   };

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { mapQuad, turnsToUpright } from '../geometry';
 import { groupIntoBlocks } from '../layout/blocks';
 import { clamp, mean, median, sum } from '../statistics';
@@ -7,24 +8,15 @@ import { findLines } from './find-lines';
 import { findEdgeInk, findGlare } from './inspect-pixels';
 import type { Models } from './models';
 import { orientLines } from './orient-lines';
-import { Raster, type Pixels } from './raster';
-import { readLine, type LineReading, type Sampling } from './read-line';
+import { Raster } from './raster';
+import { letterReader, type LineReading } from './read-line';
+import { heightsAlong, readQuickly, readWithCare } from './read-with-care';
+import type { Pixels } from './resample';
 import { findUnreadPrint } from './unread-print';
 
-const QUICK: Sampling = { stripHeight: 32, pixelsPerLetter: 16 };
-const CAREFUL: Sampling = { stripHeight: 48, pixelsPerLetter: 22 };
-/** Capitals and serifs that stand close together are read only when pulled this far apart. */
-const STRETCHED: Sampling = { stripHeight: 48, pixelsPerLetter: 34 };
 const USUAL_LETTER_PITCH = 0.42;
-/** A word with a letter less certain than this has its line read again. */
-const SURE_LETTER = 0.6;
-/** Below this mean confidence, letters have usually been dropped. */
-const SURE_LINE = 0.92;
-const FAIR_LINE = 0.88;
-const HOPELESS_LINE = 0.45;
-/** In heights of type. */
-const SHORTEST_LIST_LINE = 5;
-const ILLEGIBLE = 0.6;
+/** Enough to keep every worker busy, and few enough that the list is finished first. */
+const LINES_AT_ONCE = 6;
 /** Far above the densest pack. Lines past it are reported as unread. */
 const MAX_LINES = 400;
 const FINDING_SHARE = 0.25;
@@ -40,22 +32,26 @@ export type ProgressListener = (progress: ReadingProgress) => void | Promise<voi
 export async function readPhoto(photo: DecodedPhoto, models: Models, report?: ProgressListener): Promise<PageReading> {
   const raster = new Raster(photo.pixels);
   await report?.({ stage: 'findingText', fraction: 0.05, partial: null });
-  const found = await findLines(raster, models);
-  const tracks = listsFirst(
-    await orientLines(found, (track) => readLine(raster, models, track, QUICK, USUAL_LETTER_PITCH)),
+  const read = letterReader(raster, models);
+  const oriented = await orientLines(await findLines(raster, models), (track) =>
+    readQuickly(read, track, USUAL_LETTER_PITCH),
   );
+  const tracks = listsFirst(oriented.tracks);
 
-  const readings: LineReading[] = [];
-  const lines: Line[] = [];
-  const totalWork = sum(tracks.map(workOf));
-  for (const track of tracks.slice(0, MAX_LINES)) {
-    const reading = await readWithCare(raster, models, track, expectedPitch(readings));
-    readings.push(reading);
-    lines.push(reading.line);
-    const done = sum(readings.map((each) => workOf(each.track))) / totalWork;
-    const fraction = Math.min(1, FINDING_SHARE + (1 - FINDING_SHARE) * done);
-    await report?.({ stage: 'readingText', fraction, partial: toPage(photo, { lines, glare: [] }) });
+  const linesSoFar: Line[] = [];
+  const totalWork = sum(tracks.map(heightsAlong));
+  let fraction = FINDING_SHARE;
+  const limit = pLimit(LINES_AT_ONCE);
+  async function readAndReport(track: Track): Promise<LineReading> {
+    const reading = await readWithCare(read, track, expectedPitch(track, oriented.samples));
+    linesSoFar.push(reading.line);
+    fraction = Math.min(1, fraction + ((1 - FINDING_SHARE) * heightsAlong(track)) / totalWork);
+    await report?.({ stage: 'readingText', fraction, partial: toPage(photo, { lines: linesSoFar, glare: [] }) });
+    return reading;
   }
+  const readings = await limit.map(tracks.slice(0, MAX_LINES), readAndReport).finally(limit.clearQueue);
+
+  const lines = readings.map(({ line }) => line);
   const unread =
     tracks.length > MAX_LINES ? tracks.slice(MAX_LINES) : findUnreadPrint(raster, readings.map(partThatWasRead));
   lines.push(...unread.map((track) => ({ text: '', quad: track.quad(), confidence: 0, words: [] })));
@@ -69,54 +65,22 @@ function partThatWasRead({ track, line }: LineReading): Track {
   return first && last ? track.slice(track.locate(first.quad[0]).along, track.locate(last.quad[1]).along) : track;
 }
 
-function workOf(track: Track): number {
-  return track.length / track.height;
-}
-
 /** Ingredient lists are the wordiest blocks, so a gluten word comes early. */
 function listsFirst(tracks: Track[]): Track[] {
   const blocks = groupIntoBlocks(tracks.map((track) => ({ track }))).map((rows) =>
     rows.flat().map(({ track }) => track),
   );
-  const wordiness = (block: Track[]): number => mean(block.map(workOf)) * Math.min(block.length, 4);
+  const wordiness = (block: Track[]): number => mean(block.map(heightsAlong)) * Math.min(block.length, 4);
   return blocks.sort((a, b) => wordiness(b) - wordiness(a)).flat();
 }
 
-/** Neighbouring lines share a typeface, and condensed type must be stretched further. */
-function expectedPitch(readings: LineReading[]): number {
-  const recent = readings.slice(-3).flatMap(({ letterPitch, confidence }) => (confidence > 0.8 && letterPitch) || []);
-  return recent.length === 0 ? USUAL_LETTER_PITCH : clamp(median(recent), 0.22, 0.6);
-}
-
-async function readWithCare(raster: Raster, models: Models, track: Track, pitch: number): Promise<LineReading> {
-  let best = await readLine(raster, models, track, QUICK, pitch);
-  if (best.confidence < ILLEGIBLE && workOf(track) > 3) {
-    // Wrappers print some panels upside down.
-    const turned = await readLine(raster, models, track.reversed(), QUICK, pitch);
-    if (turned.confidence > 0.85 && turned.line.text.length > 4) best = turned;
-  }
-
-  const ownPitch = clamp(best.letterPitch ?? pitch, 0.2, 0.6);
-  const wasCramped = ownPitch < 0.8 * pitch;
-  if (!wasCramped && isSure(best)) return best;
-  // Figures in a table and scraps of a logo are not worth a second reading.
-  if (best.line.text.replace(/\P{L}/gu, '').length < 3 && workOf(track) < SHORTEST_LIST_LINE) return best;
-
-  for (const sampling of [CAREFUL, STRETCHED]) {
-    const again = await readLine(raster, models, best.track, sampling, Math.min(ownPitch, 1.2 * pitch));
-    if (sureLetters(again) >= sureLetters(best)) best = again;
-    if (best.confidence >= FAIR_LINE || best.confidence < HOPELESS_LINE || workOf(track) < SHORTEST_LIST_LINE) break;
-  }
-  return best;
-}
-
-function isSure({ line, confidence }: LineReading): boolean {
-  return confidence >= SURE_LINE && line.words.every((word) => (word.confidence ?? 1) >= SURE_LETTER);
-}
-
-/** Mean confidence alone would favour a reading that skips the hard letters. */
-function sureLetters({ line, confidence }: LineReading): number {
-  return line.text.replaceAll(' ', '').length * (confidence - 0.6);
+/** Lines of one size mostly share a typeface, and condensed type must be stretched further. */
+function expectedPitch({ height }: Track, samples: LineReading[]): number {
+  const alike = samples.filter(
+    ({ track, confidence }) => confidence > 0.8 && Math.abs(track.height / height - 1) < 0.3,
+  );
+  const pitches = alike.flatMap(({ letterPitch }) => letterPitch ?? []);
+  return pitches.length === 0 ? USUAL_LETTER_PITCH : clamp(median(pitches), 0.22, 0.6);
 }
 
 /** Scales to the photo's own size, and rounds so that the stored form is small. */

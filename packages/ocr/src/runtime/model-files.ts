@@ -1,5 +1,8 @@
 export const MODEL_FILES = {
-  detector: 'detector.onnx',
-  recogniser: 'recogniser.onnx',
+  detector: 'detector.tflite',
+  recogniser: 'recogniser.tflite',
   alphabet: 'alphabet.txt',
 } as const;
+
+/** The worker that runs the models, which lies beside them. */
+export const MODEL_WORKER_FILE = 'model-worker.js';

@@ -1,29 +1,26 @@
 import { expose, releaseProxy, type Remote } from 'comlink';
-import { env } from 'onnxruntime-web';
 import { PhotoError, refuseAs } from '../photo-error';
-import { loadModels, type Models } from '../pipeline/models';
+import type { Models } from '../pipeline/models';
 import { readPhoto } from '../pipeline/read-photo';
+import { MODEL_WORKER_FILE } from '../runtime/model-files';
+import { startModelPool } from '../runtime/model-pool';
 import type { ReadingProgress } from '../types';
 import { decodePhoto } from './decode-photo';
 import type { Outcome, ProgressCheck } from './protocol';
 
-const FOLDER = new URL('.', self.location.href);
-env.wasm.wasmPaths = FOLDER.href;
-
 let models: Promise<Models> | undefined;
-/** A session runs one input at a time, so photos take turns. */
+/** Photos take turns, so that only one is in memory. */
 let lastReading: Promise<unknown> = Promise.resolve();
 
-function load(): Promise<Models> {
-  const threads = self.crossOriginIsolated ? navigator.hardwareConcurrency : 1;
-  models ??= loadModels(download, threads).catch(refuseAs('readerUnavailable'));
-  return models;
+function startModelWorker(onFailure: () => void): Worker {
+  const worker = new Worker(new URL(MODEL_WORKER_FILE, self.location.href));
+  worker.addEventListener('error', onFailure);
+  return worker;
 }
 
-async function download(name: string): Promise<Uint8Array> {
-  const response = await fetch(new URL(name, FOLDER));
-  if (!response.ok) throw new Error(`${name}: HTTP ${response.status}`);
-  return new Uint8Array(await response.arrayBuffer());
+function load(): Promise<Models> {
+  models ??= startModelPool(navigator.hardwareConcurrency, startModelWorker).catch(refuseAs('readerUnavailable'));
+  return models;
 }
 
 async function read(file: Blob, onProgress: Remote<ProgressCheck>): Promise<Outcome> {

@@ -1,0 +1,131 @@
+import { clamp, maxBy, mean, sum } from '../statistics';
+import type { Track } from '../track';
+import type { Letter } from './decode-strip';
+import { toLineReading, type LineReading, type ReadLetters, type Sampling, type Stretch } from './read-line';
+
+const QUICK: Sampling = { stripHeight: 32, pixelsPerLetter: 16 };
+const CAREFUL: Sampling = { stripHeight: 48, pixelsPerLetter: 22 };
+/** Capitals and serifs that stand close together are read only when pulled this far apart. */
+const STRETCHED: Sampling = { stripHeight: 48, pixelsPerLetter: 34 };
+/** A word with a letter less certain than this is read again. */
+const SURE_LETTER = 0.6;
+/** Below this mean confidence, letters have usually been dropped. */
+const SURE_LINE = 0.92;
+const FAIR_LINE = 0.88;
+const HOPELESS_LINE = 0.45;
+const ILLEGIBLE = 0.6;
+/** In letter pitches. */
+const CROWDED = 0.7;
+const WIDEST_LETTER = 2.1;
+const WIDEST_SPACE = 3.2;
+/** In heights of type. */
+const NARROWEST_PITCH = 0.2;
+const SHORTEST_LIST_LINE = 5;
+const LONGEST_STRETCH = 16;
+/** A stretch is read with this much of its neighbours, so that no letter of its own is cut. */
+const CONTEXT = 1.2;
+const SAME_SPACE = 0.6;
+
+export function heightsAlong(track: Track): number {
+  return track.length / track.height;
+}
+
+export async function readQuickly(read: ReadLetters, track: Track, pitch: number): Promise<LineReading> {
+  return toLineReading(track, await read(track, QUICK, pitch));
+}
+
+/** Reads a line quickly, and then more finely where that was unsure. */
+export async function readWithCare(read: ReadLetters, track: Track, pitch: number): Promise<LineReading> {
+  let best = await readQuickly(read, track, pitch);
+  if (best.confidence < ILLEGIBLE && heightsAlong(track) > 3) {
+    // Wrappers print some panels upside down.
+    const turned = await readQuickly(read, track.reversed(), pitch);
+    if (turned.confidence > 0.85 && turned.line.text.length > 4) best = turned;
+  }
+  const isShort = heightsAlong(track) < SHORTEST_LIST_LINE;
+  // Figures in a table and scraps of a logo are not worth a second reading.
+  if (isShort && best.line.text.replace(/\P{L}/gu, '').length < 3) return best;
+
+  const ownPitch = clamp(best.letterPitch ?? pitch, NARROWEST_PITCH, 0.6);
+  const finerPitch = Math.min(ownPitch, 1.2 * pitch);
+  const isAllUnsure = ownPitch < 0.8 * pitch || best.confidence < SURE_LINE;
+  const isUnsure: WordTest = (reading, word) =>
+    isAllUnsure || hasUnsureLetter(reading, word) || mayLackLetters(reading, word);
+  best = await readAgain(read, best, isUnsure, CAREFUL, finerPitch);
+  if (best.confidence < HOPELESS_LINE || isShort) return best;
+  return readAgain(read, best, best.confidence < FAIR_LINE ? () => true : mayLackLetters, STRETCHED, finerPitch);
+}
+
+type WordTest = (reading: LineReading, word: number) => boolean;
+
+function hasUnsureLetter({ line }: LineReading, word: number): boolean {
+  return (line.words[word]?.confidence ?? 1) < SURE_LETTER;
+}
+
+/** The recogniser can be sure of each letter that it gives and skip others, which leaves room, or where they crowd. */
+function mayLackLetters({ words, letterPitch, track }: LineReading, word: number): boolean {
+  if (letterPitch === null) return false;
+  const pitch = letterPitch * track.height;
+  const places = words[word]?.map(({ place }) => place) ?? [];
+  const before = (places[0] ?? 0) - (words[word - 1]?.at(-1)?.place ?? Infinity);
+  const after = (words[word + 1]?.[0]?.place ?? -Infinity) - (places.at(-1) ?? 0);
+  const inside = places.map((place, index) => place - (places[index - 1] ?? place));
+  const isCrowded = places.length >= 5 && mean(inside.slice(1)) < CROWDED * pitch;
+  return isCrowded || Math.max(before, after) > WIDEST_SPACE * pitch || Math.max(...inside) > WIDEST_LETTER * pitch;
+}
+
+/** Each unsure stretch keeps the better of its two readings. They are short, so that several workers share a line. */
+async function readAgain(
+  read: ReadLetters,
+  reading: LineReading,
+  needsReading: WordTest,
+  sampling: Sampling,
+  pitch: number,
+): Promise<LineReading> {
+  const { track } = reading;
+  const context = CONTEXT * track.height;
+  async function improve({ from, to, letters, isUnsure }: Part): Promise<Letter[]> {
+    if (!isUnsure) return letters;
+    // Letters narrow towards the ends of a line on a tin.
+    const ownPitch = Math.max(NARROWEST_PITCH, Math.min(pitch, toLineReading(track, letters).letterPitch ?? pitch));
+    const wider = await read(track, sampling, ownPitch, { from: from - context, to: to + context });
+    const again = wider.slice(indexAt(wider, from, track.height), indexAt(wider, to, track.height));
+    return sureLetters(again) >= sureLetters(letters) ? again : letters;
+  }
+  return toLineReading(track, (await Promise.all(splitIntoParts(reading, needsReading).map(improve))).flat());
+}
+
+/** Two readings place a letter a little differently, so a space near the place is the better guide to where it cuts. */
+function indexAt(letters: Letter[], place: number, typeHeight: number): number {
+  const spaces = letters.flatMap((letter, index) => {
+    const distance = Math.abs((letter.place + (letters[index - 1]?.place ?? -Infinity)) / 2 - place);
+    return letter.startsWord && distance < SAME_SPACE * typeHeight ? { index, distance } : [];
+  });
+  return maxBy(spaces, ({ distance }) => -distance)?.index ?? letters.filter((letter) => letter.place < place).length;
+}
+
+interface Part extends Stretch {
+  letters: Letter[];
+  isUnsure: boolean;
+}
+
+/** Runs of sure and of unsure words, which meet in the middle of a space and together cover the whole track. */
+function splitIntoParts(reading: LineReading, needsReading: WordTest): Part[] {
+  const { track, words } = reading;
+  const parts: Part[] = [];
+  words.forEach((letters, index) => {
+    const isUnsure = needsReading(reading, index);
+    const end = letters.at(-1)?.place ?? 0;
+    const to = (end + (words[index + 1]?.[0]?.place ?? Infinity)) / 2;
+    const last = parts.at(-1);
+    if (last?.isUnsure === isUnsure && end - Math.max(0, last.from) < LONGEST_STRETCH * track.height) {
+      Object.assign(last, { to, letters: [...last.letters, ...letters] });
+    } else parts.push({ from: last?.to ?? -Infinity, to, letters, isUnsure });
+  });
+  return parts.length > 0 ? parts : [{ from: -Infinity, to: Infinity, letters: [], isUnsure: true }];
+}
+
+/** Mean confidence alone would favour a reading that skips the hard letters. */
+function sureLetters(letters: Letter[]): number {
+  return sum(letters.map(({ confidence }) => confidence - 0.6));
+}
