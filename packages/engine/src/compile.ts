@@ -3,4 +3,5 @@ export { packTable, SHARED_LANGUAGE, SOURCE_SIDES, type Entry, type LexiconLangu
 export { Role } from './lexicon/roles';
 export { isUnspaced, LOST_LETTER } from './text/characters';
 export { fold, Gap } from './text/fold';
-export { spaceBit } from './words/hits';
+export { positionBit } from './words/hits';
+export { SHORTEST_FRAGMENT_START } from './words/scan';

@@ -1,6 +1,14 @@
 import { createHash } from 'node:crypto';
 import { CONCEPT_KINDS, type Concept, type Lexicon } from '@gluten/engine';
-import { isUnspaced, packTable, Role, type Entry, type LexiconLanguage } from '@gluten/engine/compile';
+import {
+  isUnspaced,
+  packTable,
+  positionBit,
+  Role,
+  SHORTEST_FRAGMENT_START,
+  type Entry,
+  type LexiconLanguage,
+} from '@gluten/engine/compile';
 import type { LanguageFile } from './language-file';
 import { keyOf, patternsOf, withLostAccents, withoutAccentedLetters, type Pattern } from './patterns';
 
@@ -27,6 +35,20 @@ function grainStemsOf(patterns: Pattern[]): LexiconLanguage['grainStems'] {
   return [...new Map(stems)];
 }
 
+/** Marks where each word holds a fragment, or ends in the start of one. */
+function markFragmentStarts(words: Map<string, Entry>, fragments: string[]): void {
+  const prefixesOf = (key: string): string[] => Array.from({ length: key.length }, (_, last) => key.slice(0, last + 1));
+  const whole = new Set(fragments);
+  const starts = new Set(fragments.flatMap((fragment) => prefixesOf(fragment).slice(SHORTEST_FRAGMENT_START - 1)));
+  for (const [key, entry] of words) {
+    for (let at = 1; at < key.length; at++) {
+      const rest = key.slice(at);
+      if (starts.has(rest) || prefixesOf(rest).some((prefix) => whole.has(prefix)))
+        entry.fragmentStarts |= positionBit(at);
+    }
+  }
+}
+
 export function compileLexicon(files: LanguageFile[]): Lexicon {
   const words = new Map<string, Entry>();
   const fragments = new Map<string, Entry>();
@@ -38,7 +60,7 @@ export function compileLexicon(files: LanguageFile[]): Lexicon {
       for (const variant of [spelling, ...damaged]) {
         const { key, spaces } = keyOf(variant);
         for (const table of tables) {
-          const entry = table.get(key) ?? { senses: [], spaces: 0 };
+          const entry = table.get(key) ?? { senses: [], spaces: 0, fragmentStarts: 0 };
           entry.senses.push({ language, role, concept, openEnd });
           entry.spaces |= spaces;
           table.set(key, entry);
@@ -47,6 +69,7 @@ export function compileLexicon(files: LanguageFile[]): Lexicon {
     }
     return { code: file.code, sourceSide: file.sourceSide, grainStems: grainStemsOf(patterns) };
   });
+  markFragmentStarts(words, [...fragments.keys()]);
   const content = { languages, words: packTable(words), fragments: packTable(fragments) };
   return { version: createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 12), ...content };
 }

@@ -1,5 +1,5 @@
 import type { Concept } from '@gluten/engine';
-import { fold, Gap, isUnspaced, LOST_LETTER, Role, spaceBit } from '@gluten/engine/compile';
+import { fold, Gap, isUnspaced, LOST_LETTER, Role, positionBit } from '@gluten/engine/compile';
 import type { LanguageFile } from './language-file';
 
 /** One spelling from a language file, with its endings written out. */
@@ -75,7 +75,7 @@ export function patternsOf(file: LanguageFile): Pattern[] {
 export function keyOf(spelling: string): { key: string; spaces: number } {
   const { letters, gaps } = fold(spelling);
   let spaces = 0;
-  for (let at = 1; at < letters.length; at++) if ((gaps[at] ?? Gap.None) > Gap.Soft) spaces |= spaceBit(at);
+  for (let at = 1; at < letters.length; at++) if ((gaps[at] ?? Gap.None) > Gap.Soft) spaces |= positionBit(at);
   return { key: letters, spaces };
 }
 

@@ -1,6 +1,6 @@
 import { FREE_FROM, MAY_CONTAIN, PUNCTUATION, Role } from '../lexicon/roles';
 import { Gap } from '../text/fold';
-import type { Label } from '../words/read-words';
+import { forEachKeyword, type Label } from '../words/read-words';
 import { isGrain, rolesAt, widen, type Token } from '../words/token';
 import {
   endsItem,
@@ -137,7 +137,7 @@ function applyMeasurement({ text }: Label, token: Token): void {
 /** Marks what the label says it is free from. A negated claim is a warning. */
 export function applyClaims(label: Label): void {
   const { tokens } = label;
-  tokens.forEach((token, index) => {
+  forEachKeyword(label, (token, index) => {
     if (token.mention?.kind === 'claim') token.mention.status = isNegated(tokens, index, index) ? 'trace' : 'absent';
     else if (
       token.mention?.concept === 'gluten' &&

@@ -1,5 +1,5 @@
 import { FREE_FROM, PUNCTUATION, Role } from '../lexicon/roles';
-import type { Label } from '../words/read-words';
+import { forEachKeyword, type Label } from '../words/read-words';
 import { rolesAt, type Mention, type Token } from '../words/token';
 import { endsItem, skip, type Direction } from './positions';
 import type { Preparations } from './sources';
@@ -58,15 +58,15 @@ function applyProcessedWheat(tokens: Token[], preparations: Preparations): void 
 
 /** Softens grains that were refined until the gluten is gone, and foods that the label calls gluten-free. */
 export function applyExemptions(label: Label, preparations: Preparations): void {
-  const { tokens } = label;
+  const { tokens, keywords } = label;
   for (const [grain, madeInto] of preparations) {
     const isExemptGrain = grain.concept === 'wheat' || grain.concept === 'barley';
     if (grain.status === 'present' && isExemptGrain && madeInto.every(isRefined)) grain.status = 'exempt';
   }
-  tokens.forEach(({ mention: claim }, index) => {
+  forEachKeyword(label, ({ mention: claim }, index) => {
     if (claim?.status !== 'absent') return;
     if (claim.kind !== 'claim' && claim.concept !== 'gluten' && claim.concept !== 'wheat') return;
     for (const mention of describedBy(label, index, claim.language)) applyClaim(claim, mention, preparations);
   });
-  if (tokens.some(({ roles }) => roles & Role.ProcessedWheat)) applyProcessedWheat(tokens, preparations);
+  if (keywords.some((index) => rolesAt(tokens, index) & Role.ProcessedWheat)) applyProcessedWheat(tokens, preparations);
 }

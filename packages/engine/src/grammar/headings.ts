@@ -1,6 +1,6 @@
 import { Role } from '../lexicon/roles';
 import { Gap } from '../text/fold';
-import type { Label } from '../words/read-words';
+import { forEachKeyword, type Label } from '../words/read-words';
 import { rolesAt, type Token } from '../words/token';
 
 /** "Ingredients of the filling:" */
@@ -17,8 +17,9 @@ function leadsToColon(tokens: Token[], index: number): boolean {
 }
 
 /** The word "ingredients" starts a list only before a colon, or first on its line and straight before a food. */
-export function settleHeadings({ text, tokens }: Label): void {
-  tokens.forEach((token, index) => {
+export function settleHeadings(label: Label): void {
+  const { text, tokens } = label;
+  forEachKeyword(label, (token, index) => {
     if (!(token.roles & Role.Heading) || leadsToColon(tokens, index)) return;
     const before = tokens[index - 1];
     const isFirst = !before || before.roles & Role.Stop || text.gaps[token.start] === Gap.LineBreak;

@@ -1,5 +1,5 @@
 import { FREE_FROM, MAY_CONTAIN, Role } from '../lexicon/roles';
-import type { Label } from '../words/read-words';
+import { forEachKeyword, type Label } from '../words/read-words';
 import { isAsserted, rolesAt, widen, type Token } from '../words/token';
 import { isPlainFood, isPreparation, LONGEST_STATEMENT, opensStatement, skip, type Direction } from './positions';
 
@@ -106,9 +106,10 @@ function warnedBefore(tokens: Token[], cue: number): Token[] {
 }
 
 /** Turns what a precautionary statement names into traces. Returns every token of those statements. */
-export function applyPrecautions({ tokens }: Label): Set<Token> {
+export function applyPrecautions(label: Label): Set<Token> {
+  const { tokens } = label;
   const inStatement = new Set<Token>();
-  tokens.forEach((cue, index) => {
+  forEachKeyword(label, (cue, index) => {
     if (!(cue.roles & MAY_CONTAIN)) return;
     let warned = cue.roles & Role.MayContainBefore ? warnedAfter(tokens, index) : [];
     if (cue.roles & Role.MayContainAfter && !warned.some(({ roles }) => roles & NAME)) {

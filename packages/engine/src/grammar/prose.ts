@@ -19,11 +19,9 @@ function excuseSuggestions(tokens: Token[]): void {
   }
 }
 
-function isWordy({ tokens, kind }: Sentence): boolean {
-  if (kind !== 'other' || tokens.some(({ roles }) => roles & Role.Contains)) return false;
-  return (
-    tokens.some(({ roles }) => roles & Role.Serving) || tokens.filter(({ roles }) => roles === Role.Prose).length >= 3
-  );
+function isWordy({ tokens, kind, roles }: Sentence): boolean {
+  if (kind !== 'other' || roles & Role.Contains) return false;
+  return (roles & Role.Serving) !== 0 || tokens.filter((token) => token.roles === Role.Prose).length >= 3;
 }
 
 /**
@@ -33,6 +31,7 @@ function isWordy({ tokens, kind }: Sentence): boolean {
 export function excuseProse(sentences: Sentence[]): void {
   if (!sentences.some(({ kind }) => kind === 'list')) return;
   sentences.forEach((sentence, index) => {
+    if (!(sentence.roles & Role.Term)) return;
     const next = sentences[index + 1];
     const isTitle =
       !sentence.hasHeading &&
@@ -40,10 +39,10 @@ export function excuseProse(sentences: Sentence[]): void {
       next?.hasHeading &&
       next.foods > 1 &&
       !(sentences[index - 1]?.kind === 'list' && sentence.foods <= 1 && sentence.tokens.length <= 3) &&
-      !sentence.tokens.some(({ roles }) => roles & Role.Contains);
+      !(sentence.roles & Role.Contains);
     if (isTitle || isWordy(sentence)) sentence.tokens.forEach(excuse);
     else if (sentence.kind === 'nutrition')
       sentence.tokens.filter(({ mention }) => mention?.concept === 'starch').forEach(excuse);
-    else excuseSuggestions(sentence.tokens);
+    else if (sentence.roles & Role.Serving) excuseSuggestions(sentence.tokens);
   });
 }

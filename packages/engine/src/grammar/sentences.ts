@@ -9,10 +9,20 @@ export interface Sentence {
   /** Foods that are not part of an allergen statement. */
   foods: number;
   commas: number;
+  /** The roles of all its tokens together. */
+  roles: number;
 }
 
 const WORDY = Role.Prose | Role.Serving | Role.Negation | Role.Menu;
 const GRAMMATICAL = Role.Linker | Role.Joiner | Role.Qualifier | Role.Filler;
+const NOT_ONLY_FOOD = GRAMMATICAL | Role.Prose;
+const ALLERGEN_CUE = Role.Contains | MAY_CONTAIN;
+const COUNTED = Role.Comma | Role.Nutrition | ALLERGEN_CUE | EDIBLE | WORDY;
+const BOUNDARY = Role.Heading | Role.Stop | Role.Nutrition;
+
+export function tokensOf(sentences: Sentence[]): Token[] {
+  return ([] as Token[]).concat(...sentences.map(({ tokens }) => tokens));
+}
 
 function opensWithDenial(tokens: Token[]): boolean {
   const firstFood = tokens.findIndex(({ roles }) => roles & EDIBLE && !(roles & Role.Prose));
@@ -28,16 +38,20 @@ function describe(tokens: Token[], warned: Set<Token>): Sentence {
   let nutrients = 0;
   let isAllergenStatement = false;
   let isSuggestion = false;
+  let allRoles = 0;
   // "No artificial colours, flavours or preservatives" names what is not there.
   const isDenial = opensWithDenial(tokens);
-  for (const token of tokens) {
-    const { roles, mention } = token;
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index] as Token;
+    const { roles } = token;
+    allRoles |= roles;
+    if (!(roles & COUNTED)) continue;
     if (roles & Role.Comma) commas++;
     else if (roles & Role.Nutrition) nutrients++;
-    else if (roles & (Role.Contains | MAY_CONTAIN)) isAllergenStatement ||= foods === 0 && !hasHeading;
-    else if (roles & EDIBLE && !(roles & (GRAMMATICAL | Role.Prose))) {
+    else if (roles & ALLERGEN_CUE) isAllergenStatement ||= foods === 0 && !hasHeading;
+    else if (roles & EDIBLE && !(roles & NOT_ONLY_FOOD)) {
       const isAllergenName = warned.has(token) || (isAllergenStatement && roles & Role.Allergen);
-      if (!isAllergenName && !isDenial && mention?.status !== 'absent') foods++;
+      if (!isAllergenName && !isDenial && token.mention?.status !== 'absent') foods++;
     } else if (roles & WORDY && !(roles & (GRAMMATICAL | EDIBLE))) prose++;
     if (roles & Role.Serving && foods <= 1 && !hasHeading) isSuggestion = true;
   }
@@ -47,7 +61,14 @@ function describe(tokens: Token[], warned: Set<Token>): Sentence {
     ((hasHeading && (foods >= 3 || foods * 2 > prose)) ||
       (foods > prose && !isSuggestion) ||
       (foods >= 4 && commas >= 3 && (!isSuggestion || foods > 2 * prose)));
-  return { tokens, hasHeading, kind: isTable ? 'nutrition' : isList ? 'list' : 'other', foods, commas };
+  return {
+    tokens,
+    hasHeading,
+    kind: isTable ? 'nutrition' : isList ? 'list' : 'other',
+    foods,
+    commas,
+    roles: allRoles,
+  };
 }
 
 /** Full stops get lost, so a heading or a nutrition table also starts a sentence. */
@@ -60,7 +81,9 @@ export function splitSentences(tokens: Token[], warned: Set<Token>): Sentence[] 
     start = end;
     isInTable = false;
   };
-  tokens.forEach(({ roles }, index) => {
+  for (let index = 0; index < tokens.length; index++) {
+    const { roles } = tokens[index] as Token;
+    if (!(roles & BOUNDARY)) continue;
     if (roles & Role.Heading) endAt(index);
     else if (roles & Role.Stop && !(index === start + 1 && (tokens[start] as Token).roles & Role.Heading))
       endAt(index + 1);
@@ -68,7 +91,7 @@ export function splitSentences(tokens: Token[], warned: Set<Token>): Sentence[] 
       endAt(index);
       isInTable = true;
     }
-  });
+  }
   endAt(tokens.length);
   return sentences;
 }

@@ -1,7 +1,7 @@
 import type { SourceSide } from '../lexicon/format';
 import { PLAIN_SOURCE, PUNCTUATION, Role } from '../lexicon/roles';
 import { Gap } from '../text/fold';
-import type { Label } from '../words/read-words';
+import { forEachKeyword, type Label } from '../words/read-words';
 import { isGrain, rolesAt, widen, type Mention, type Token } from '../words/token';
 import { wordStart } from './positions';
 
@@ -95,7 +95,7 @@ export type Preparations = Map<Mention, Token[]>;
 /** Ties flours, starches, malts and syrups to the source that the label names. The source then speaks for both. */
 export function applySources(label: Label): Preparations {
   const preparations: Preparations = new Map();
-  label.tokens.forEach((token, index) => {
+  forEachKeyword(label, (token, index) => {
     const { mention } = token;
     const takesSource = mention
       ? (!isGrain(mention.kind) || mention.concept === 'gluten') &&

@@ -1,5 +1,5 @@
 import { MAY_CONTAIN, PLAIN_SOURCE, Role } from '../lexicon/roles';
-import type { Label } from '../words/read-words';
+import { forEachKeyword, type Label } from '../words/read-words';
 import { isAsserted, isGrain, rolesAt, type Mention, type Token } from '../words/token';
 import { LONGEST_STATEMENT } from './positions';
 
@@ -65,7 +65,7 @@ function repeatsName({ dictionary, tokens }: Label, index: number, mention: Ment
 
 /** A food with a list of its own is judged by that list: "pasta (maize flour, water)". */
 export function applySubLists(label: Label): void {
-  label.tokens.forEach(({ mention }, index) => {
+  forEachKeyword(label, ({ mention }, index) => {
     if (!mention || !isAsserted(mention) || isGrain(mention.kind) || mention.kind === 'warning') return;
     if (mention.concept === 'malt' || mention.concept === 'brewersYeast') return;
     if (repeatsName(label, index, mention) || isSpelledOut(label, mention, subListOf(label.tokens, index))) {

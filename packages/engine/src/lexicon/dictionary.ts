@@ -5,6 +5,8 @@ import { createTrie, type TrieNode } from './trie';
 export interface Dictionary {
   languages: LexiconLanguage[];
   sharedLanguage: number;
+  /** A zero for each language. Hermes copies it much faster than it fills a new one. */
+  noVotes: readonly number[];
   words: TrieNode;
   fragments: TrieNode;
 }
@@ -13,6 +15,7 @@ export function openDictionary({ languages, words, fragments }: Lexicon): Dictio
   return {
     languages,
     sharedLanguage: languages.findIndex(({ code }) => code === SHARED_LANGUAGE),
+    noVotes: languages.map(() => 0),
     words: createTrie(words),
     fragments: createTrie(fragments),
   };

@@ -38,6 +38,8 @@ export interface Entry {
   senses: Sense[];
   /** Bit n is set where the pattern has a space before its nth letter. */
   spaces: number;
+  /** Bit n is set where a fragment may start at its nth letter. The scan need not look at the others. */
+  fragmentStarts: number;
 }
 
 export const KEY_END = '\t';
@@ -55,9 +57,10 @@ function packSense({ language, role, concept, openEnd }: Sense): string {
 
 export function packTable(entries: Map<string, Entry>): string {
   return [...entries]
-    .map(([key, { senses, spaces }]) => {
+    .map(([key, { senses, spaces, fragmentStarts }]) => {
       const packed = [...new Set(senses.map(packSense))].join('');
-      return `${key}${KEY_END}${packed}${spaces ? ` ${spaces.toString(RADIX)}` : ''}${LINE_END}`;
+      const fields = `${packed} ${spaces.toString(RADIX)} ${fragmentStarts.toString(RADIX)}`.replace(/( 0)+$/, '');
+      return `${key}${KEY_END}${fields}${LINE_END}`;
     })
     .sort()
     .join('');
@@ -65,7 +68,7 @@ export function packTable(entries: Map<string, Entry>): string {
 
 /** Reads what follows the key on a table's line. */
 export function unpackEntry(line: string): Entry {
-  const [packed = '', spaces = '0'] = line.split(' ');
+  const [packed = '', spaces = '0', fragmentStarts = '0'] = line.split(' ');
   const senses: Sense[] = [];
   for (let at = 0; at < packed.length; at += 2) {
     const languageAndEdge = packed.charCodeAt(at) - PRINTABLE;
@@ -78,5 +81,5 @@ export function unpackEntry(line: string): Entry {
       openEnd: (languageAndEdge & 1) === 1,
     });
   }
-  return { senses, spaces: parseInt(spaces, RADIX) };
+  return { senses, spaces: parseInt(spaces, RADIX), fragmentStarts: parseInt(fragmentStarts, RADIX) };
 }

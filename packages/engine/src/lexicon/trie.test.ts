@@ -12,6 +12,7 @@ it('finds exactly the keys and prefixes that a plain search finds', () => {
       const entryOf = (language) => ({
         senses: [{ language, role: Role.Food, concept: null, openEnd: false }],
         spaces: 0,
+        fragmentStarts: 0,
       });
       const trie = createTrie(packTable(new Map(keys.map((key, index) => [key, entryOf(index)]))));
       for (const query of [...queries, ...keys]) {

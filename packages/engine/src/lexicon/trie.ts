@@ -18,6 +18,7 @@ export interface TrieNode {
   /** What it means where the word runs on. */
   open: Meaning | null;
   spaces: number;
+  fragmentStarts: number;
   parent: TrieNode | null;
 }
 
@@ -44,13 +45,17 @@ function createNode(table: string, from: number, to: number, parent: TrieNode | 
     closed: null,
     open: null,
     spaces: 0,
+    fragmentStarts: 0,
     parent,
   };
   if (table[from + depth] === KEY_END) {
-    const { senses, spaces } = unpackEntry(table.slice(from + depth + 1, table.indexOf(LINE_END, from)));
+    const { senses, spaces, fragmentStarts } = unpackEntry(
+      table.slice(from + depth + 1, table.indexOf(LINE_END, from)),
+    );
     node.closed = meaningOf(senses);
     node.open = narrow(node.closed, (sense) => sense.openEnd);
     node.spaces = spaces;
+    node.fragmentStarts = fragmentStarts;
     addLanguagesOfStems(node, node.closed);
   }
   return node;
@@ -87,9 +92,10 @@ export function childOf(node: TrieNode, code: number): TrieNode | null {
     const known = node.children[index];
     return known === undefined ? (node.children[index] = findChild(node, code)) : known;
   }
-  const rare = (node.rareChildren ??= new Map());
-  if (!rare.has(code)) rare.set(code, findChild(node, code));
-  return rare.get(code) ?? null;
+  const rare: Map<number, TrieNode | null> = (node.rareChildren ??= new Map());
+  let child = rare.get(code);
+  if (child === undefined) rare.set(code, (child = findChild(node, code)));
+  return child;
 }
 
 /** The node that `letters` lead to, or null when no pattern starts with them. */

@@ -65,7 +65,6 @@ export function fold(source: string): FoldedText {
     if (gap === Gap.None && lastKind === Kind.Letter) {
       while ((code >= 0x61 && code <= 0x7a) || (code >= 0x41 && code <= 0x5a)) {
         codes[size] = code | 0x20;
-        gaps[size] = gap;
         starts[size] = start;
         ends[size++] = ++start;
         code = source.charCodeAt(start);

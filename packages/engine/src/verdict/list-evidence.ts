@@ -1,5 +1,5 @@
 import type { ParsedLabel } from '../grammar/parse-label';
-import type { Sentence } from '../grammar/sentences';
+import { tokensOf, type Sentence } from '../grammar/sentences';
 import { EDIBLE, PUNCTUATION, Role } from '../lexicon/roles';
 import { isUnspaced } from '../text/characters';
 import type { TextDoubt } from '../types';
@@ -15,6 +15,8 @@ const LEGIBLE = 0.66;
 const FULLY_LEGIBLE = 0.74;
 /** Below this, the text is in another language and not merely damaged. */
 const RECOGNISABLE = 0.35;
+const NO_WORD = PUNCTUATION | Role.Number | Role.Heading;
+const ITEM_END = Role.Comma | Role.Stop;
 
 interface Section {
   doubt: TextDoubt | null;
@@ -51,35 +53,38 @@ function isUnreadable({ tokens }: Sentence): boolean {
 }
 
 /** Words count as known only in the languages that the text is really in, or any text would be known by chance. */
-function knownShare(label: ParsedLabel, tokens: Token[], votes: number[]): number {
+function knownShare({ dictionary, text }: ParsedLabel, tokens: Token[], votes: number[]): number {
   const inUse = Math.min(Math.max(...votes) * 0.5, 25);
+  const isInUse = (language: number): boolean =>
+    (votes[language] as number) >= inUse || language === dictionary.sharedLanguage;
   let known = 0;
   let all = 0;
-  for (const { start, end, roles, languages } of tokens) {
-    if (roles & (PUNCTUATION | Role.Number | Role.Heading)) continue;
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index] as Token;
+    if (token.roles & NO_WORD) continue;
+    const { start, end, roles, languages } = token;
     const letters = end - start;
-    if (letters <= 2 && !(roles & EDIBLE) && !isUnspaced(label.text.codes[start] as number)) continue;
+    if (letters <= 2 && !(roles & EDIBLE) && !isUnspaced(text.codes[start] as number)) continue;
     all += letters;
-    if (languages.some((at) => at === label.dictionary.sharedLanguage || (votes[at] as number) >= inUse))
-      known += letters;
+    if (languages.some(isInUse)) known += letters;
   }
   return all === 0 ? 0 : known / all;
 }
 
-/** The words between commas and full stops. Those with nothing but numbers and scraps are left out. */
-function splitItems(tokens: Token[]): Token[][] {
-  let item: Token[] = [];
-  const items = [item];
-  for (const token of tokens) {
-    if (token.roles & (Role.Comma | Role.Stop)) {
-      if (item.length > 0) items.push((item = []));
-    } else if (token.roles & EDIBLE || (token.roles & Role.Unknown && token.end - token.start > 2)) item.push(token);
+/** For each item between commas and full stops, whether it names a food. Items of numbers and scraps are left out. */
+function itemsNamingFood(tokens: Token[]): boolean[] {
+  const items: boolean[] = [];
+  let namesFood: boolean | null = null;
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index] as Token;
+    if (token.roles & ITEM_END) {
+      if (namesFood !== null) items.push(namesFood);
+      namesFood = null;
+    } else if (token.roles & EDIBLE) namesFood = true;
+    else if (token.roles & Role.Unknown && token.end - token.start > 2) namesFood ??= false;
   }
-  return item.length > 0 || items.length === 1 ? items : items.slice(0, -1);
-}
-
-function namesFood(item: Token[]): boolean {
-  return item.some(({ roles }) => roles & EDIBLE);
+  if (namesFood !== null || items.length === 0) items.push(namesFood ?? false);
+  return items;
 }
 
 function whyNoList(label: ParsedLabel, section: Sentence[], tokens: Token[], votes: number[]): TextDoubt {
@@ -99,19 +104,19 @@ function whyIllegible(tokens: Token[]): TextDoubt {
 
 function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], votes: number[]): TextDoubt | null {
   const hasHeading = section[0]?.hasHeading ?? false;
-  if (!hasHeading && looksLikeMenu(label, tokens)) return 'menu';
-  if (!hasHeading && looksLikeNutritionTable(label, tokens)) return 'nutritionTable';
+  if (!hasHeading && looksLikeMenu(label, section)) return 'menu';
+  if (!hasHeading && looksLikeNutritionTable(label, section, tokens)) return 'nutritionTable';
   const list = listIn(section);
   const first = list.find(({ kind }) => kind === 'list');
   if (!first) return whyNoList(label, section, tokens, votes);
 
-  const listTokens = list.flatMap((sentence) => sentence.tokens);
+  const listTokens = tokensOf(list);
   const foods = list.reduce((sum, sentence) => sum + sentence.foods, 0);
-  const items = splitItems(listTokens);
+  const items = itemsNamingFood(listTokens);
   const share = knownShare(label, listTokens, votes);
   if (share < RECOGNISABLE) return whyIllegible(listTokens);
   // A strange adjective beside a known food matters less than an item that is wholly strange.
-  const legibility = (share + items.filter(namesFood).length / items.length) / 2;
+  const legibility = (share + items.filter(Boolean).length / items.length) / 2;
   if (!hasHeading && foods < 5 && (items.length === 1 || foods < 3)) {
     // A food or two amid other text is a product's name or a stray line.
     if (section.some(({ kind }) => kind === 'nutrition')) return 'nutritionTable';
@@ -119,13 +124,13 @@ function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], vo
     const readsAsList = items.length > 1 || label.text.source.includes('%');
     if (section[0] !== first || hasProse || (readsAsList ? legibility : share) < FULLY_LEGIBLE) return 'notAList';
   }
-  if (legibility < (namesFood(items[0] ?? []) ? LEGIBLE : FULLY_LEGIBLE)) return 'garbled';
+  if (legibility < (items[0] ? LEGIBLE : FULLY_LEGIBLE)) return 'garbled';
   const last = section.findLast(({ tokens: words }) => words.some(({ roles }) => !(roles & Role.Stop))) ?? first;
   return startsLate(label, first) || stopsShort(label, last) ? 'cutOff' : null;
 }
 
 function judgeSection(label: ParsedLabel, section: Sentence[]): Section {
-  const tokens = section.flatMap((sentence) => sentence.tokens);
+  const tokens = tokensOf(section);
   const votes = countVotes(label.dictionary, tokens);
   return {
     doubt: doubtAbout(label, section, tokens, votes),

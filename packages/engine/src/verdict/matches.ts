@@ -2,6 +2,7 @@ import { isUnspaced } from '../text/characters';
 import { Gap, sourceSpan, type FoldedText } from '../text/fold';
 import type { Match, Mode, Span } from '../types';
 import type { Label } from '../words/read-words';
+import type { Token } from '../words/token';
 import { isMoreSerious, ruleFor, severityOf } from './severity';
 
 /** Glued text is one endless word, so a highlight grows only this far. */
@@ -34,9 +35,10 @@ function splitAt(matches: Match[], previous: Match, match: Match, own: Span): vo
 }
 
 /** The label's findings as ranges of its source text. */
-export function matchesOf({ dictionary, text, tokens }: Label, mode: Mode): Match[] {
+export function matchesOf({ dictionary, text, tokens, keywords }: Label, mode: Mode): Match[] {
   const matches: Match[] = [];
-  for (const token of tokens) {
+  for (const index of keywords) {
+    const token = tokens[index] as Token;
     const { mention } = token;
     if (!mention || mention.status === 'harmless') continue;
     const { concept, status } = mention;

@@ -1,36 +1,45 @@
 // Texts that are full of food words, and are no ingredient list.
 import type { ParsedLabel } from '../grammar/parse-label';
+import type { Sentence } from '../grammar/sentences';
 import { EDIBLE, Role } from '../lexicon/roles';
 import type { Token } from '../words/token';
 
 const MASS_UNIT = /^(?:m|mc|μ)?g$|^м?г$/;
-const PRICE = /[€$£¥₺₽]\s?\d|\d\s?(?:[€$£¥₺₽円元]|(?:kr|zł|kč|eur|chf|lei|ft)(?![a-z]))|\d[.,](?:\d\d|-)[ \t]*$/gim;
+const PRICE = /[€$£¥₺₽]\s?\d|\d(?:\s?(?:[€$£¥₺₽円元]|(?:kr|zł|kč|eur|chf|lei|ft)(?![a-z]))|[.,](?:\d\d|-)[ \t]*$)/gim;
 
-function countRole(tokens: Token[], role: number): number {
-  return tokens.filter(({ roles }) => roles & role).length;
+function countRole(section: Sentence[], role: number): number {
+  return section.reduce(
+    (count, { tokens, roles }) => count + (roles & role ? tokens.filter((token) => token.roles & role).length : 0),
+    0,
+  );
 }
 
-export function looksLikeMenu({ text }: ParsedLabel, tokens: Token[]): boolean {
-  const count = (role: number): number => countRole(tokens, role);
+function countCommas(section: Sentence[]): number {
+  return section.reduce((count, { commas }) => count + commas, 0);
+}
+
+export function looksLikeMenu({ text }: ParsedLabel, section: Sentence[]): boolean {
+  const commas = countCommas(section);
   const prices = text.source.normalize('NFKC').match(PRICE)?.length ?? 0;
-  const namesDishes = count(Role.Dish) > 0 && count(Role.Dish) * 3 > count(Role.Comma);
-  return prices >= 2 || (prices > 0 && count(Role.Comma) < 3) || count(Role.Menu) + prices >= 2 || namesDishes;
+  const namesDishes = countRole(section, Role.Dish) * 3 > commas;
+  return (prices > 0 && commas < 3) || countRole(section, Role.Menu) + prices >= 2 || namesDishes;
 }
 
 /** "Fat 3 g, sugars 12 g, salt 0.4 g" is a nutrition table that lost its title. */
-function listsAmounts({ text }: ParsedLabel, tokens: Token[]): boolean {
-  const amounts = tokens.filter(
-    ({ roles, end }, index) =>
-      roles & Role.Number && MASS_UNIT.test(text.letters.slice(end, tokens[index + 1]?.end ?? end)),
-  ).length;
-  return amounts >= 3 && amounts * 2 > countRole(tokens, EDIBLE);
+function listsAmounts({ text }: ParsedLabel, section: Sentence[], tokens: Token[]): boolean {
+  let amounts = 0;
+  for (let index = 1; index < tokens.length; index++) {
+    const figure = tokens[index - 1] as Token;
+    if (figure.roles & Role.Number && MASS_UNIT.test(text.letters.slice(figure.end, tokens[index]?.end))) amounts++;
+  }
+  return amounts >= 3 && amounts * 2 > countRole(section, EDIBLE);
 }
 
 /** A table's first column, read without its figures. */
-function listsNutrients(tokens: Token[]): boolean {
-  return countRole(tokens, Role.Nutrition) >= 2 && countRole(tokens, Role.Comma) < 2;
+function listsNutrients(section: Sentence[]): boolean {
+  return countCommas(section) < 2 && countRole(section, Role.Nutrition) >= 2;
 }
 
-export function looksLikeNutritionTable(label: ParsedLabel, tokens: Token[]): boolean {
-  return listsAmounts(label, tokens) || listsNutrients(tokens);
+export function looksLikeNutritionTable(label: ParsedLabel, section: Sentence[], tokens: Token[]): boolean {
+  return listsAmounts(label, section, tokens) || listsNutrients(section);
 }

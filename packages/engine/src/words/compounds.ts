@@ -9,62 +9,74 @@ import { collectHits, lengthOf, type Hit } from './hits';
 const SHORTEST_PART = 3;
 /** A known word this long is recognised at either end of an unknown one, and a letter longer anywhere in it. */
 const SHORTEST_STEM = 4;
+const NOT_BY_ITSELF = Role.Term | Role.Lookalike | CUE | Role.Joiner | Role.Linker;
 
-export interface WordParts {
-  hits: Hit[];
-  /** Known words of one language make up all of it. */
-  isWhole: boolean;
-}
+/** For each offset in a word, the languages whose words lead to it without a gap from one of its ends. */
+type Reach = (readonly number[] | undefined)[];
 
-/** For each position, the languages whose words lead to it without a gap from one end of the word. */
-function reachable(pieces: Hit[], origin: number, from: 'start' | 'end'): Map<number, number[]> {
-  const to = from === 'start' ? 'end' : 'start';
-  const reached = new Map<number, number[]>();
-  for (const piece of pieces) {
-    const before = reached.get(piece[from]);
-    if (piece[from] !== origin && !before) continue;
-    const languages = piece.meaning.languages.filter((language) => before?.includes(language) ?? true);
-    if (languages.length > 0) reached.set(piece[to], languages.concat(reached.get(piece[to]) ?? []));
+function reachable(pieces: Hit[], word: Span, isForwards: boolean): Reach {
+  const reach: Reach = [];
+  const origin = isForwards ? word.start : word.end;
+  for (let index = 0; index < pieces.length; index++) {
+    const { start, end, meaning } = pieces[isForwards ? index : pieces.length - 1 - index] as Hit;
+    const from = isForwards ? start : end;
+    const languages = from === origin ? meaning.languages : shared(meaning.languages, reach[from - word.start]);
+    const to = (isForwards ? end : start) - word.start;
+    if (languages) reach[to] = reach[to]?.concat(languages) ?? languages;
   }
-  return reached;
+  return reach;
 }
 
-/** Words such as "pan" and "beer" turn up inside too many others to count as parts. */
-function asPart(meaning: Meaning, isJoined: (language: number) => boolean): Meaning | null {
+function shared(languages: readonly number[], others: readonly number[] | undefined): number[] | null {
+  const both = others ? languages.filter((language) => others.includes(language)) : null;
+  return both?.length ? both : null;
+}
+
+/** What a piece means where known words of its language fill the rest of the word. */
+function asPart({ start, end, meaning }: Hit, word: Span, fromStart: Reach, fromEnd: Reach): Meaning | null {
+  const before = start === word.start ? meaning.languages : fromStart[start - word.start];
+  const after = end === word.end ? meaning.languages : fromEnd[end - word.start];
+  if (!before || !after) return null;
+  // Words such as "pan" and "beer" turn up inside too many others to count as parts.
   return narrow(
     meaning,
-    ({ language, concept }) => isJoined(language) && (concept === null || CONCEPT_KINDS[concept] !== 'food'),
+    ({ language, concept }) =>
+      before.includes(language) && after.includes(language) && (concept === null || CONCEPT_KINDS[concept] !== 'food'),
   );
+}
+
+/** What a piece means amid letters that nothing explains. */
+function asStem({ start, end, meaning }: Hit, word: Span): Meaning | null {
+  const shortest = start === word.start || end === word.end ? SHORTEST_STEM : SHORTEST_STEM + 1;
+  const counts = end - start >= shortest && (start === word.start || meaning.roles & EDIBLE);
+  return counts ? withoutRoles(meaning, NOT_BY_ITSELF) : null;
 }
 
 /**
  * Takes apart a word that the lexicon lacks: an inflection, a compound ("Sonnenblumenkerne") or words that lost their
- * spaces ("farinedeble"). A term or a cue counts only where known words of its language fill the rest.
+ * spaces ("farinedeble"). Returns whether known words of one language make up all of it.
  */
-export function findWordParts(words: TrieNode, text: FoldedText, word: Span, found: Hit[]): WordParts {
+export function collectWordParts(words: TrieNode, text: FoldedText, word: Span, hits: Hit[]): boolean {
   const candidates: Hit[] = [];
   for (let at = word.start; at < word.end; at++) collectHits(words, text, at, candidates, candidates);
-  const pieces = candidates
-    .concat(found)
-    .filter((piece) => piece.end <= word.end && (lengthOf(piece) >= SHORTEST_PART || piece.meaning.roles & Role.Linker))
-    .sort((a, b) => a.start - b.start);
-  const fromStart = reachable(pieces, word.start, 'start');
-  const isWhole = fromStart.has(word.end);
-  const fromEnd = isWhole ? reachable(pieces.slice().reverse(), word.end, 'end') : null;
-
-  const hits: Hit[] = [];
-  for (const piece of pieces) {
-    if (found.includes(piece)) continue;
-    const { start, end } = piece;
-    const isJoined = (language: number): boolean =>
-      (start === word.start || (fromStart.get(start)?.includes(language) ?? false)) &&
-      (end === word.end || (fromEnd?.get(end)?.includes(language) ?? false));
-    let meaning = isWhole ? asPart(piece.meaning, isJoined) : null;
-    const shortest = start === word.start || end === word.end ? SHORTEST_STEM : SHORTEST_STEM + 1;
-    if (!meaning && lengthOf(piece) >= shortest && (start === word.start || piece.meaning.roles & EDIBLE)) {
-      meaning = withoutRoles(piece.meaning, Role.Term | Role.Lookalike | CUE | Role.Joiner | Role.Linker);
-    }
-    if (meaning) hits.push({ ...piece, meaning });
+  const pieces: Hit[] = [];
+  let hasLastPiece = false;
+  for (let index = 0; index < candidates.length; index++) {
+    const piece = candidates[index] as Hit;
+    if (piece.end > word.end || (piece.end - piece.start < SHORTEST_PART && !(piece.meaning.roles & Role.Linker)))
+      continue;
+    pieces.push(piece);
+    hasLastPiece ||= piece.end === word.end;
   }
-  return { hits, isWhole };
+  const fromStart = hasLastPiece && pieces[0]?.start === word.start ? reachable(pieces, word, true) : null;
+  const fromEnd = fromStart?.[lengthOf(word)] ? reachable(pieces, word, false) : null;
+
+  for (let index = 0; index < pieces.length; index++) {
+    const piece = pieces[index] as Hit;
+    const meaning = (fromStart && fromEnd && asPart(piece, word, fromStart, fromEnd)) || asStem(piece, word);
+    if (!meaning) continue;
+    piece.meaning = meaning;
+    hits.push(piece);
+  }
+  return fromEnd !== null;
 }

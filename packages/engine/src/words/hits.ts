@@ -11,41 +11,50 @@ export interface Hit extends Span {
 }
 
 /**
- * Follows a trie from one position, shortest hit first. A pattern that needs a word edge where there is none goes to
- * `pieces`, if that is given.
+ * Follows a trie from one position, shortest hit first, and returns the last pattern on the way. A pattern that needs
+ * a word edge where there is none goes to `pieces`, if that is given.
  */
-export function collectHits(root: TrieNode, text: FoldedText, start: number, hits: Hit[], pieces?: Hit[]): void {
+export function collectHits(
+  root: TrieNode,
+  text: FoldedText,
+  start: number,
+  hits: Hit[],
+  pieces?: Hit[],
+): TrieNode | null {
   const { codes, gaps } = text;
   let node = root;
+  let longest: TrieNode | null = null;
   let crossed = 0;
   for (let end = start + 1, size = text.letters.length; end <= size; end++) {
     const code = codes[end - 1] as number;
     let child = code >= FIRST_COMMON_LETTER ? node.children[code - FIRST_COMMON_LETTER] : undefined;
     if (child === undefined) child = childOf(node, code);
-    if (child === null) return;
+    if (child === null) break;
     node = child;
 
     const gap = gaps[end] as Gap;
     if (node.closed !== null) {
+      longest = node;
       const split = crossed & ~node.spaces ? widestGap(text, start, end, node.spaces) : Gap.None;
-      const meaning = gap === Gap.None ? node.open : node.closed;
+      const meaning = gap ? node.closed : node.open;
       if (meaning !== null) hits.push({ start, end, meaning, split });
       if (pieces && meaning !== node.closed && !split) pieces.push({ start, end, meaning: node.closed, split });
     }
-    if (gap > Gap.Soft) crossed |= spaceBit(end - start);
+    if (gap && gap > Gap.Soft) crossed |= positionBit(end - start);
   }
+  return longest;
 }
 
 /** Positions past the 30th letter share one bit: no pattern that long matches by chance. */
-export function spaceBit(position: number): number {
-  return 1 << Math.min(position, 30);
+export function positionBit(position: number): number {
+  return 1 << (position < 30 ? position : 30);
 }
 
 function widestGap({ gaps }: FoldedText, start: number, end: number, expected: number): Gap {
   let widest: Gap = Gap.None;
   for (let at = start + 1; at < end; at++) {
     const gap = gaps[at] as Gap;
-    if (gap > widest && !(expected & spaceBit(at - start))) widest = gap;
+    if (gap > widest && !(expected & positionBit(at - start))) widest = gap;
   }
   return widest;
 }

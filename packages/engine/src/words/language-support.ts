@@ -3,8 +3,8 @@ import { Role } from '../lexicon/roles';
 import { isUnspaced } from '../text/characters';
 import { Gap, type FoldedText } from '../text/fold';
 import type { Span } from '../types';
-import { lengthOf, type Hit } from './hits';
-import { countVotes } from './language-votes';
+import type { Hit } from './hits';
+import { countVotes, type Voter } from './language-votes';
 
 /** How strongly the words around a place speak for each language. */
 export interface LanguageSupport {
@@ -25,8 +25,7 @@ const TOO_LITTLE = 0.7;
 /** A short term may be another language's ordinary word, and a scrap of a word proves little. */
 function isWitness(text: FoldedText, hit: Hit): boolean {
   if (hit.split >= Gap.Space) return false;
-  const length = lengthOf(hit);
-  if (length >= 5 || isUnspaced(text.codes[hit.start] as number)) return true;
+  if (hit.end - hit.start >= 5 || isUnspaced(text.codes[hit.start] as number)) return true;
   return text.gaps[hit.start] !== Gap.None && text.gaps[hit.end] !== Gap.None && hit.meaning.roles !== Role.Term;
 }
 
@@ -46,13 +45,20 @@ function languagesInUse(dictionary: Dictionary, witnesses: Hit[]): number[] {
   const voters = witnesses.map(({ start, end, meaning }) => ({ start, end, languages: meaning.languages }));
   const votes = countVotes(dictionary, voters);
   const most = Math.max(...votes);
-  const inUse = new Set<number>();
-  votes.forEach((count, language) => count > 0 && count >= most * 0.75 && inUse.add(language));
-  for (const { start, end, languages } of voters) {
-    if (end - start < 4 || languages.some((language) => inUse.has(language))) continue;
-    inUse.add(languages.reduce((best, next) => ((votes[next] as number) > (votes[best] as number) ? next : best)));
+  const isInUse = votes.map((count) => count > 0 && count >= most * 0.75);
+  const inUse = votes.map((_, language) => language).filter((language) => isInUse[language]);
+  for (let index = 0; index < voters.length; index++) {
+    const { start, end, languages } = voters[index] as Voter;
+    if (end - start < 4) continue;
+    let best = languages[0] as number;
+    for (let at = 1; at < languages.length && !isInUse[best]; at++) {
+      const next = languages[at] as number;
+      if (isInUse[next] || (votes[next] as number) > (votes[best] as number)) best = next;
+    }
+    if (!isInUse[best]) inUse.push(best);
+    isInUse[best] = true;
   }
-  return [...inUse];
+  return inUse;
 }
 
 /** Language is weighed place by place, because most packs change language several times. */
@@ -60,22 +66,26 @@ export function mapLanguages(dictionary: Dictionary, text: FoldedText, hits: Hit
   const { sharedLanguage } = dictionary;
   const witnesses: Hit[] = [];
   let reached = 0;
-  for (const hit of hits) {
+  for (let index = 0; index < hits.length; index++) {
+    const hit = hits[index] as Hit;
     if (hit.start < reached || !isWitness(text, hit)) continue;
     witnesses.push(hit);
     reached = hit.end;
   }
 
   function near(span: Span): LanguageSupport {
-    const scores = new Array<number>(dictionary.languages.length).fill(0);
+    const scores = dictionary.noVotes.slice();
     let best = 0;
     const centre = firstEndingAfter(witnesses, span.start);
     const last = Math.min(witnesses.length - 1, centre + REACH_IN_WORDS);
     for (let index = Math.max(0, centre - REACH_IN_WORDS); index <= last; index++) {
       const witness = witnesses[index] as Hit;
       if (witness.end > span.start && witness.start < span.end) continue;
-      const weight = (lengthOf(witness) > 2 ? 4 : 2) / (4 + Math.abs(index - centre));
-      for (const language of witness.meaning.languages) {
+      const distance = index < centre ? centre - index : index - centre;
+      const weight = (witness.end - witness.start > 2 ? 4 : 2) / (4 + distance);
+      const { languages } = witness.meaning;
+      for (let at = 0; at < languages.length; at++) {
+        const language = languages[at] as number;
         const score = ((scores[language] as number) += weight);
         if (score > best && language !== sharedLanguage) best = score;
       }

@@ -7,9 +7,10 @@ export interface Voter extends Span {
 
 /** Letters of known words for each language, by index. */
 export function countVotes(dictionary: Dictionary, voters: readonly Voter[]): number[] {
-  const votes = new Array<number>(dictionary.languages.length).fill(0);
-  for (const { start, end, languages } of voters) {
-    for (let at = 0; at < languages.length; at++) (votes[languages[at] as number] as number) += end - start;
+  const votes = dictionary.noVotes.slice();
+  for (let index = 0; index < voters.length; index++) {
+    const { start, end, languages } = voters[index] as Voter;
+    for (let at = languages.length - 1; at >= 0; at--) (votes[languages[at] as number] as number) += end - start;
   }
   votes[dictionary.sharedLanguage] = 0;
   return votes;

@@ -4,20 +4,26 @@ import { Gap, type FoldedText } from '../text/fold';
 import type { Span } from '../types';
 import { lengthOf, type Hit } from './hits';
 import { isPlausible, type LanguageMap } from './language-support';
-import { misspellingsAt, type Misspelling } from './misspellings';
+import { misspellingsAt, stemIndexOf, type Misspelling, type StemIndex } from './misspellings';
 import type { ScannedText } from './scan';
 import { createTerm, type Term } from './token';
 
 const LONGEST_SCRAP = 8;
-const PUNCTUATION = /[,.:()&-]/;
+
+function isPunctuation(code: number): boolean {
+  return code < 0x30 || code === 0x3a;
+}
+
+function joinsAt({ gaps, codes }: FoldedText, at: number): boolean {
+  const gap = gaps[at];
+  return !gap || (gap === Gap.Soft && !isPunctuation(codes[at] as number) && !isPunctuation(codes[at - 1] as number));
+}
 
 /** "b1é" and "wei-⏎zem" are each one word to the eye. */
-function acrossSoftGaps({ gaps, letters }: FoldedText, word: Span): Span {
-  const joins = (at: number): boolean =>
-    gaps[at] === Gap.None || (gaps[at] === Gap.Soft && !PUNCTUATION.test(letters.slice(at - 1, at + 1)));
+function acrossSoftGaps(text: FoldedText, word: Span): Span {
   let { start, end } = word;
-  while (start > 0 && word.start - start < LONGEST_SCRAP && joins(start)) start--;
-  while (end < letters.length && end - word.end < LONGEST_SCRAP && joins(end)) end++;
+  while (start > 0 && word.start - start < LONGEST_SCRAP && joinsAt(text, start)) start--;
+  while (end < text.letters.length && end - word.end < LONGEST_SCRAP && joinsAt(text, end)) end++;
   return { start, end };
 }
 
@@ -32,21 +38,29 @@ function fitsWord({ gaps }: FoldedText, { start, end, stem, isKnownConfusion }: 
   return !known.some((hit) => hit.start <= start && hit.end >= end - 1 && lengthOf(hit) >= Math.min(5, end - start));
 }
 
+interface SpokenLanguage {
+  language: number;
+  stems: StemIndex;
+}
+
+function firstThatFits(text: FoldedText, candidates: Misspelling[], known: Hit[]): Misspelling | undefined {
+  return candidates.find((candidate) => fitsWord(text, candidate, known));
+}
+
 /** A misread grain starts its word, or follows a known part of it: "Hartwelzen". */
 function misreadIn(
-  dictionary: Dictionary,
   text: FoldedText,
   word: Span,
   known: Hit[],
+  spoken: SpokenLanguage[],
   languages: LanguageMap,
 ): Term | null {
   for (let start = word.start; start <= word.end - 3; start++) {
-    if (text.gaps[start] === Gap.None && !endsAt(known, start)) continue;
-    for (let index = 0; index < languages.inUse.length; index++) {
-      const language = languages.inUse[index] as number;
-      const candidates = misspellingsAt(dictionary.languages[language] as LexiconLanguage, text, start, word);
-      if (candidates.length === 0) continue;
-      const found = candidates.find((candidate) => fitsWord(text, candidate, known));
+    if (!text.gaps[start] && (known.length === 0 || !endsAt(known, start))) continue;
+    for (let index = 0; index < spoken.length; index++) {
+      const { language, stems } = spoken[index] as SpokenLanguage;
+      const candidates = misspellingsAt(stems, text, start, word);
+      const found = candidates.length > 0 && firstThatFits(text, candidates, known);
       if (found && isPlausible(languages.near(word), language)) {
         return createTerm(found, found.stem.concept, language, 'misread');
       }
@@ -68,6 +82,11 @@ export function findMisreads(
   languages: LanguageMap,
 ): Term[] {
   const { hits, strangeWords } = scanned;
+  if (strangeWords.length === 0) return [];
+  const spoken = languages.inUse.map((language) => ({
+    language,
+    stems: stemIndexOf(dictionary.languages[language] as LexiconLanguage),
+  }));
   const misreads: Term[] = [];
   let nextHit = 0;
   let searchedTo = 0;
@@ -80,7 +99,7 @@ export function findMisreads(
     for (let hit = hits[nextHit]; hit && hit.start < word.end; hit = hits[++nextHit]) {
       if (hit.start >= word.start && hit.split < Gap.Space) known.push(hit);
     }
-    const misread = misreadIn(dictionary, text, word, known, languages);
+    const misread = misreadIn(text, word, known, spoken, languages);
     if (misread) misreads.push(misread);
   }
   return misreads;

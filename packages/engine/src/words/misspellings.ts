@@ -45,25 +45,30 @@ const SECOND_PAIR = 3;
 
 interface Probe {
   stem: GrainStem;
-  /** A spelling with a known confusion, to be matched exactly. Null stands for any one edit. */
-  confused: string | null;
+  /** The stem's letters, which match at any one edit, or a spelling with a known confusion, which matches exactly. */
+  codes: number[];
+  isConfusion: boolean;
 }
 
-interface StemIndex {
-  byFirstPair: Map<number, Probe[]>;
-  bySecondPair: Map<number, Probe[]>;
+/** By `pairKey`. */
+type ProbeTable = (Probe[] | undefined)[];
+
+export interface StemIndex {
+  byFirstPair: ProbeTable;
+  bySecondPair: ProbeTable;
 }
 
+const PAIR_KEYS = 1024;
 const indexes = new WeakMap<LexiconLanguage, StemIndex>();
 
-function pairAt(letters: string, at: number): number {
-  return (letters.charCodeAt(at) << 14) ^ letters.charCodeAt(at + 1);
+/** Five bits tell a script's letters apart well enough, since each probe is then checked. */
+function pairKey(codes: ArrayLike<number>, at: number): number {
+  return (((codes[at] as number) & 31) << 5) | ((codes[at + 1] as number) & 31);
 }
 
-function file(probes: Map<number, Probe[]>, pair: number, probe: Probe): void {
-  const list = probes.get(pair);
-  if (list) list.push(probe);
-  else probes.set(pair, [probe]);
+function file(table: ProbeTable, pairAt: number, stem: GrainStem, spelling: string): void {
+  const codes = spelling.split('').map((letter) => letter.charCodeAt(0));
+  (table[pairKey(codes, pairAt)] ??= []).push({ stem, codes, isConfusion: spelling !== stem.letters });
 }
 
 /** These also match at one edit, but only as a whole word that keeps its first and last letters: "wheet", "trgo". */
@@ -78,19 +83,18 @@ function addStem({ byFirstPair, bySecondPair }: StemIndex, stem: GrainStem): voi
     const mistakes = CONFUSIONS[letters.charAt(at)] ?? [];
     for (const mistake of takesAnyEdit ? mistakes : mistakes.concat(LOST_LETTER, LOST_LETTER + LOST_LETTER)) {
       if (takesAnyEdit && mistake.length === 1) continue;
-      const confused = letters.slice(0, at) + mistake + letters.slice(at + 1);
-      file(byFirstPair, pairAt(confused, 0), { stem, confused });
+      file(byFirstPair, 0, stem, letters.slice(0, at) + mistake + letters.slice(at + 1));
     }
   }
   if (!takesAnyEdit && !isFiveLetterGrain(stem)) return;
-  file(byFirstPair, pairAt(letters, 0), { stem, confused: null });
-  file(bySecondPair, pairAt(letters, SECOND_PAIR), { stem, confused: null });
+  file(byFirstPair, 0, stem, letters);
+  file(bySecondPair, SECOND_PAIR, stem, letters);
 }
 
-function indexOf(language: LexiconLanguage): StemIndex {
+export function stemIndexOf(language: LexiconLanguage): StemIndex {
   let index = indexes.get(language);
   if (index) return index;
-  index = { byFirstPair: new Map(), bySecondPair: new Map() };
+  index = { byFirstPair: new Array(PAIR_KEYS), bySecondPair: new Array(PAIR_KEYS) };
   for (const [pattern, concept] of language.grainStems) {
     const letters = pattern.replace(/\*/g, '');
     addStem(index, { letters, concept, openStart: pattern.startsWith('*'), openEnd: pattern.endsWith('*') });
@@ -99,40 +103,46 @@ function indexOf(language: LexiconLanguage): StemIndex {
   return index;
 }
 
-/** One letter changed, added or lost, or two neighbours swapped. */
-function isOneEditApart(a: string, b: string): boolean {
-  let head = 0;
-  while (head < a.length && a[head] === b[head]) head++;
-  if (a.length > b.length) return a.slice(head + 1) === b.slice(head);
-  if (a.length < b.length) return a.slice(head) === b.slice(head + 1);
-  const isSwap = a[head] === b[head + 1] && a[head + 1] === b[head];
-  const tail = head + (isSwap ? 2 : 1);
-  return head < a.length && a.slice(tail) === b.slice(tail);
+/** How many of a spelling's letters, from an offset on, stand at a place in the text. */
+function agreeing(spelling: number[], offset: number, codes: Uint16Array, at: number): number {
+  let count = 0;
+  while (offset + count < spelling.length && spelling[offset + count] === codes[at + count]) count++;
+  return count;
 }
 
-function tryProbes(
-  probes: Probe[] | undefined,
-  letters: string,
-  start: number,
-  word: Span,
-  found: Misspelling[],
-): void {
-  if (!probes) return;
+/** One letter changed, added or lost, or two neighbours swapped. The first `head` letters are known to agree. */
+function isOneEditAway(spelling: number[], head: number, codes: Uint16Array, start: number, end: number): boolean {
+  const added = end - start - spelling.length;
+  if (head >= Math.min(spelling.length, end - start)) return added !== 0;
+  const at = start + head;
+  const isSwap =
+    added === 0 && head + 1 < spelling.length && codes[at] === spelling[head + 1] && codes[at + 1] === spelling[head];
+  const tail = head + (isSwap ? 2 : added > 0 ? 0 : 1);
+  return tail + agreeing(spelling, tail, codes, start + tail + added) === spelling.length;
+}
+
+function tryProbes(probes: Probe[], codes: Uint16Array, start: number, word: Span, found: Misspelling[]): void {
+  const room = word.end - start;
   for (let index = 0; index < probes.length; index++) {
-    const { stem, confused } = probes[index] as Probe;
-    if (confused !== null) {
-      const end = start + confused.length;
-      if (end <= word.end && letters.startsWith(confused, start))
-        found.push({ start, end, stem, isKnownConfusion: true });
+    const { stem, codes: spelling, isConfusion } = probes[index] as Probe;
+    const { length } = spelling;
+    if (length > room + 1) continue;
+    const head = agreeing(spelling, 0, codes, start);
+    if (isConfusion) {
+      if (head === length && length <= room) found.push({ start, end: start + length, stem, isKnownConfusion: true });
       continue;
     }
-    const length = stem.letters.length;
+    // Whatever the edit, the letter two past it stands at most one place from its own.
+    const later = spelling[head + 2];
+    const at = start + head + 2;
+    if (later !== undefined && later !== codes[at - 1] && later !== codes[at] && later !== codes[at + 1]) continue;
+
     for (let end = Math.min(word.end, start + length + 1); end >= start + length - 1; end--) {
-      if (!isOneEditApart(letters.slice(start, end), stem.letters)) continue;
-      const keepsItsEnds = letters[start] === stem.letters[0] && letters[end - 1] === stem.letters[length - 1];
+      if (!isOneEditAway(spelling, head, codes, start, end)) continue;
+      const keepsItsEnds = head > 0 && codes[end - 1] === spelling[length - 1];
       const isWholeWord = start === word.start && end === word.end;
       // "saláta" is no damaged "maláta": only a grain's own name is known without its first letter.
-      const keepsItsStart = letters[start] === stem.letters[0] || CONCEPT_KINDS[stem.concept] === 'grain';
+      const keepsItsStart = head > 0 || CONCEPT_KINDS[stem.concept] === 'grain';
       if (length >= SHORTEST_FOR_ANY_EDIT ? keepsItsStart : keepsItsEnds && isWholeWord)
         found.push({ start, end, stem, isKnownConfusion: false });
     }
@@ -141,16 +151,17 @@ function tryProbes(
 
 /** The misspelt grain words of one language that start at one place in a word. */
 export function misspellingsAt(
-  language: LexiconLanguage,
-  { letters }: FoldedText,
+  { byFirstPair, bySecondPair }: StemIndex,
+  { codes }: FoldedText,
   start: number,
   word: Span,
 ): Misspelling[] {
-  const { byFirstPair, bySecondPair } = indexOf(language);
   const found: Misspelling[] = [];
-  tryProbes(byFirstPair.get(pairAt(letters, start)), letters, start, word, found);
+  let probes = byFirstPair[pairKey(codes, start)];
+  if (probes) tryProbes(probes, codes, start, word, found);
   for (let at = start + SECOND_PAIR - 1; at <= start + SECOND_PAIR + 1 && at + 2 <= word.end; at++) {
-    tryProbes(bySecondPair.get(pairAt(letters, at)), letters, start, word, found);
+    probes = bySecondPair[pairKey(codes, at)];
+    if (probes) tryProbes(probes, codes, start, word, found);
   }
   return found;
 }

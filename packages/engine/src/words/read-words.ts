@@ -1,4 +1,5 @@
 import type { Dictionary } from '../lexicon/dictionary';
+import { CUE, Role } from '../lexicon/roles';
 import { fold, type FoldedText } from '../text/fold';
 import { mapLanguages } from './language-support';
 import { findMisreads } from './misreads';
@@ -7,10 +8,14 @@ import { resolveTerms } from './terms';
 import { type Term, type Token } from './token';
 import { tokenise } from './tokenise';
 
+const KEYWORD = Role.Term | Role.Refined | CUE;
+
 export interface Label {
   dictionary: Dictionary;
   text: FoldedText;
   tokens: Token[];
+  /** The indexes of terms, cues and refined foods: the few tokens that the grammar starts from. */
+  keywords: number[];
 }
 
 /** A misread grain displaces a milder term, and gives way to a grain that was read exactly. */
@@ -35,5 +40,13 @@ export function readWords(dictionary: Dictionary, source: string): Label {
   const languages = mapLanguages(dictionary, text, hits);
   const misreads = findMisreads(dictionary, text, scanned, languages);
   const terms = withMisreads(resolveTerms(text, hits, languages), misreads);
-  return { dictionary, text, tokens: tokenise(text, hits, terms, languages) };
+  const tokens = tokenise(text, hits, terms, languages);
+  const keywords: number[] = [];
+  for (let index = 0; index < tokens.length; index++)
+    if ((tokens[index] as Token).roles & KEYWORD) keywords.push(index);
+  return { dictionary, text, tokens, keywords };
+}
+
+export function forEachKeyword({ tokens, keywords }: Label, visit: (token: Token, index: number) => void): void {
+  for (const index of keywords) visit(tokens[index] as Token, index);
 }

@@ -1,9 +1,10 @@
 import type { Dictionary } from '../lexicon/dictionary';
+import type { TrieNode } from '../lexicon/trie';
 import { isUnspaced } from '../text/characters';
 import { Gap, type FoldedText } from '../text/fold';
 import type { Span } from '../types';
-import { findWordParts } from './compounds';
-import { collectHits, type Hit } from './hits';
+import { collectWordParts } from './compounds';
+import { collectHits, positionBit, type Hit } from './hits';
 
 export interface ScannedText {
   /** By start, and the longest first. */
@@ -16,37 +17,68 @@ const LAST_ASCII_NON_LETTER = 0x3f;
 /** No word is longer. Past this, only the patterns that may start anywhere are looked for. */
 const LONGEST_COMPOUND = 60;
 
-function byStartThenLongest(a: Hit, b: Hit): number {
-  return a.start - b.start || b.end - a.end;
+/** The lexicon notes a fragment that runs out of a word from this many letters on. */
+export const SHORTEST_FRAGMENT_START = 3;
+
+/** Puts the hits from an index on in order. They are few and nearly in order, which suits insertion. */
+function sortFrom(hits: Hit[], first: number): void {
+  for (let index = first + 1; index < hits.length; index++) {
+    const hit = hits[index] as Hit;
+    let place = index;
+    for (; place > first; place--) {
+      const before = hits[place - 1] as Hit;
+      if (before.start < hit.start || (before.start === hit.start && before.end >= hit.end)) break;
+      hits[place] = before;
+    }
+    hits[place] = hit;
+  }
+}
+
+/** `known` is the longest pattern that the word starts with, and says where in it a fragment can start. */
+function collectFragments(
+  fragments: TrieNode,
+  text: FoldedText,
+  word: Span,
+  known: TrieNode | null,
+  hits: Hit[],
+): void {
+  const { start, end } = word;
+  const knownTo = start + (known?.depth ?? 0);
+  // The last letters of a whole known word are not the start of a word that a space has split.
+  const isWhole = knownTo >= end && (text.gaps[end] as Gap) > Gap.Hyphen;
+  const unmarkedFrom = isWhole ? end : Math.max(start + 1, knownTo - SHORTEST_FRAGMENT_START + 1);
+  const marks = known?.fragmentStarts ?? 0;
+  for (let at = marks ? start + 1 : unmarkedFrom; at < end; at++) {
+    if (at >= unmarkedFrom || marks & positionBit(at - start)) collectHits(fragments, text, at, hits);
+  }
 }
 
 /** Finds every pattern of every language, overlaps included. */
-export function scan(dictionary: Dictionary, text: FoldedText): ScannedText {
+export function scan({ words, fragments }: Dictionary, text: FoldedText): ScannedText {
   const { codes, gaps } = text;
   const hits: Hit[] = [];
   const strangeWords: Span[] = [];
   let explainedTo = 0;
 
-  for (let start = 0, end = 1; start < text.letters.length; start = end++) {
-    while (gaps[end] === Gap.None) end++;
-    const first = codes[start] as number;
-    const found: Hit[] = [];
-    collectHits(dictionary.words, text, start, found);
-    for (const hit of found) {
-      if (hit.end > explainedTo && gaps[hit.end] !== Gap.None && hit.split < Gap.Space) explainedTo = hit.end;
-    }
-    if (first > LAST_ASCII_NON_LETTER) {
-      for (let at = start + 1; at < end; at++) collectHits(dictionary.fragments, text, at, found);
+  for (let start = 0, end = 1, size = text.letters.length; start < size; start = end++) {
+    while (!gaps[end]) end++;
+    const firstHit = hits.length;
+    const known = collectHits(words, text, start, hits);
+    for (let index = firstHit; index < hits.length; index++) {
+      const hit = hits[index] as Hit;
+      if (hit.end > explainedTo && gaps[hit.end] && hit.split < Gap.Space) explainedTo = hit.end;
     }
 
-    if (explainedTo < end && first > LAST_ASCII_NON_LETTER && !isUnspaced(first)) {
+    const first = codes[start] as number;
+    if (first > LAST_ASCII_NON_LETTER) {
       const word = { start, end };
-      const parts = end - start <= LONGEST_COMPOUND ? findWordParts(dictionary.words, text, word, found) : null;
-      if (parts) found.push(...parts.hits);
-      if (!parts?.isWhole) strangeWords.push(word);
+      collectFragments(fragments, text, word, known, hits);
+      if (explainedTo < end && !isUnspaced(first)) {
+        const isWhole = end - start <= LONGEST_COMPOUND && collectWordParts(words, text, word, hits);
+        if (!isWhole) strangeWords.push(word);
+      }
     }
-    if (found.length > 1) found.sort(byStartThenLongest);
-    for (const hit of found) hits.push(hit);
+    if (hits.length > firstHit + 1) sortFrom(hits, firstHit);
   }
   return { hits, strangeWords };
 }

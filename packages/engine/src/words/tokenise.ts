@@ -15,6 +15,7 @@ const PUNCTUATION_ROLES: Record<string, number> = {
   ')': Role.Close,
   '&': Role.Joiner,
 };
+const PLACED_FIRST = CUE | Role.Lookalike;
 const NO_LANGUAGES: readonly number[] = [];
 /** A prefix or ending this short belongs to the known word beside it, and so does an ending no longer than its stem. */
 const LONGEST_AFFIX = 3;
@@ -22,7 +23,8 @@ const LONGEST_AFFIX = 3;
 /** A cue gives way where another language reads the word differently and has more support: Finnish "ei", German "Ei". */
 function settleCue(hit: Hit, languages: LanguageMap): Meaning | null {
   const { meaning } = hit;
-  if (meaning.languages.length === 1) return meaning;
+  const hasOneRole = (meaning.roles & (meaning.roles - 1)) === 0;
+  if (hasOneRole || meaning.languages.length === 1) return meaning;
   const support = languages.near(hit);
   return narrow(meaning, (cue) => {
     if (!(cue.role & CUE)) return true;
@@ -43,7 +45,7 @@ export function tokenise(text: FoldedText, hits: Hit[], terms: Term[], languages
 
   function place(start: number, end: number, roles: number, spokenIn: readonly number[]): Token | null {
     for (let at = start; at < end; at++) if (taken[at]) return null;
-    taken.fill(1, start, end);
+    for (let at = start; at < end; at++) taken[at] = 1;
     const token = { start, end, roles, languages: spokenIn, isAttached: gaps[start] === Gap.None, mention: null };
     return (startingAt[start] = token);
   }
@@ -52,15 +54,17 @@ export function tokenise(text: FoldedText, hits: Hit[], terms: Term[], languages
     const token = place(start, end, Role.Term, [mention.language]);
     if (token) token.mention = mention;
   }
-  for (const hit of hits) {
-    if (!(hit.meaning.roles & (CUE | Role.Lookalike)) || hit.split >= Gap.Space || taken[hit.start]) continue;
+  for (let index = 0; index < hits.length; index++) {
+    const hit = hits[index] as Hit;
+    if (!(hit.meaning.roles & PLACED_FIRST) || hit.split >= Gap.Space || taken[hit.start]) continue;
     const meaning = hit.meaning.roles & CUE ? settleCue(hit, languages) : hit.meaning;
-    if (meaning && meaning.roles & (CUE | Role.Lookalike)) {
+    if (meaning && meaning.roles & PLACED_FIRST) {
       place(hit.start, hit.end, meaning.roles & ~Role.Term, meaning.languages);
     }
   }
   let latest: Token | undefined;
-  for (const hit of hits) {
+  for (let index = 0; index < hits.length; index++) {
+    const hit = hits[index] as Hit;
     latest = startingAt[hit.start] ?? latest;
     if (taken[hit.start]) {
       // "sweet corn" is still corn.
@@ -87,11 +91,11 @@ export function tokenise(text: FoldedText, hits: Hit[], terms: Term[], languages
 function fillGaps({ codes, gaps, letters }: FoldedText, startingAt: (Token | undefined)[]): Token[] {
   const tokens: Token[] = [];
   let previous: Token | undefined;
-  for (let start = 0; start < letters.length;) {
+  for (let start = 0, size = letters.length; start < size;) {
     let token = startingAt[start];
     if (!token) {
       let end = start + 1;
-      while (gaps[end] === Gap.None && !startingAt[end]) end++;
+      while (!gaps[end] && !startingAt[end]) end++;
       const code = codes[start] as number;
       const isAttached = gaps[start] === Gap.None;
       const stem = isAttached ? previous : undefined;
@@ -105,7 +109,7 @@ function fillGaps({ codes, gaps, letters }: FoldedText, startingAt: (Token | und
         continue;
       }
       const isDigit = code >= 0x30 && code <= 0x39;
-      const roles = isDigit ? Role.Number : (PUNCTUATION_ROLES[letters.charAt(start)] ?? Role.Unknown);
+      const roles = isDigit ? Role.Number : (PUNCTUATION_ROLES[letters[start] as string] ?? Role.Unknown);
       token = { start, end, roles, languages: NO_LANGUAGES, isAttached, mention: null };
     }
     // In a script without spaces, being attached says nothing.
