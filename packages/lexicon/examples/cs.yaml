@@ -7,3 +7,4 @@
 - { text: 'Složení: kakao, cukr. Může obsahovat stopy mléka a obilovin obsahujících lepek.', verdict: caution }
 - { text: 'Složení: cukr, sůl, voda, kvas na žitu.', verdict: contains, marks: [žitu] }
 - { text: 'Složení: vepřové maso, sůl, marináda s pivem.', verdict: contains }
+- { text: 'Složení: jablka, plát listového těsta, cukr, skořice.', verdict: contains }

@@ -5,3 +5,5 @@
 - { text: 'Ingredienser: havregryn, honning, rosiner.', verdict: caution, strict: contains }
 - { text: 'Ingredienser: rismel, kartoffelstivelse, karamel, vand. Uden gluten.', verdict: noGluten }
 - { text: 'Ingredienser: kakao, sukker. Kan indeholde spor af nødder og gluten.', verdict: caution }
+- { text: 'Ingredienser: sukker, malet, salt, vand, mælk, kakaosmør.', verdict: caution }
+- { text: 'Ingredienser: sukker, malet kanel, salt, vand, kakaosmør.', verdict: noGluten }

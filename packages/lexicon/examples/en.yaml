@@ -110,3 +110,7 @@
 - { text: 'Ingredients: sugar, cocoa butter, milk powder. May contain', verdict: unknown, reason: cutOff }
 - { text: 'Ingredients: sugar, qxzrt bnmkl, salt, vvrtpq jjkl, zzwpt.', verdict: unknown }
 - { text: 'No artificial colours, flavours or hydrogenated fat.', verdict: unknown, reason: notAList }
+- { text: 'Ingredients: water, pea fibre, what protein, salt, yeast.', verdict: contains }
+- { text: 'Ingredients: water, wort, sugar, hops, citric acid.', verdict: contains }
+- { text: 'Ingredients: chamomile, St John’s wort, lemon balm, peppermint.', verdict: noGluten }
+- { text: 'Ingredients: butter, bere flour, sugar, sea salt.', verdict: contains }

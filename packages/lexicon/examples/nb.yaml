@@ -5,3 +5,4 @@
 - { text: 'Ingredienser: havregryn, honning, rosiner.', verdict: caution, strict: contains }
 - { text: 'Ingredienser: potetmel, bokhvetemel, malt kardemomme, vann. Uten gluten.', verdict: noGluten }
 - { text: 'Ingredienser: kakao, sukker. Kan inneholde spor av nøtter og hvete.', verdict: caution }
+- { text: 'Sorter, sorter, sorter, vann', verdict: unknown }

@@ -7,3 +7,4 @@
 - { text: 'Składniki: kakao, cukier. Może zawierać soję, zboża zawierające gluten i mleko.', verdict: caution }
 - { text: 'Składniki: kukurydza, cukier, ekstrakt stodowy, sól.', verdict: caution, reason: misread }
 - { text: 'Przechowywać w suchym i chłodnym miejscu.', verdict: unknown }
+- { text: 'Składniki: woda, żur, kiełbasa, czosnek, majeranek, sól.', verdict: contains }

@@ -5,3 +5,4 @@
 - { text: 'Sestavine: ovseni kosmiči, med, rozine.', verdict: caution, strict: contains }
 - { text: 'Sestavine: ajdova moka, koruzni zdrob, sladkor, sol. Brez glutena.', verdict: noGluten }
 - { text: 'Sestavine: kakav, sladkor. Lahko vsebuje sledi mleka in pšenice.', verdict: caution }
+- { text: 'Sestavine: voda, napitek iz piri, sončnično olje, sol.', verdict: contains }

@@ -8,3 +8,4 @@
 - { text: 'Ingredienser: socker, vetemjdl, smör.', verdict: contains }
 - { text: 'Förvaras torrt och svalt. Bäst före: se botten.', verdict: unknown }
 - { text: 'Ingredienser: socker, salt, vatten, malen kanel.', verdict: noGluten }
+- { text: 'Salten, halten, malen, vatten', verdict: unknown }

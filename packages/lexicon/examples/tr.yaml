@@ -5,3 +5,4 @@
 - { text: 'İçindekiler: yulaf ezmesi, bal, kuru üzüm.', verdict: caution, strict: contains }
 - { text: 'İçindekiler: pirinç unu, mısır nişastası, şeker, tuz. Glutensizdir.', verdict: noGluten }
 - { text: 'İçindekiler: kakao kitlesi, şeker. Süt, fındık ve buğday içerebilir.', verdict: caution }
+- { text: 'İçindekiler: tavuk eti, unlu kaplama, ayçiçek yağı, tuz.', verdict: caution }

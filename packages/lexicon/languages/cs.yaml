@@ -1,38 +1,47 @@
 name: Czech
 sourceSide: either
 terms:
-  wheat: '*pšenic*, *pšenič*'
+  wheat: '*pšenic*, *pšenič*, pšenk*, durum'
   spelt: špald*
-  ancientWheat: kamut*, jednozrnk*, dvouzrnk*
+  ancientWheat: kamut*, jednozrnk*, dvouzrnk*, khorasan*
   barley: >-
-    ječmen*, ječn*, kroupy, krupky, krup, kroupami, kroupách, krupkami, krupek
+    ječmen*, ječn*, kroupy, krupky, krup, kroupami, kroupách, krupkami, krupek, ječmín*, kroup{a|ám}, krupkách,
+    lámank*
   rye: >-
     žit{o|a|em}, žitn*, žit{u|ě}
   hybridGrain: tritikale, žitovec
   gluten: >-
     lepek, lepk{u|em}, lepkov*, gluten*, lepk{y|ů}
-  oats: >-
-    oves, ovs{a|em}, ovesn*, ovs{u|e}
-  malt: >-
-    slad{|u|em|y}, sladov*, sladů
+  oats: oves, ovs{a|em}, ovesn*, ovs{u|e}, ovs{í|ích}
+  malt: slad{|u|em|y}, sladov*, sladů, slad{ě|ech}, sladin{a|y|ou}, sladěnk*, mladin{a|y}
   semolina: krupic*, krupičk*, semolin*
-  wheatProduct: bulgur*, kuskus*, seitan*, graham*
+  wheatProduct: bulgur*, kuskus*, seitan*, graham*, maces*
   brewersYeast: pivovarsk{é|ých} kvasnic*
   bread: >-
-    chléb, chleb{a|ový}, strouhank*, housk*, rohlík*, pečivo, těsto, kruton*, knedlík*, chleb{u|em}, bageta, veka
-  pasta: těstovin*, nudl{e|í}, špaget*, noky
-  bakery: sušenk*, oplat{ka|ky|ek}, piškot*, perník*
-  beer: piv{o|a}, piv{u|em}
-  flour: >-
-    mouk{a|y|u|ou}, mouce
-  cereal: obilovin*, otrub*, cereálie
-  soySauce: sójov{á|é} omáčk*
+    chléb, chleb{a|ový}, strouhank*, housk*, rohlík*, pečivo, těsto, kruton*, knedlík*, chleb{u|em}, bageta, veka,
+    {listové|listového|kynuté|kynutého|lístkové|lístkového|křehké|křehkého|třené|třeného|lineckého|piškotového|nudlového|z|kousky|plát|pláty|kousek|směs|těstíčko} těsta,
+    chleb{y|ů|ové|ová|ového|ovou}, chlebíč*, chlebík*, pečiv{a|em|u}, housek, suchar*, topink*, toust*, baget{y|ou|ka},
+    obalovan*, trojobal*, jíšk{a|y|ou}, preclík*, žeml*, těst{em|íčko|íčku|íčka}, v těstě
+  pasta: >-
+    těstovin*, nudl{e|í}, špaget*, noky, nudl{emi|ičky|iček|ích|ové}, makaron*, kolínk*, vřeten*, fleky, halušk*,
+    nočky, lasagne, tortellini, drobení, tarhoň{a|ou}
+  bakery: >-
+    sušenk*, oplat{ka|ky|ek}, piškot*, perník*, sušenek, oplat{ku|kou|kový|kové|ková|kami}, keks*, vafl*, krekr*,
+    perníč*, korpus*, drobenk*, palačink*, bábovk*, croissant*
+  beer: piv{o|a}, piv{u|em}, pivn{í|ího}, ležák*
+  flour: mouk{a|y|u|ou}, mouce, mouk, moukami, moučn*
+  cereal: >-
+    obilovin*, otrub*, cereálie, obil{í|ný|ná|né|ných|niny|nin}, cereáln*, kvás{ek|ku|kem}, müsli, vícezrnn*,
+    cereáli{í|emi}
+  soySauce: sójov{á|é} omáčk*, sójovou omáčk*, omáčka sójová
   starch: škrob{|u|y|em}
   glucoseSyrup: gluk{ó|o}zový sirup, gluk{ó|o}zo-fruktózový sirup, glukosový sirup
   dextrin: dextrin
   yeastExtract: kvasničn{ý|í} extrakt, {extrakt|výtažek} z {kvasnic|droždí}, drožďový extrakt
+  notForCoeliacs: >-
+    {nevhodné|nevhodný|není vhodné|není vhodný|není určeno} pro {celiaky|osoby s celiakií|bezlepkovou dietu}
   glutenFree: bezlepkov*
-lookalikes: sladid*, sladk*, glutam*, svatojánsk{ý|ého} chl*
+lookalikes: sladid*, sladk*, glutam*, svatojánsk{ý|ého} chl*, perníkov{é|ého} koření, moučkov*
 staples: rýž*, kukuři*, pohank*, jáhl*, jáhel*, pros{o|a}, quino*, čirok*, amarant*, tapiok*, čočk*, cizrn*
 sources: brambor*, hrach*, hrách, sój*, mandl*, kokos*, lněn*, sezam*, karob*, guar*, kaštan*, lupin*, konop*, dýň*
 refined: dextróz*, maltodextrin*, glukóza, líh
@@ -44,7 +53,9 @@ cues:
   heading: složení, suroviny
   contains: obsahuje, alergeny
   mayContain:
-    before: '{může|mohou} obsahovat, stop{y|ová|ové}, v {závodě|provozu|podniku}, na lince'
+    before: >-
+      {může|mohou} obsahovat, stop{y|ová|ové}, v {závodě|provozu|podniku}, na lince, {nevhodné|není vhodné} pro, stop,
+      stopami, možn{ý|á} {výskyt|přítomnost|obsah}, ve {výrobně|výrobě}, na zařízení, se zpracováv*
   freeFrom:
     before: bez, neobsahuje
   negation: není

@@ -1,31 +1,48 @@
 name: Danish
 sourceSide: before
 terms:
-  wheat: '*hvede*, durum*'
+  wheat: '*hvede*, durum*, manitoba*'
   spelt: '*spelt*'
   ancientWheat: kamut*, enkorn*, emmer*
   barley: >-
-    byg, byg{malt|mel|gryn|flager|fiber|ekstrakt|kerner}*, *bygmalt*, perlebyg, fuldkornsbyg*, byggen
+    byg, byg{malt|mel|gryn|flager|fiber|ekstrakt|kerner}*, *bygmalt*, perlebyg, fuldkornsbyg*, byggen,
+    byg{flage|klid|græs|stivelse|protein|sirup|grød|kerne|brød|drik}*, {vår|vinter|nøgen}byg
   rye: >-
-    rug, rug{mel|kerner|flager|sigte|surdej|malt|brød|klid}*, *fuldkornsrug*, sigtemel, rugen
+    rug, rug{mel|kerner|flager|sigte|surdej|malt|brød|klid}*, *fuldkornsrug*, sigtemel, rugen,
+    rug{flage|kerne|fiber|fibre|stivelse|gryn|chips|drys|knæk|fuldkorn}*, svedjerug, halvsigte*
+  hybridGrain: triticale
   gluten: '*gluten*, glutenholdig{t|e} korn{|sorter|produkter}'
   oats: '*havre*'
-  malt: malt, malt{ekstrakt|sirup|mel|eddike}*, maltet
+  malt: >-
+    malt, malt{ekstrakt|sirup|mel|eddike}*, maltet, malt{drik|øl|pulver|aroma|flager|kerner}*,
+    {pilsner|karamel|chokolade|münchner}malt, *maltekstrakt, ølurt
   semolina: mannagryn, semulje*
   wheatProduct: bulgur*, couscous*, seitan*, graham*
   brewersYeast: ølgær
-  bread: '*brød, rasp, brødkrum*, panering, paneret, butterdej'
-  pasta: '*nudler, makaroni, spaghetti, {kogt|frisk} pasta'
-  bakery: '*kiks*, *vafler, vaffel*, småkage*'
-  beer: øl, øllet
+  bread: >-
+    *brød, rasp, brødkrum*, panering, paneret, butterdej, *brødet, brød{tern|crouton|rasp|stykke}*, *rasp, panerede,
+    {mør|filo|pizza|tærte|wiener|gær|fritur|beignet}{|e}dej, dej, dejen, {pizza|tærte}bund*, tvebak*, krutoner,
+    tartelet*, melboller, opbagning, meljævning
+  pasta: >-
+    *nudler, makaroni, spaghetti, {kogt|frisk} pasta, nudel*, pastaskruer, lasagne*, {fuldkorns|ægge}pasta, tortellini,
+    ravioli
+  bakery: >-
+    *kiks*, *vafler, vaffel*, småkage*, kage{bund|krumme|stykke|dej}*, lagkagebund*, oblat*, kammerjunker*,
+    pebernødder, *vaffel, wienerbrød, kage, kager, {pande|honning|brun|sand|små}kage{|r}
+  beer: øl, øllet, {hvidt|mørkt|lyst|jule}øl, pilsner
   flour: mel, fuldkornsmel, melet
-  cereal: korn, surdej, klid
-  soySauce: soja{sauce|sovs}
+  cereal: korn, surdej, klid, kornprodukt*, kornsort*, flerkorn*, mysli, müsli, surdej{en|s}*
+  soySauce: soja{sauce|sovs}, soya{sauce|sovs}, soja sauce
   starch: '*stivelse'
   glucoseSyrup: '*glu{k|c}osesirup, glu{k|c}ose-fru{k|c}tosesirup'
   dextrin: dextrin
   yeastExtract: gærekstrakt
-lookalikes: '*boghvede*, johannesbrød*, *maltodextrin, {peber|majs|senneps}korn, fritgående, malet'
+  notForCoeliacs: >-
+    ikke {egnet|velegnet} {til|for|ved} {|personer med }cøliaki, uegnet {til|for|ved} {|personer med }cøliaki
+lookalikes: >-
+  *boghvede*, johannesbrød*, *maltodextrin, {peber|majs|senneps}korn, fritgående,
+  malet {kanel|ingefær|peber|sort peber|hvid peber|kaffe|kardemomme|nellike|muskat|muskatnød|koriander|spidskommen|chili|paprika|vanilje|mandel|gurkemeje|allehånde},
+  {fin|grov|frisk}malet
 staples: ris, *majs*, *boghvede*, hirse*, quinoa*, tapioka*, linse*, kikært*
 sources: kartof{fel|ler}*, ært*, soja*, mand{el|ler}*, kokos*, johannesbrød*, guar*, hørfrø*, sesam*, solsikke*, sennep*
 refined: dextrose, *maltodextrin, glu{k|c}ose

@@ -1,40 +1,58 @@
 name: German
 sourceSide: before
 terms:
-  wheat: '*weizen*, durum*, ruchmehl'
-  spelt: '*dinkel*, *grünkern*'
+  wheat: '*weizen*, durum*, ruchmehl, *weitzen*, manitobamehl, schwarzmehl'
+  spelt: '*dinkel*, *grünkern*, schwabenkorn'
   ancientWheat: '*kamut*, khorasan*, *einkorn*, emmer, emmer{mehl|voll|flocken|schrot|grieß|korn}*, uremmer*, urgetreide'
-  barley: '*gerste*, *graupe*'
-  rye: '*roggen*, pumpernickel'
+  barley: '*gerste*, *graupe*, rollgerst*, tsampa, gerstl*'
+  rye: '*roggen*, pumpernickel, waldstaude*, lichtkorn*'
   hybridGrain: triticale*, tritordeum
-  gluten: '*gluten*, klebereiweiß, glutenhaltige{|s|n|m} getreide*'
-  oats: '*hafer*'
+  gluten: '*gluten*, klebereiweiß, glutenhaltige{|s|n|m} getreide*, kleberprotein*, glutin'
+  oats: '*hafer*, porridge'
   malt: '*malz*'
-  semolina: '*grieß, *grieße, semolina'
-  wheatProduct: '*bulgur*, *couscous*, *seitan*, graham*, ebly'
+  semolina: '*grieß, *grieße, semolina, grieß{brei|klöß|nockerl|pudding|knödel}*, *griessli'
+  wheatProduct: '*bulgur*, *couscous*, *seitan*, graham*, ebly, freekeh, matze{|n}, mazze{|n}, matzemehl, taboulé'
   brewersYeast: '*bierhefe*'
   bread: >-
     *brot, *brote, brot{krum|würfel|brösel|chips|stück}*, *brötchen*, *brösel, *semmel*, paniermehl*, panade,
     *panierung, paniert*, *zwieback*, croûton*, toast, baguette*, *brezel*, panko, mehlschwitze,
     {blätter|mürbe|mürb|hefe|pizza|back|bier|strudel|nudel|filo}teig*, teig, ciabatta, fladenbrot*,
-    *laugen{gebäck|stange}*, tempura*, *knödelbrot
+    *laugen{gebäck|stange}*, tempura*, *knödelbrot, *broten, *brösel{n}, bröseln, *weckerl, *weggli, *schrippe{|n},
+    brez{e|en|n}, *brezn, salzstange{|n}, *panaden, panier, panat, mutschelmehl, weckmehl,
+    {plunder|sand|rühr|brand|ausback|flammkuchen|kuchen|yufka|brot|waffel|pfannkuchen|wan tan}teig*,
+    teig{mantel|hülle|blätter|platte|platten|boden|tasche|taschen|fäden}, pizzaboden, knäcke*, *toast,
+    toast{brot|würfel}*, grissini, brioche, bagel{|s}, einbrenn{|e}, {semmel|servietten|speck|germ}knödel*, pinsa,
+    kadayif, yufka
   pasta: >-
     *nudel, *nudeln, *teigwaren, *spätzle, spaghetti, makkaroni, penne, fusilli, tagliatelle, tortellini, ravioli,
     lasagne*, maultasche*, gnocchi, knöpfle, *teigware, pasta, rigatoni, farfalle, cannelloni, *fleckerl, *flädle,
-    backerbsen, schupfnudeln
+    backerbsen, schupfnudeln, nudel{platte|blätter|einlage|nester}*, hörnli, spätzli, knöpfli, *nockerl{|n}, frittaten,
+    tortelloni, linguine, bandnudel*, spirelli, orecchiette, kritharaki, udon, ramen, mie, teigwar*, spagetti,
+    maccheroni, eiergraupen
   bakery: >-
     *keks*, *waffel*, *biskuit*, *gebäck*, *kuchen, *oblate*, spekulatius*, cookie*, cracker*, kräcker*, brownie*,
-    amarettini, printen, *plätzchen, stollen, *krapfen, *streusel
-  beer: '*bier, pils, pilsener, kölsch'
-  flour: '*mehl, *mehle'
-  cereal: '*getreide, getreide{flocken|erzeugnis|crispies|extrudat|mischung}*, cerealien, zerealien, *kleie, *sauerteig*, vollkornschrot, müsli, tortilla*'
-  soySauce: '*soja{sauce|soße}*, soja {sauce|soße}, shoyu, teriyaki*'
+    amarettini, printen, *plätzchen, stollen, *krapfen, *streusel, *kuchen{boden|stücke|krümel|teig}*,
+    {torten|mürbe|wiener }boden, *küchlein, *hippe{|n}, *guetzli, *biscuit*, cantuccini, crêpe{|s}, crumble,
+    croissant{|s}, muffin{|s}, donut{|s}, windbeutel, *kipferl, palatschinken, eistüte{|n}, russisch brot, shortbread,
+    strudel
+  beer: >-
+    *bier, pils, pilsener, kölsch, *biere, *bieres, bier{würze|extrakt|treber|essig|sud|marinade|sauce|soße}*, radler,
+    {alt|bock|dunkel|schwarz}bier
+  flour: '*mehl, *mehle, *mehls, *mehlen, mehlmischung*'
+  cereal: >-
+    *getreide, getreide{flocken|erzeugnis|crispies|extrudat|mischung}*, cerealien, zerealien, *kleie, *sauerteig*,
+    vollkornschrot, müsli, tortilla*,
+    getreide{kaffee|mehl|keime|kleie|schrot|körner|basis|anteil|produkt|puffer|knusper}*,
+    {mehr|drei|vier|fünf|sechs}korn*, vollkornflocken, muckefuck, knuspermüsli, granola, anstellgut, backferment
+  soySauce: '*soja{sauce|soße}*, soja {sauce|soße}, shoyu, teriyaki*, ketjap*, sojawürzsauce, hoisin*'
   starch: >-
     *stärke, *stärken, *stärkemehl
   glucoseSyrup: '*glu{k|c}osesirup*, *glu{k|c}ose-fru{k|c}tose-sirup, *fru{k|c}tose-glu{k|c}ose-sirup, stärkesirup'
   dextrin: dextrin{|e}
   yeastExtract: '*hefeextrakt*, hefeautolysat'
-  notForCoeliacs: nicht {|geeignet }{für|bei} {|menschen mit |personen mit }zöliakie*
+  notForCoeliacs: >-
+    nicht {|geeignet }{für|bei} {|menschen mit |personen mit }zöliakie*,
+    {für|bei} {|menschen mit |personen mit }zöliakie{|kranke|betroffene|patienten} {nicht geeignet|ungeeignet}
   veryLowGluten: sehr geringer glutengehalt, glutenarm*, glutenreduziert*
   glutenFree: geeignet {bei|für menschen mit} glutenunverträglichkeit, bei glutenunverträglichkeit geeignet
 lookalikes: >-

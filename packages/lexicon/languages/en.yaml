@@ -1,47 +1,73 @@
 name: English
 sourceSide: before
 terms:
-  wheat: '*wheat*, durum*'
+  wheat: >-
+    *wheat*, durum*, what {flour|protein|proteins|starch|germ|bran|fibre|fiber|flakes|semolina|malt|berries|dextrin},
+    {whole|durum|cracked|malted|puffed|sprouted|enriched|hydrolysed|hydrolyzed|bleached|unbleached} what,
+    manitoba flour
   spelt: spelt, dinkel
   ancientWheat: '*kamut*, khorasan, einkorn, emmer, farro'
-  barley: '*barley*, bere meal, beremeal, beremeal'
-  rye: rye, ryes, ryemeal, pumpernickel
+  barley: >-
+    *barley*, bere meal, bere {flour|grain|grains|berries|bannock|bannocks|malt},
+    {whole|wholegrain|orkney|stoneground|organic} bere, tsampa, mugi, mugicha
+  rye: rye, ryes, ryemeal, pumpernickel, ryebread, ryeflour
   hybridGrain: triticale, tritordeum
-  gluten: '*gluten*, gliadin'
-  oats: oat, oats, oatmeal, oatbran, oatmilk, oatflakes, oatcake{|s}, wholeoat{|s}, porridge
-  malt: malt, malts, malted, malting, malty
-  semolina: semolina, farina, semola
+  gluten: '*gluten*, gliadin, glutenin, hordein, secalin'
+  oats: >-
+    oat, oats, oatmeal, oatbran, oatmilk, oatflakes, oatcake{|s}, wholeoat{|s}, porridge, oaty, oatflour, oatgrass,
+    oatstraw, oatgroats, flapjack{|s}, oaten {meal|flour|flakes|bran|biscuit|biscuits}
+  malt: malt, malts, malted, malting, malty, wort, maltextract, maltmeal, ovaltine, horlicks, maltesers
+  semolina: semolina, farina, semola, semolinas, semoule
   wheatProduct: >-
     bulg{u|a}r, bulghur, burghul, couscous, cous cous, seitan, freekeh, frikeh, graham{|s}, atta, maida, sooji, suji,
-    rava, matz{o|a|ah|oh}, fregola, orzo, farfel, wheatberr{y|ies}
-  brewersYeast: brewer{s|'s|} yeast, brewing yeast, beer yeast, spent grain{|s}
+    rava, matz{o|a|ah|oh}, fregola, orzo, farfel, wheatberr{y|ies}, dalia, daliya, trahana{|s}, tarhana, ptitim,
+    moghrabieh, maftoul, matzos, matzahs, matzoh meal, bulgour, burgul, farik, mock duck, wheatena
+  brewersYeast: >-
+    brewer{s|'s|} yeast, brewing yeast, beer yeast, spent grain{|s}, vegemite, marmite {yeast extract|spread|paste}
   bread: >-
     bread, breads, bread crumb{|s}, breadstick{|s}, breading, breaded, crumb{|s}, panko, rusk{|s}, crouton{|s}, toast,
     baguette{|s}, bagel{|s}, brioche, ciabatta, focaccia, naan, pita, pitta, flatbread{|s}, crispbread{|s}, cornbread,
     corn bread, bun, buns, chapati{|s}, pretzel{|s}, batter, battered, tempura, roux, dough, pizza base, pizza crust,
-    stuffing, challah, melba, zwieback, lavash, paratha, roti, crostini
+    stuffing, challah, melba, zwieback, lavash, paratha, roti, crostini, breadcrumbed, crumbed,
+    {bread|dinner|kaiser|hoagie|sub|ciabatta} roll{|s}, toasts, naans, pitas, pittas, chapatti{|s}, parathas,
+    poori{|s}, bhatura, crumpet{|s}, bannock{|s}, grissini, lefse, sippets, predust, pre dust, breader, breadings,
+    batters, doughs, yorkshire pudding{|s},
+    {spring roll|egg roll|wonton|gyoza|dumpling|samosa} {wrapper|wrappers|skin|skins|sheet|sheets}, hardtack, taralli,
+    beurre manie
   pasta: >-
     pasta, pastas, noodle{|s}, macaroni, spaghetti, penne, fusilli, linguin{e|i}, fettuc{c|}in{e|i}, tagliatelle,
     rigatoni, rotini, farfalle, lasagn{e|a}, ravioli, tortell{i|o}ni, vermicelli, udon, ramen, soba, gnocchi,
     dumpling{|s}, wonton{|s}, orecchiette, conchiglie, pappardelle, cannelloni, bucatini, capellini, ditalini, gemelli,
-    cavatappi, ziti, spaetzle, pierogi{|es}, lo mein
+    cavatappi, ziti, spaetzle, pierogi{|es}, lo mein, lasagnes, manicotti, campanelle, cavatelli, radiatore,
+    mostaccioli, casarecce, tagliolini, agnolotti, cappelletti, paccheri, trofie, pastina, acini di pepe, angel hair,
+    spaghettini, spaghettis, macaronis, tortiglioni, chow mein, yakisoba, gyoza{|s}, potsticker{|s}, pelmeni, kreplach,
+    knish{|es}, spatzle
   bakery: >-
     biscuit{|s}, cookie{|s}, wafer{|s}, cracker{|s}, cake, cakes, pastry, pastries, shortbread, shortcake, shortcrust,
     gingerbread, brownie{|s}, muffin{|s}, waffle{|s}, croissant{|s}, do{ugh|}nut{|s}, filo, phyllo, pie crust, sponge,
     ladyfinger{|s}, biscotti, speculoos, pancake{|s}, scone{|s}, crumble, streusel, digestive{s}, madeleine{|s},
-    churro{|s}, baklava, strudel, oreo{|s}, stroopwafel{|s}, panettone, kataifi
-  beer: beer, beers, ale, lager, stout, porter
+    churro{|s}, baklava, strudel, oreo{|s}, stroopwafel{|s}, panettone, kataifi, saltine{|s}, shortbreads,
+    gingersnap{|s}, ginger snap{|s}, snickerdoodle{|s}, blondie{|s}, biscoff, feuilletine, choux, eclair{|s},
+    profiterole{|s}, crepe{|s}, cupcake{|s}, cheesecake base, {pie|tart|flan} {shell|shells|case|cases|base},
+    piecrust{|s}, savoiardi, lady finger{|s}, fillo, cannoli, stollen, speculaas, lebkuchen, pizzelle, hobnob{|s},
+    teacake{|s}, fruitcake, poundcake, spongecake, beignet{|s}, vol au vent{|s}, babka, rugelach
+  beer: beer, beers, ale, lager, stout, porter, ales, lagers, stouts, pilsner, pilsener, guinness, hefeweizen, shandy
   flour: flour, flours, wholemeal, whole meal
   cereal: >-
-    cereal{|s}, bran, sourdough, sour dough, multigrain, mixed grains, whole grains, granola, muesli,
-    tortilla{|s}, crust, cone{|s}, wrapper{|s}
-  soySauce: soy{|a} sauce{|s}, soy{|a} bean sauce, shoyu, teriyaki, hoisin
+    cereal{|s}, bran, sourdough, sour dough, multigrain, mixed grains, whole grains, granola, muesli, tortilla{|s},
+    crust, cone{|s}, wrapper{|s}, {whole|ancient|sprouted} grain blend, grain flakes, multi grain, sourdoughs, levain,
+    brans, crusts, grape nuts
+  soySauce: >-
+    soy{|a} sauce{|s}, soy{|a} bean sauce, shoyu, teriyaki, hoisin, soysauce, ponzu, {kecap|ketjap} manis, gochujang,
+    doubanjiang
   starch: '*starch, *starches'
   glucoseSyrup: glucose syrup{|s}, glucose fructose syrup, fructose glucose syrup, liquid glucose
   dextrin: dextrin{|s|e}
   yeastExtract: yeast extract{|s}, autoly{s|z}ed yeast, autoly{s|z}ed yeast extract, extract of yeast
   notForCoeliacs: >-
-    {not suitable|unsuitable|not safe|not recommended} for {|people with |those with |persons with }{c|co}eliac{|s}
+    {not suitable|unsuitable|not safe|not recommended} for {|people with |those with |persons with }{c|co}eliac{|s},
+    {not suitable|unsuitable|not safe|not recommended|not intended} for {|people |persons |those |anyone |individuals |consumers |customers }{with|suffering from|who have} {c|co}eliac{|s},
+    not {c|co}eliac {safe|friendly}, {c|co}eliacs should {avoid|not}
   veryLowGluten: very low gluten, low gluten, gluten reduced, reduced gluten, gluten removed, crafted to remove gluten
   glutenFree: >-
     glutenless, non gluten, suitable for {|people with |those with |persons with }{|a }gluten {intoleran*|allerg*|sensitiv*}
@@ -53,8 +79,11 @@ lookalikes: >-
   {chocolate|sugar} vermicelli, wafer thin, {pasta|spaghetti|pancake} {sauce|syrup|seasoning}, free range, free run,
   free flow{|ing}, free roaming, free running, glutinous, glutamate, glutamine, glutamic, gluconate, lutein,
   trace {mineral|element}{|s}, smelt, spent, parley, burley, barkey, malic, dunkel, sugar beet, maltodextrin{|s|e},
-  malto dextrin{|s|e}, maltitol, maltose, maltol, isomalt{|ulose}, cyclodextrin, single malt, malt whisk{y|ey}, melting,
-  mated, bailey{|s}, flour {treatment|processing} agent{|s}, flour improver{|s}, pine cone{|s}, tomato pasta
+  malto dextrin{|s|e}, maltitol, maltose, maltol, isomalt{|ulose}, cyclodextrin, single malt, malt whisk{y|ey},
+  melting, mated, bailey{|s}, flour {treatment|processing} agent{|s}, flour improver{|s}, pine cone{|s}, tomato pasta,
+  {st john's|saint john's|st johns|john's} wort, ginger {ales|beers}, root beers,
+  {pie|cheesecake|cupcake|pancake|shortbread|gingerbread|donut|biscoff} {flavor|flavour|flavors|flavours|flavoring|flavouring|spice},
+  {chocolate|toffee} eclair{|s}
 staples: >-
   rice, corn, maize, *buckwheat, millet, quinoa, sorghum, teff, amaranth, tapioca, cassava, manioc, lentil{|s},
   chickpea{|s}, chick pea{|s}, garbanzo{|s}, gram, mung, mung bean{|s}, konjac, sago, arrowroot, polenta, masa, fonio,

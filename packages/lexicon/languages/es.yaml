@@ -1,38 +1,52 @@
 name: Spanish
 sourceSide: after
 terms:
-  wheat: trigo, trigos, candeal
+  wheat: trigo, trigos, candeal, triguillo
   spelt: espelta{|s}, escanda, escaña
-  ancientWheat: kamut, khorasan, farro
-  barley: cebada{|s}
+  ancientWheat: kamut, khorasan, farro, escanda menor, einkorn, emmer
+  barley: cebada{|s}, máchica
   rye: centeno{|s}, centeo
   hybridGrain: triticale, tritordeum
   gluten: '*gluten*'
   oats: avena{|s}, avea
-  malt: malta{|s}, maltead{o|a|os|as}
-  semolina: sémola{|s}, semolina
-  wheatProduct: bulgur, cuscús, couscous, cous cous, seitán, gofio, graham
+  malt: malta{|s}, maltead{o|a|os|as}, extracto malteado, maltín
+  semolina: sémola{|s}, semolina, semolín, semolinas
+  wheatProduct: >-
+    bulgur, cuscús, couscous, cous cous, seitán, gofio, graham, bulgor, alcuzcuz, cus cus, frangollo, matzá
   brewersYeast: levadura de cerveza
   bread: >-
     pan, panes, pan {rallado|molido|tostado}, panko, picatoste{|s}, crutones, rebozado, empanado, empanizado{|r},
     biscote{|s}, tempura, hojaldre, masa {quebrada|brisa|filo|de pizza}, miga{|s} de pan, panecillo{|s}, colines,
-    bollo{|s}, regañá{|s}, chapata, baguette, tostadas de pan, bolillo{|s}
+    bollo{|s}, regañá{|s}, chapata, baguette, tostadas de pan, bolillo{|s}, rebozad{a|os|as}, empanizad{a|os|as},
+    enharinad{o|a|os|as}, apanad{o|a|os|as}, rebozador, apanadura, crutón, crotones, costrones, hojaldres,
+    hojaldrad{o|a|os|as},
+    {masa|pasta} {brick|filo|brisa|quebrada|de hojaldre|de empanada|de empanadilla|para empanadas|wonton},
+    base de pizza, picos de pan, grisines, mollete{|s}, telera{|s}, marraqueta{|s}, brioche, pancito{|s},
+    rosquilleta{|s}, empanadilla{|s}, roux, focaccia, pita, empanad{os}
   pasta: >-
     pasta{|s} {alimenticia{|s}|cocida|fresca|seca|al huevo}, fideo{|s}, macarr{ón|ones}, espagueti{|s}, spaghetti,
-    tallarines, lasaña, canelones, ravioli{|s}, tortellini{|s}, ñoquis, noodles, tortelloni
+    tallarines, lasaña, canelones, ravioli{|s}, tortellini{|s}, ñoquis, noodles, tortelloni, tallarín, espaguettis,
+    espirales, tirabuzones, cintas al huevo, fideuá, canelón, ravioles, sorrentinos, capeletis, lasañas, ñoqui,
+    fettuccine, pasta{|s} {de sopa|para sopa|italiana|precocida|deshidratada|rellena|frescas|secas|cocidas}
   bakery: >-
     galleta{|s}, galletita{|s}, barquillo{|s}, oblea{|s}, bizcocho{|s}, cookie{|s}, brownie, magdalena{|s}, gofre{|s},
-    wafer, sobao{|s}, polvor{ón|ones}, mantecado{|s}, crackers
+    wafer, sobao{|s}, polvor{ón|ones}, mantecado{|s}, crackers, bizcochuelo{|s}, bizcochito{|s}, soletilla{|s},
+    melindro{|s}, rosquilla{|s}, churro{|s}, buñuelo{|s}, cruasán, croissant{|s}, ensaimada{|s}, hojaldrina{|s},
+    neula{|s}, alfajor{|es}, panqué, panqueque{|s}, crep{|e|es|s}, waffle{|s}, queque, galletón, brownies, hostia{|s},
+    bollería, pionono
   beer: cerveza{|s}
   flour: harina{|s}
   cereal: >-
-    cereal{|es}, salvado, masa madre, muesli, cucurucho, afrecho, pasta
-  soySauce: salsa {|de }so{j|y}a, shoyu, teriyaki, sillao
+    cereal{|es}, salvado, masa madre, muesli, cucurucho, afrecho, pasta, cucuruchos, salvados, afrechillo,
+    multicereal{|es}, granola, bechamel, besamel
+  soySauce: salsa {|de }so{j|y}a, shoyu, teriyaki, sillao, salsas de so{j|y}a, siyau, salsa hoisin
   starch: almid{ón|ones}, fécula{|s}
   glucoseSyrup: '{jarabe|jarabes|sirope} {|de }glucosa, jarabe de glucosa{-| y | y de }fructosa, jarabe de fructosa{-| y }glucosa, glucosa líquida'
   dextrin: dextrina{|s}
   yeastExtract: extracto{|s} de levadura{|s}, levadura autolizada
-  notForCoeliacs: no {|es }{apto|apta|recomendado|adecuado} para {|personas }cel{í|i}ac{os|as}
+  notForCoeliacs: >-
+    no {|es }{apto|apta|recomendado|adecuado} para {|personas }cel{í|i}ac{os|as},
+    no {|es |son }{aptos|aptas|apto|apta|indicado|recomendable} para {|personas |enfermos |los }{celíaco|celíacos|celíacas|con celiaquía|con enfermedad celíaca}
   veryLowGluten: muy bajo en gluten
   glutenFree: >-
     sin tacc, sin t.a.c.c, libre de tacc, apto para {|personas }intolerantes al gluten, {apto|adecuado} para personas con intolerancia al gluten

@@ -1,30 +1,37 @@
 name: Estonian
 sourceSide: before
 terms:
-  wheat: nisu*, *nisujahu*, täisteranisu*, durum*
+  wheat: >-
+    nisu*, *nisujahu*, täisteranisu*, durum*, *nisu, *nisu{kiud|valk|tärklis|kliid|manna|gluteen|linnas|helbe|idu}*
   spelt: spelta*
   barley: >-
-    oder, otra, odra*, *odralinna*, kruup, kruubid, otrast, odrast
-  rye: >-
-    rukis, rukist, *rukki*, rukkis, rukkist
+    oder, otra, odra*, *odralinna*, kruup, kruubid, otrast, odrast, *odra{jahu|kruu|tang|helbe}*, kruup{e|ide},
+    kruubi*, odrad, täisteraoder, tangud, karask*
+  rye: rukis, rukist, *rukki*, rukkis, rukkist, täisterarukis, rukis{ega|es}
+  hybridGrain: tritikale*
   gluten: '*gluteen*'
-  oats: >-
-    kaer, *kaera*, kaerast
-  malt: '*linnas*'
-  semolina: manna, mannast
-  wheatProduct: bulgur*, kuskuss*, seitan*, kama, kamajahu
-  bread: '*leib, riivsai*, sai, paneering*, tainas, taigen'
-  pasta: '*nuudl*, makaron*, spaget*'
-  bakery: '*küpsis*, vahv{el|li}*, biskviit*'
-  beer: õlu
-  flour: '*jahu, *jahust, *jahuga'
-  cereal: teravil*, kliid
-  soySauce: sojakaste
+  oats: kaer, *kaera*, kaerast, täisterakaer, kaeru
+  malt: '*linnas*, *linnase*, virre, virde*'
+  semolina: manna, mannast, manna{ga|t|puder|kruubid}
+  wheatProduct: bulgur*, kuskuss*, seitan*, kama, kamajahu, kama{ga|st|pulber}, kuskus*
+  brewersYeast: õllepärm*
+  bread: >-
+    *leib, riivsai*, sai, paneering*, tainas, taigen, *leiva, *leiba, leiva{puru|kuubik|tük|juuretis|krõps}*, saia*,
+    sepik*, *tainas, *taigen, taigna*, paneeri*, krutoon*, kuivik*, lavaš*, taina{st|ga}
+  pasta: '*nuudl*, makaron*, spaget*, *nuudel, *makaron*, lasanje*, pelmeen*, klimbid'
+  bakery: >-
+    *küpsis*, vahv{el|li}*, biskviit*, *vahvel, *vahvli*, piparkoo*, kreeker*, kook, koogi{põhi|tük|puru}*, pannkoo*,
+    keeks*, präänik*
+  beer: õlu, õl{le|lega|lest|ut}
+  flour: '*jahu, *jahust, *jahuga, *jahud, jahusegu*'
+  cereal: teravil*, kliid, *teravilj*, klii{|de|dega}, müsli*, mitmevilja*
+  soySauce: sojakaste, sojakastme*
   starch: '*tärklis'
   glucoseSyrup: glükoosisiirup, glükoosi-fruktoosisiirup
   dextrin: dekstriin
   yeastExtract: pärmiekstrakt
-lookalikes: maltodekstriin, jaanileiva*
+  notForCoeliacs: ei sobi tsöliaakia*
+lookalikes: maltodekstriin, jaanileiva*, piparkoogimaitseaine*, jaanikauna*
 staples: riis*, mais*, tatra*, tatar, hirs*, kinoa*, tapiok*, läät*, kikerher*
 sources: kartul*, herne*, soja*, mandl*, kookos*, jaanileiva*, guar*, lina*, seesam*, sinepi*
 refined: dekstroos, maltodekstriin, glükoos
@@ -35,12 +42,13 @@ cues:
   heading: koostis, koostisosad
   contains: sisaldab
   mayContain:
-    before: võib sisaldada, tehases, liinil
+    before: võib sisaldada, tehases, liinil, võib {esineda|leiduda|olla}, ei sobi, {ettevõttes|ruumides|tsehhis} kus
     after: jälgi, jääke
   freeFrom:
     before: ei sisalda, ilma
     after: '*vaba'
   nutrition: toitumisalane teave, toiteväärtus, energiasisaldus, süsivesikud, millest
+  negation: ei ole
 dishes: pirukas, pannkoo*, pelmeenid, kotlet*
 foods: >-
   suhkur, sool, vesi, õli, *suhkur, *sool, *vesi, *õli, *hape, *aine*, *pulber, *rasv*, *mahl*, *siirup, *valk, *liha, *juust*, *koor, *sibul*, *pipar, *ekstrakt*, *letsitiin*, *fosfaat*, *karbonaat*, *äädikas, *seemn*, *kontsentra*, *püree, *regulaator*,

@@ -3,28 +3,37 @@ sourceSide: before
 terms:
   wheat: '*vehn*, durum*'
   spelt: '*speltti*, speltin'
-  barley: >-
-    *ohra*, ohri*
-  rye: '*ruis*, *rukii*, ruista'
+  ancientWheat: emmer*, kamut*, yksijyvä*
+  barley: '*ohra*, ohri*, *ohrasta, *ohrat*'
+  rye: '*ruis*, *rukii*, ruista, *rukiin*'
   gluten: '*gluteeni*'
   oats: '*kaura*'
-  malt: '*mallas*, *maltaa*, maltaita, *maltaiden, *maltaista'
-  semolina: manna{suurimo|ryyni}*
-  wheatProduct: bulgur*, kuskus*, couscous*, seitan*, graham*
+  malt: '*mallas*, *maltaa*, maltaita, *maltaiden, *maltaista, *maltaat, mallast*, *vierre*, mämmi*'
+  semolina: manna{suurimo|ryyni}*, manna{|a|puuro|suurimot}, semoliina*
+  wheatProduct: bulgur*, kuskus*, couscous*, seitan*, graham*, talkkuna*
   brewersYeast: oluthiiva*, panimohiiva*
-  bread: '*leipä, korppu*, leivit{e|ys}*, *taikina'
-  pasta: '*nuudeli*, makaroni*, spagetti*'
-  bakery: '*keksi*, *vohveli*, piparkak*'
-  beer: olut, olutta
-  flour: '*jauho, *jauhot, *jauhoa, *jauhoja, *jauhoista, *jauhosta, *jauhojen'
-  cereal: vilja{|a|t|oja}, lese{|et}
-  soySauce: soijakastike*
+  bread: >-
+    *leipä, korppu*, leivit{e|ys}*, *taikina, *leipää, *leivän*, *leivät, leipä{kuutio|muru|pala}*, *korppu*,
+    leivitet*, paneroi*, panerointi*, *taikina*, krutonki*, krutongi*, sämpyl*, patonki*, pulla{|a}, rieska*, näkkäri*,
+    {pizza|piirakka}pohja*, rinkeli*
+  pasta: '*nuudeli*, makaroni*, spagetti*, makarooni*, lasagne*, {täysjyvä|muna|tuore|keitetty }pasta*, tortelli*'
+  bakery: >-
+    *keksi*, *vohveli*, piparkak*, *kakku, kakku{pohja|pala|muru}*, pikkuleip*, vohvel*, lettu, ohukai*, pannukak*,
+    munkki, tuulihat*, pipari{|t|a}, pipari{muru|rouhe|pala}*
+  beer: olut, olutta, olue{n|sta|lla|ssa}, *olut, *kalja, kaljaa, sahti
+  flour: >-
+    *jauho, *jauhot, *jauhoa, *jauhoja, *jauhoista, *jauhosta, *jauhojen, *jauhon, *jauhoilla, *jauholla, jauhoseo*
+  cereal: >-
+    vilja{|a|t|oja}, lese{|et}, vilj{an|asta|oista|ojen}, vilja{hiutale|tuote|tuotte|valmiste|muro}*, monivilja*,
+    lese{ttä|itä}, mysli*, hapanjuur*, raski
+  soySauce: soijakastike*, soijakastikke*
   starch: '*tärkkelys, *tärkkelystä'
   glucoseSyrup: glukoosisiirappi*, glukoosi-fruktoosisiirappi*, tärkkelyssiirappi*
   dextrin: dekstriini
   yeastExtract: hiivauut{e|etta}
+  notForCoeliacs: ei {sovi|sovellu} {keliaakikoille|keliaakikolle|keliakiaa sairastaville|gluteenittomaan}
   glutenFree: gluteenit{on|ta|onta|tom}*
-lookalikes: '*maltodekstriini*, johanneksenleipä*, ruisku*, jauhonparan*'
+lookalikes: '*maltodekstriini*, johanneksenleipä*, ruisku*, jauhonparan*, piparkakkumaust*'
 staples: '*riisi*, *maissi*, *tattari*, hirssi*, kvinoa*, tapioka*, linssi*, kikherne*'
 sources: '*peruna*, herne*, *soija*, manteli*, kookos*, johanneksenleipä*, guar*, pellava*, seesami*, sinappi*, papu*'
 refined: dekstroosi, *maltodekstriini*, glukoosi
@@ -35,7 +44,9 @@ cues:
   heading: ainesosat, ainekset, valmistusaineet, koostumus
   contains: sisältää, allergeenit
   mayContain:
-    before: '{saattaa|voi} sisältää, jäämiä, {linjalla|tehtaassa|tiloissa}'
+    before: >-
+      {saattaa|voi} sisältää, jäämiä, {linjalla|tehtaassa|tiloissa}, {saattaa|voi} {|myös }{olla|esiintyä},
+      samalla linjalla, samoissa tiloissa, jossa käsitellään, ei {sovi|sovellu}
     after: jäämiä
   freeFrom:
     before: ei sisällä, ilman

@@ -3,46 +3,59 @@ sourceSide: after
 terms:
   wheat: blé, blés, froment{|s}, touselle
   spelt: '*épeautre*'
-  ancientWheat: kamut, khorasan, engrain, amidonnier
-  barley: orge, orges, escourgeon
+  ancientWheat: kamut, khorasan, engrain, amidonnier, engrains, farro
+  barley: orge, orges, escourgeon, paumelle
   rye: seigle{|s}, méteil
   hybridGrain: triticale, tritordeum
   gluten: '*gluten*'
   oats: avoine{|s}
-  malt: malt, malts, malté{|e|s|es}
-  semolina: semoule{|s}
-  wheatProduct: boulg{h|}our, bulgur, couscous, seitan, pil pil, ebly, frik, freekeh
+  malt: malt, malts, malté{|e|s|es}, maltage, moût de bière, drêche{|s}
+  semolina: semoule{|s}, semouline, semolina
+  wheatProduct: >-
+    boulg{h|}our, bulgur, couscous, seitan, pil pil, ebly, frik, freekeh, boulgours, boulghours, bourghol, bourgoul,
+    taboulé, borghol, pilpil, freekah, berkoukes, matsa, matza, matzot
   brewersYeast: levure{|s} de bière, levure maltée
   bread: >-
-    pain{|s}, chapelure{|s}, panure{|s}, pané{|e|s|es}, biscotte{|s}, croûton{|s}, brioche{|s}, baguette{|s}, toast{|s},
-    gressin{|s}, bretzel{|s}, panko, roux, feuille{|s} de brick,
+    pain{|s}, chapelure{|s}, panure{|s}, pané{|e|s|es}, biscotte{|s}, croûton{|s}, brioche{|s}, baguette{|s},
+    toast{|s}, gressin{|s}, bretzel{|s}, panko, roux, feuille{|s} de brick,
     pâte {feuilletée|brisée|sablée|filo|à pizza|à choux|à beignet|à frire|à crêpe{|s}|à tarte|levée}, mie de pain,
-    fougasse, pita, kadaïf, tempura, fouace{|s}
+    fougasse, pita, kadaïf, tempura, fouace{|s}, panade, ciabatta, focaccia, bagel{|s}, bun{|s}, naan{|s}, blini{|s},
+    muffin{|s}, brioché{|e|s|es}, grissini, longuet{|s}, pitas,
+    pâte{|s} {feuilletées|brisées|sablées|sucrée|phyllo|à pain|à foncer|à brioche|à pâté|à nem|à raviolis|à gaufre|à cookie|à biscuit},
+    fond{|s} de tarte, beurre manié, feuille{|s} de {brik|filo}, kataifi, cheveux d'ange
   pasta: >-
-    pâtes {alimentaires|fraîches|cuites|sèches|aux oeufs|précuites|complètes}, nouille{|s}, spaghetti{|s}, macaroni{|s},
-    coquillette{|s}, tagliatelle{|s}, penne, fusilli{|s}, torsades, farfalle{|s}, ravioli{|s}, raviole{|s}, lasagne{|s},
-    tortellini{|s}, vermicelle{|s}, gnocchi{|s}, crozet{|s}, spaetzle, quenelle{|s}, pâtes, conchiglie, orecchiette,
-    cannelloni{|s}, linguine, rigatoni, trofie, orzo
+    pâtes {alimentaires|fraîches|cuites|sèches|aux oeufs|précuites|complètes}, nouille{|s}, spaghetti{|s},
+    macaroni{|s}, coquillette{|s}, tagliatelle{|s}, penne, fusilli{|s}, torsades, farfalle{|s}, ravioli{|s},
+    raviole{|s}, lasagne{|s}, tortellini{|s}, vermicelle{|s}, gnocchi{|s}, crozet{|s}, spaetzle, quenelle{|s}, pâtes,
+    conchiglie, orecchiette, cannelloni{|s}, linguine, rigatoni, trofie, orzo, spätzle{|s}, spaetzles, tortelloni,
+    cappelletti, fettuc{c|}ine{|s}, pappardelle{|s}, pennes, linguines, udon, ramen, soba, fregola, nouillettes,
+    knepfle{|s}, pâte{|s} aux oeufs frais, pâte alimentaire
   bakery: >-
     biscuit{|s}, gaufrette{|s}, gaufre{|s}, génoise, sp{é|e}culo{o|}s, cookie{|s}, crêpe{|s}, brownie{|s}, cracker{|s},
     crumble, feuilletine, boudoir{|s}, madeleine{|s}, croissant{|s}, gâteau{|x}, petit beurre, pain d'épice{|s},
-    feuilletage, sablé{|s}, palet{|s} breton{|s}, langue{|s} de chat, pailleté feuilletine, gavotte{|s}
-  beer: bière{|s}
+    feuilletage, sablé{|s}, palet{|s} breton{|s}, langue{|s} de chat, pailleté feuilletine, gavotte{|s},
+    biscuité{|e|s|es}, génoises, brisures de crêpe{|s}, cake{|s}, quatre quarts, beignet{|s}, chouquette{|s},
+    profiterole{|s}, pancake{|s}, tartelette{|s}, baba{|s}, savarin{|s}, cigarette{|s} russe{|s},
+    galette{|s} {bretonne|bretonnes|pur beurre|au beurre}, petits beurre{|s}, nonnette{|s}, shortbread, streusel,
+    hostie{|s}, panettone, wafer{|s}, viennoiserie{|s}
+  beer: bière{|s}, cervoise, stout
   flour: farine{|s}
   cereal: >-
-    céréale{|s}, levain, gruau, muesli, cornet{|s}, tortilla{|s}, pain azyme
-  soySauce: sauce{|s} {|de |au |à base de }so{j|y}a, shoyu, teriyaki
+    céréale{|s}, levain, gruau, muesli, cornet{|s}, tortilla{|s}, pain azyme, levains, gruaux, remoulage{|s},
+    multicéréale{|s}, granola, béchamel, feuilleté
+  soySauce: sauce{|s} {|de |au |à base de }so{j|y}a, shoyu, teriyaki, sauce{|s} {hoisin|yakitori|ponzu}
   starch: amidon{|s}, fécule{|s}
   glucoseSyrup: sirop{|s} {de |}glucose, sirop{|s} {de |}glucose-fructose, sirop de fructose-glucose
   dextrin: dextrine{|s}
   yeastExtract: extrait{|s} {de|naturel de} levure{|s}, {autolysat|hydrolysat} de levure{|s}, levure autolysée
   notForCoeliacs: >-
-    {ne convient pas aux|déconseillé aux} {|personnes |malades }c{oe|é}liaques
+    {ne convient pas aux|déconseillé aux} {|personnes |malades }c{oe|é}liaques,
+    {non adapté|non adaptée|pas adapté|ne convient pas|déconseillé|déconseillée|interdit} {aux|pour les|en cas de} {|personnes |personnes atteintes de |personnes souffrant de }{|la }{|maladie }c{oe|é}liaque{|s}
   veryLowGluten: très faible teneur en gluten, déglutenisé*
   glutenFree: convient aux {|personnes }intolérant{s|es} au gluten, adapté aux {|personnes }intolérant{s|es} au gluten
 lookalikes: >-
-  blé{|s} noir{|s}, blé de sarrasin, sucre semoule, sucre en semoule, sucre {blanc|de canne} semoule, ail {|en }semoule,
-  oignon{|s} {|en }semoule, pain de {sucre|singe}, galette{|s} de {riz|maïs},
+  blé{|s} noir{|s}, blé de sarrasin, sucre semoule, sucre en semoule, sucre {blanc|de canne} semoule,
+  ail {|en }semoule, oignon{|s} {|en }semoule, pain de {sucre|singe}, galette{|s} de {riz|maïs},
   vermicelle{|s} {de|au|en} {chocolat|sucre|soja},
   {arôme|goût|saveur} {|naturel }{|de }{biscuit|cookie|brownie|pain d'épices}, traitement de la farine, glutam*,
   gluant{|e}, maltodextrine{|s}, malto dextrine{|s}, maltitol, maltose, isomalt, cyclodextrine, gorge{|s}, sorgho,

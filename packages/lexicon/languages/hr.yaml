@@ -2,32 +2,36 @@ name: Croatian
 sourceSide: either
 terms:
   wheat: '*pšenic*, *pšenič*, durum'
-  spelt: pir{|a}, pirov*, spelt*, pir{u|om}
+  spelt: pir{|a}, pirov*, spelt*, pir{u|om}, krupnik*, dinkel*
   ancientWheat: kamut*, khorasan*
-  barley: ječam*, ječm*
-  rye: >-
-    raž, raži, ražen*, ražev*, ražju, ražom
+  barley: ječam*, ječm*, geršl*
+  rye: raž, raži, ražen*, ražev*, ražju, ražom, ražan*
   hybridGrain: pšenoraž*, tritikale
   gluten: gluten*
   oats: >-
     zob, zobi, zoben*, ovas, ovsen*, zoblju
-  malt: >-
-    slad{|a|om}, sladn{i|og|o}, sladov*, sladu
+  malt: slad{|a|om}, sladn{i|og|o}, sladov*, sladu, sladn{a|e|om|im|ih}, sladovin*
   semolina: krupic*, griz{|a}, griz{u|om}
-  wheatProduct: bulgur*, kus kus, kuskus*, seitan*, graham*
+  wheatProduct: bulgur*, kus kus, kuskus*, seitan*, graham*, tarana, sejtan*
   brewersYeast: pivski kvasac
-  bread: kruh{|a}, krušn{e|ih} mrvic*, prezl*, tijesto, peciv{o|a}, dvopek*
-  pasta: tjestenin*, rezanc*, špaget*, njok*
-  bakery: keks*, vafel*, vafl*, oblatn*, biskvit*, napolitank*, piškot*
-  beer: piv{o|a}
+  bread: >-
+    kruh{|a}, krušn{e|ih} mrvic*, prezl*, tijesto, peciv{o|a}, dvopek*, kruh{om|u|ovi}, krušn*, mrvice, tijest{a|om|u},
+    peciv{om|ima}, panir*, pohan*, tost{|a}, kruton*, kore za {pitu|savijače}, jufk*, mlinci, zapršk*, štapići slani,
+    perec*, grisin*, lepinj*, hljeb*
+  pasta: tjestenin*, rezanc*, špaget*, njok*, makaron*, fuži, lazanj*, tortelin*, rezanac, krpice, fidelin*, noklic*
+  bakery: >-
+    keks*, vafel*, vafl*, oblatn*, biskvit*, napolitank*, piškot*, kreker*, obland*, medenjak*, palačink*, kroasan*,
+    kolač*
+  beer: piv{o|a}, piv{om|u}
   flour: >-
     brašn{o|a|om}, brašnu
-  cereal: žitaric*, mekinj*, posij{e|a}
-  soySauce: sojin umak, umak od soje, soja umak
+  cereal: žitaric*, mekinj*, posij{e|a}, žit{o|a|ne|ni|nih}, musli
+  soySauce: sojin umak, umak od soje, soja umak, sojin{og|im} umak*, soja sos, umak{a|om} od soje
   starch: škrob{|a|ovi|om}
   glucoseSyrup: glukozni sirup, glukozno-fruktozni sirup, glukozno-fruktoznog sirupa
   dextrin: dekstrin
   yeastExtract: ekstrakt kvasca, kvaščev ekstrakt
+  notForCoeliacs: nije {prikladno|pogodno|prikladan|pogodan} za {|osobe s |osobe oboljele od |oboljele od }celijakij*
   glutenFree: bezglutensk*
 lookalikes: sladil*, sladol*, sladko, glutam*, pire
 staples: riž*, kukuruz*, heljd*, pros{o|a|eno}, kvinoj*, sirak, tapiok*, leć{a|e}, slanut*
@@ -43,7 +47,9 @@ cues:
   heading: sastojci, sastav
   contains: sadrži, sadržava, alergeni
   mayContain:
-    before: '{može|mogu} sadrža{va|}ti, tragov{e|i}, u tragovima, u {pogonu|tvornici|objektu}, na liniji'
+    before: >-
+      {može|mogu} sadrža{va|}ti, tragov{e|i}, u tragovima, u {pogonu|tvornici|objektu}, na liniji, tragova,
+      moguć{a|i|e} {prisutnost|prisustvo}, nije {prikladno|pogodno} za, se prerađuj*
     after: u tragovima
   freeFrom:
     before: bez, ne sadrži, ne sadržava

@@ -1,32 +1,46 @@
 name: Hungarian
 sourceSide: before
 terms:
-  wheat: '*búza*, durum*'
+  wheat: '*búza*, durum*, rétesliszt*'
   spelt: '*tönköly*'
   ancientWheat: kamut*, alakor*
-  barley: '*árpa, árpa*, árpá{t|ból|val}, gersli'
+  barley: '*árpa, árpa*, árpá{t|ból|val}, gersli, *árpá*, árpagyöngy, gerstli*, gersli{t|vel}'
   rye: rozs*
   hybridGrain: tritikálé
-  gluten: '*glutén*, sikér{|t}'
+  gluten: '*glutén*, sikér{|t}, sikér{rel|ből|liszt}'
   oats: >-
-    zab{|ot|ból|bal}, zab{pehely|pelyh|liszt|korpa|rost|dara|ital|tej|kása}*, zab{os|ot|bal|ról}*
-  malt: '*maláta*, malátá*'
-  semolina: '*dara, gríz, darával, gríz{zel|ből|t}'
-  wheatProduct: bulgur*, kuszkusz*, szejtán*, graham*
+    zab{|ot|ból|bal}, zab{pehely|pelyh|liszt|korpa|rost|dara|ital|tej|kása}*, zab{os|ot|bal|ról}*,
+    zab{fehérje|szem|mag|keksz|szelet|kivonat|csíra|puffancs|őrlemény|rizs|krém|alap}*, zabpely*
+  malt: '*maláta*, malátá*, sörlé, *malátás'
+  semolina: '*dara, gríz, darával, gríz{zel|ből|t}, *darát, *darából, *darás'
+  wheatProduct: bulgur*, kuszkusz*, szejtán*, graham*, macesz*, pászka
   brewersYeast: sörélesztő*
-  bread: kenyér*, zsemle*, prézli, panír*, kifli
-  pasta: '*tészta, tarhonya, spagetti, galuska, nokedli'
-  bakery: '*keksz*, *ostya, piskóta*, nápolyi, mézeskalács'
-  beer: sör, sörrel
-  flour: '*liszt, *lisztek, *liszttel, *lisztet, *lisztből'
-  cereal: gabon{a|át|ák|ákat|afélék|aféléket}, korpa
-  soySauce: szójaszósz*
+  bread: >-
+    kenyér*, zsemle*, prézli, panír*, kifli, *kenyér, *kenyeret, kenyer{ek|es}, *zsemlemorzs*, zsömle*, morzsa,
+    prézli{t|vel|ben}, rántás{|sal}, bundá{s|ban|zott}, réteslap*, kruton*, pirítós*, kalács*, ropi, perec*, bagett*,
+    lángos, pogács*, kétszersült*
+  pasta: >-
+    *tészta, tarhonya, spagetti, galuska, nokedli, *tésztá*, *metélt, tarhonyá*, makaróni*, csipetke, galuská*,
+    nokedli{vel|t}, lebbencs, eperlevél, gnocchi
+  bakery: >-
+    *keksz*, *ostya, piskóta*, nápolyi, mézeskalács, *ostyá*, ostya{lap|darab|törmelék}*, *piskóta, nápolyi{t|val},
+    kréker*, palacsint*, linzer*, sütemény*, gofri*, babapiskót*
+  beer: sör, sörrel, sör{t|ben|ből|ös}, {barna|világos}sör
+  flour: '*liszt, *lisztek, *liszttel, *lisztet, *lisztből, *lisztje, *lisztben, lisztkeverék*, *lisztes'
+  cereal: >-
+    gabon{a|át|ák|ákat|afélék|aféléket}, korpa, gabona{pehely|pelyh|keverék|golyó|szelet|őrlemény}*, korpá{t|val},
+    kovász{|t|szal}, müzli*
+  soySauce: szójaszósz*, szója szósz*, szójamártás*
   starch: '*keményítő, *keményítők'
   glucoseSyrup: gl{ü|u}kóz{szirup|szörp}, gl{ü|u}kóz-fruktóz{szirup|szörp}
   dextrin: dextrin
   yeastExtract: élesztőkivonat*
-  notForCoeliacs: lisztérzékenyek nem fogyaszthatják
-lookalikes: rózsa*, *sárgarépa, szentjánoskenyér*, glutam*, {só|sajt}dara, {kakaó|kakaóbab}dara
+  notForCoeliacs: >-
+    lisztérzékenyek nem fogyaszthatják,
+    {lisztérzékenyek|cöliákiások|gluténérzékenyek} {számára nem|nem fogyaszthatják|részére nem}
+lookalikes: >-
+  rózsa*, *sárgarépa, szentjánoskenyér*, glutam*, {só|sajt}dara, {kakaó|kakaóbab}dara, sárgarépá*,
+  {kukorica|rizs}ostya, mézeskalács fűszer*, kovászos uborka
 staples: '*rizs*, kukoric*, hajdin*, köles*, quinoa*, cirok*, amaránt*, tápióka*, lencs*, csicseriborsó*'
 sources: burgony*, borsó*, szój*, mandul*, kókusz*, lenmag*, szezám*, szentjánoskenyér{|mag}, guar*, gesztenye*, tökmag*, mustár*, dió*, mogyoró*
 refined: dextróz, maltodextrin, szőlőcukor, alkohol

@@ -1,28 +1,39 @@
 name: Indonesian
 sourceSide: either
 terms:
-  wheat: gandum, terigu
+  wheat: gandum, terigu, {gandum|terigu}nya, trigu, gandom, durum
   spelt: spelt
   barley: jelai, barli, barley
-  rye: gandum hitam, rye
+  rye: gandum hitam, rye, {tepung|gandum|roti|bijirin} rai
   gluten: gluten
-  oats: oat, oats, haver, havermut
-  malt: malt, malta
-  semolina: semolina, suji
-  wheatProduct: bulgur, kuskus, seitan
-  bread: roti, tepung {panir|roti}, panir, kulit {pangsit|lumpia}
-  pasta: mi, mie, mee, pasta gandum, makaroni, spageti, bakmi, misoa
-  bakery: biskuit, biskut, wafer, kukis, kraker, bolu
+  oats: oat, oats, haver, havermut, oatmeal, haverm{u|ou}t
+  malt: malt, malta, bermalt, maltnya
+  semolina: semolina, suji, sooji, rava
+  wheatProduct: bulgur, kuskus, seitan, kus kus
+  bread: >-
+    roti, tepung {panir|roti}, panir, kulit {pangsit|lumpia}, rotinya, remah roti, adonan,
+    kulit {dimsum|dim sum|risol|risoles|martabak|siomay|gyoza|popia|samosa|pastri}, cakwe, cakoi, bakpao, mantau, pau,
+    canai, paratha, capati, tepung {bumbu|tempura}, kruton
+  pasta: >-
+    mi, mie, mee, pasta gandum, makaroni, spageti, bakmi, misoa, bakmie, lomie, mienya, indomie, misua, mi sua,
+    pangsit, wantan, spagheti, fetucini, lasagna, udon, ramen
+  bakery: >-
+    biskuit, biskut, wafer, kukis, kraker, bolu, kue {kering|bolu|lapis legit}, kek, pastri, krekers, kreker, malkist,
+    donat, bakpia, brownis, wafel, nastar, kuih kering, biskuitnya, wafernya, astor
   beer: bir
   flour: tepung
-  cereal: sereal, serealia, bijirin
-  soySauce: kecap{| manis| asin}, kicap, saus kedelai
+  cereal: sereal, serealia, bijirin, dedak, granola
+  soySauce: >-
+    kecap{| manis| asin}, kicap, saus kedelai, {kecap|kicap}nya, {sos|saus|saos} {soya|kedelai|kedele|teriyaki|tiram},
+    tauco, taucu, taoco
   starch: pati, kanji
   glucoseSyrup: sirup glukosa, sirop glukosa
   dextrin: dekstrin
   yeastExtract: ekstrak {ragi|khamir|yis}
+  notForCoeliacs: >-
+    tidak {cocok|sesuai|dianjurkan|disarankan} {untuk|bagi} {|penderita |pesakit |penyakit |penderita penyakit }{celiac|seliak}
 lookalikes: gandum kuda, glutamat, kecap ikan
-staples: beras, ketan, jagung, maizena, tapioka, singkong, sagu, sorgum, ubi kayu, bihun, soun
+staples: beras, ketan, jagung, maizena, tapioka, singkong, sagu, sorgum, ubi kayu, bihun, soun, padi, jewawut
 sources: kentang, kedelai, kacang, kelapa, ubi, aren, garut, almon, pisang, telur, susu, gula, bawang, ikan, konjak
 refined: dekstrosa, maltodekstrin, glukosa
 allergens: susu, laktosa, telur, kedelai, soya, kacang, kacang tanah, wijen, ikan, udang, krustasea, seledri, sulfit, moluska
@@ -33,7 +44,10 @@ cues:
   heading: komposisi, bahan-bahan, bahan, ramuan
   contains: mengandung, mengandungi, alergen
   mayContain:
-    before: '{dapat|mungkin|bisa} mengandung{|i}, peralatan, fasilitas, pabrik yang, jejak'
+    before: >-
+      {dapat|mungkin|bisa} mengandung{|i}, peralatan, fasilitas, pabrik yang, jejak,
+      {jalur|lini|mesin|kilang|premis|fasiliti|tempat} {yang|produksi}, {juga|yang} {memproses|mengolah|mengendalikan},
+      {boleh|berpotensi|kemungkinan} mengandung{|i}, kesan, tidak {cocok|sesuai}
   freeFrom:
     before: bebas, tanpa, tidak mengandung{|i}
   negation: tidak, bukan
@@ -41,10 +55,20 @@ cues:
   nutrition: informasi nilai gizi, energi total, karbohidrat, takaran saji, lemak jenuh, akg
 dishes: martabak, gorengan, bakwan, bakso, pempek, siomay, batagor, lumpia, nasi goreng, sate
 foods: >-
-  gula, garam, air, minyak, asam, alami, antioksidan, antikempal, askorbat, ayam, bakteri, benzoat, biji, buah, bubuk, bumbu, cabai, cabe, cair, cokelat, coklat, cuka, daging,
-  daun, dinatrium, ekstrak, fosfat, fruktosa, gelatin, gom, goreng, guanilat, hijau, inosinat, jahe, jeruk, kakao, kalium, kalsium, karagenan, karamel, karbonat, keasaman, keju,
-  kental, kering, ketumbar, konsentrat, kopi, krim, krimer, kunyit, lada, lemak, lesitin, madu, mangga, manis, mentega, merah, mineral, mononatrium, nabati, nanas, natrium,
-  padatan, pemanis, penstabil, pengatur, pengawet, pengembang, pengemulsi, pengental, penguat, perisa, pewarna, premiks, protein, putih, ragi, rasa, rempah, santan, sapi, sari,
-  sawit, sayur*, segar, serai, serbuk, sintetik, sirup, sitrat, skim, sorbat, stroberi, teh, tokoferol, tomat, vanil*, vitamin, wortel
+  gula, garam, air, minyak, asam, alami, antioksidan, antikempal, askorbat, ayam, bakteri, benzoat, biji, buah, bubuk,
+  bumbu, cabai, cabe, cair, cokelat, coklat, cuka, daging, daun, dinatrium, ekstrak, fosfat, fruktosa, gelatin, gom,
+  goreng, guanilat, hijau, inosinat, jahe, jeruk, kakao, kalium, kalsium, karagenan, karamel, karbonat, keasaman, keju,
+  kental, kering, ketumbar, konsentrat, kopi, krim, krimer, kunyit, lada, lemak, lesitin, madu, mangga, manis, mentega,
+  merah, mineral, mononatrium, nabati, nanas, natrium, padatan, pemanis, penstabil, pengatur, pengawet, pengembang,
+  pengemulsi, pengental, penguat, perisa, pewarna, premiks, protein, putih, ragi, rasa, rempah, santan, sapi, sari,
+  sawit, sayur*, segar, serai, serbuk, sintetik, sirup, sitrat, skim, sorbat, stroberi, teh, tokoferol, tomat, vanil*,
+  vitamin, wortel, anggur, apel, alpukat, bayam, belacan, benih, bening, blueberi, ceri, cengk{e|i}h, cendawan, cili,
+  cumi, diglise*, dioksida, durian, ebi, enzim, gajus, garing, gliser*, gurih, halia, hitam, humektan, jambu, jamur,
+  jinten, jintan, jus, kaldu, kambing, kapulaga, karoten, kayu manis, kemiri, kencur, kismis, klorida, koko, kol,
+  kuning, kurma, laktat, leci, lemon, lembu, lengkuas, limau, magnesium, malat, margarin, melon, mete, minuman,
+  monogliserida, nangka, nipis, pala, pedas, pekat, pektin, pepaya, perasa, pengasid, penyedap, petis, rumput laut,
+  sakarin, sambal, saus, sos, seng, serat, siklamat, silikon, sirsak, sorbitol, sukralosa, sukrosa, aspartam,
+  asesulfam, tahu, tempe, terasi, teri, terhidrogenasi, timun, tuna, whey, xanthan, yogurt, zaitun, zat besi,
+  bikarbonat, antioksida, asid, pepejal, salam, kerang, kepiting, sarden
 fillers: dengan, identik, buatan, dalam
 prose: simpan, tempat, sejuk, hindar*, sinar, matahari, baik, digunakan, sebelum, setelah, dibuka, diproduksi, oleh, berat, bersih, kemasan, kode, produk*, lihat, di, untuk, ini, indonesia

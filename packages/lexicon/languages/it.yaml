@@ -1,40 +1,58 @@
 name: Italian
 sourceSide: after
 terms:
-  wheat: '*frumento*, frumenti, grano, grani antichi, grani {duri|teneri}, granoduro, manitoba, senatore cappelli, saragolla, timilia'
+  wheat: >-
+    *frumento*, frumenti, grano, grani antichi, grani {duri|teneri}, granoduro, manitoba, senatore cappelli, saragolla,
+    timilia, grani {italiani|siciliani|macinati}, russello, perciasacchi, gentil rosso, granotenero, granarso
   spelt: spelta
-  ancientWheat: farro, farri, kamut, khorasan, monococco, dicocco, tumminia
-  barley: orzo, orzi
-  rye: segale, segala
+  ancientWheat: farro, farri, kamut, khorasan, monococco, dicocco, tumminia, enkir, triticum monococcum, turanico
+  barley: orzo, orzi, orzetto, orzotto
+  rye: segale, segala, segali, iermano
   hybridGrain: triticale, tritordeum
   gluten: '*glutine*'
   oats: avena
-  malt: malto, malti, maltat{o|a|i|e}
-  semolina: semola, semole, semolino, rimacinata
-  wheatProduct: bulgur, cuscus, couscous, cous cous, seitan, fregola
+  malt: malto, malti, maltat{o|a|i|e}, trebbie
+  semolina: semola, semole, semolino, rimacinata, semolini, semoletta
+  wheatProduct: >-
+    bulgur, cuscus, couscous, cous cous, seitan, fregola, burghul, bulghur, fregula, cuscussù, muscolo di grano,
+    freekeh
   brewersYeast: lievito di birra {inattivo|disattivato|in scaglie}
   beerYeast: lievito di birra
   bread: >-
     pane, pani, pangrattato, pan grattato, pancarré, panatura, impanatura, impanat{o|a|i|e}, mollica, crostini,
     grissini, fette biscottate, focaccia, piadina, pastella, taralli, panko, pasta {sfoglia|frolla|brisée|fillo},
-    pastafrolla, friselle, bruschette, michetta, ciabatta, pancarrè
+    pastafrolla, friselle, bruschette, michetta, ciabatta, pancarrè, panat{o|a|i|e}, panature, pastellat{o|a|i|e},
+    infarinat{o|a|i|e}, panino, panini, pan {carré|bauletto|brioche|pesto|gratté}, pangrattati, crostino, grissino,
+    tarall{o|ini}, focacc{e|ina|ine}, piadine, fresell{a|e}, carasau,
+    pasta {per pizza|kataifi|matta|brick|di pane|choux|lievitata}, base {|per }pizza, sfoglia, roux, tempura,
+    tigell{a|e}, canederli
   pasta: >-
     pasta {all'uovo|alimentare|fresca|secca|cotta|precotta}, spaghetti, maccheroni, penne, fusilli, tagliatelle,
     lasagn{a|e}, ravioli, tortell{i|ini|oni}, cappelletti, gnocchi, orecchiette, ditalini, noodles, pastina, trofie,
-    rigatoni, farfalle, tagliolini, cannelloni, agnolotti, paccheri, conchiglie, stelline, passatelli
+    rigatoni, farfalle, tagliolini, cannelloni, agnolotti, paccheri, conchiglie, stelline, passatelli, bucatini,
+    linguine, pappardelle, fettuccine, tortiglioni, vermicelli, capellini, anolini, casoncelli, pizzoccheri,
+    strozzapreti, cavatelli, malloreddus, gnocchetti, garganelli, maltagliati, tubetti, ditali, pennette, sedanini,
+    mezze maniche, bigoli, spaghettini, maccheroncini, raviolini, pasta {alimentari|ripiena|all uovo},
+    paste alimentari, spätzle, anellini, quadrucci
   bakery: >-
-    biscott{o|i|ini}, wafer, ciald{a|e}, savoiard{o|i}, pan di spagna, frollin{o|i}, cracker{|s}, cookie{|s}, panettone,
-    pandoro, brioche, cantucci{|ni}, sfogliatin{a|e}, pavesini
+    biscott{o|i|ini}, wafer, ciald{a|e}, savoiard{o|i}, pan di spagna, frollin{o|i}, cracker{|s}, cookie{|s},
+    panettone, pandoro, brioche, cantucci{|ni}, sfogliatin{a|e}, pavesini, biscottat{o|a|i|e}, biscottino,
+    cialdin{a|e}, cialdon{e|i}, bignè, cannol{o|i}, babà, crostat{a|e|ina|ine}, frolla, pandispagna, croissant,
+    cornett{o|i}, plumcake, brownie{|s}, crumble, cr{ê|e}pe{|s}, crespell{a|e}, krumiri, tozzetti, sbrisolona, waffel,
+    waffle, sfogliatell{a|e}
   beer: birra
   flour: farin{a|e}, sfarinat{o|i}
   cereal: >-
-    cereal{e|i}, crusca, cruschello, lievito madre, pasta madre, pasta acida, muesli, ostia, ostie, pasta
+    cereal{e|i}, crusca, cruschello, lievito madre, pasta madre, pasta acida, muesli, ostia, ostie, pasta,
+    multicereal{e|i}, crusche, tritello, farinaccio, lievito naturale, besciamella, granola, biga
   soySauce: salsa {|di }so{i|j}a, shoyu, teriyaki
   starch: amid{o|i}, fecol{a|e}
   glucoseSyrup: sciropp{o|i} {|di }glucosio, sciroppo di glucosio{-| e }fruttosio, sciroppo di fruttosio-glucosio
   dextrin: destrin{a|e}
   yeastExtract: estratt{o|i} di lievito
-  notForCoeliacs: non {|è }{adatto|adatta|idoneo|indicato} {ai|a|per|per i} celiaci
+  notForCoeliacs: >-
+    non {|è }{adatto|adatta|idoneo|indicato} {ai|a|per|per i} celiaci,
+    {non adatto|non adatta|non adatti|non idoneo|sconsigliato|non indicato|controindicato} {a|ai|alle|per|per i|per le} {|soggetti |persone |persone affette da |soggetti affetti da }{celiaci|celiache|celiachia}
   veryLowGluten: contenuto di glutine molto basso
   glutenFree: deglutinat{o|a|i|e}, aglutinat{o|a}, {adatto|formulato} {alle|per|per le} persone intolleranti al glutine
 lookalikes: >-
@@ -43,7 +61,8 @@ lookalikes: >-
   malto destrin{a|e}, maltitolo, maltosio, isomalt*, molto, molti, zucchero semolato, gallette di {riso|mais},
   {aroma|gusto} {|di |al }{biscotto|panettone}, trattamento della farina, segnale, legale, regale, faro, marin{a|e},
   orto, fermento, aumento, strumento, momento, arena, salto, smalto, carro,
-  pasta {di|d|filata|dura|molle|pura|cotta pressata}, in pasta, pasta {al|alla|alle|per|extra|semidura}, sul biscotto
+  pasta {di|d|filata|dura|molle|pura|cotta pressata}, in pasta, pasta {al|alla|alle|per|extra|semidura}, sul biscotto,
+  cornetti verdi, sfoglia di {cioccolato|cacao|patate|mais}
 staples: riso, mais, granoturco, granturco, grano saraceno, saraceno, miglio, quinoa, sorgo, teff, amaranto, tapioca, manioca, lenticchi{a|e}, ceci, konjac
 sources: >-
   patat{a|e}, pisell{o|i}, fav{a|e}, fagiol{o|i}, so{i|j}a, mandorl{a|e}, cocco, nocciol{a|e}, castagn{a|e},

@@ -1,29 +1,34 @@
 name: Lithuanian
 sourceSide: before
 terms:
-  wheat: '*kvieč*, *kviet{in|ys|rug}*'
+  wheat: '*kvieč*, *kviet{in|ys|rug}*, durum'
   spelt: spelt*
-  barley: miež*, perlinės kruopos
-  rye: >-
-    rugi{ai|ų|us|ais}, rugin*, rug{ys|io|iuose|iams}
+  barley: miež*, perlinės kruopos, perlin{ių|ėmis} kruop*
+  rye: rugi{ai|ų|us|ais}, rugin*, rug{ys|io|iuose|iams}, rug{į|iu|iai}, ruginė
+  hybridGrain: kvietrug*
   gluten: glitim*, gliuten*
   oats: aviž*
-  malt: salykl*
-  semolina: manų, manai
+  malt: salykl*, misa, misos
+  semolina: manų, manai, manais
   wheatProduct: bulgur*, kuskus*, seitan*
   brewersYeast: alaus mielės
-  bread: duon{a|os}, džiūvės*, tešl{a|os}, batonas
-  pasta: makaron*, lakštini*
-  bakery: sausain*, vafli*, biskvit*
-  beer: alus, alaus
+  bread: >-
+    duon{a|os}, džiūvės*, tešl{a|os}, batonas, duon{ą|oje|elė|elės|iukai}, džiūvėsėl*, džiūvėsi*, tešl{ą|oje},
+    baton{o|ai}, bandel*, skrebu{čiai|čių|tis}, paniruot*, lavaš*, riestaini*
+  pasta: makaron*, lakštini*, spageči*, vermišel*, koldūn*, virtini*, lazanij*
+  bakery: >-
+    sausain*, vafli*, biskvit*, vaflis, kreker*, meduol*, pyrag*, keks*, blyn{ai|ų|eliai|elių}, trapuči*, šakotis
+  beer: alus, alaus, alumi, alų, gira, giros
   flour: >-
     milt{ai|ų|us}, milt{ais|uose}
-  cereal: javai, javų, grūdai, sėlenos
-  soySauce: soj{ų|os} padažas
+  cereal: >-
+    javai, javų, grūdai, sėlenos, grūd{ų|us|ais} {dribsniai|mišinys|produktai}, jav{ais|us|ainiai}, sėlen{ų|omis}
+  soySauce: soj{ų|os} padažas, soj{ų|os} padaž*
   starch: krakmol{as|o|ai}
   glucoseSyrup: gliukozės sirupas, gliukozės{-| ir }fruktozės sirupas
   dextrin: dekstrinas
   yeastExtract: mielių ekstraktas
+  notForCoeliacs: netinka {sergantiems|sergantiesiems|žmonėms sergantiems} celiakija
 lookalikes: glutam*
 staples: ryži*, kukurūz*, griki*, sor{os|ų}, bolivin*, tapijok*, lęši*, avinžirn*
 sources: bulvi*, žirn*, soj*, migdol*, kokos*, sėmen*, sezam*, saldžiųjų ceratonijų, garstyč*
@@ -35,7 +40,9 @@ cues:
   heading: sudedamosios dalys, sudėtis, ingredientai
   contains: sudėtyje yra, alergenai
   mayContain:
-    before: gali būti, gali turėti, įmonėje, gamykloje
+    before: >-
+      gali būti, gali turėti, įmonėje, gamykloje, gali pasitaikyti, galimi, netinka,
+      kurioje {naudojami|perdirbami|naudojama}
     after: pėdsak*
   freeFrom:
     before: be, nėra, sudėtyje nėra, neturi

@@ -1,29 +1,33 @@
 name: Latvian
 sourceSide: before
 terms:
-  wheat: '*kvieš*, *kviesis'
+  wheat: '*kvieš*, *kviesis, kvies{i|im}'
   spelt: spelt*
-  barley: miež*, grūb{as|u}
+  barley: miež*, grūb{as|u}, miez{is|i}, grūb{ām|ās}, putraim*
   rye: rudz*
+  hybridGrain: tritikāl*
   gluten: glutēn*, lipekl*
-  oats: auz{as|u|ām}
+  oats: auz{as|u|ām}, auz{a|ās}, auzu*
   malt: iesal*
   semolina: mann{a|as}, mannu
   wheatProduct: bulgur*, kuskus*, seitan*
   brewersYeast: alus raugs
-  bread: 'maize{|s}, rīvmaize, rupjmaize, baltmaize, sausiņ*, mīkla'
-  pasta: makaron*, nūdel*
-  bakery: cepum*, vafel*, vafeļ*, biskvīt*
-  beer: alus
-  flour: milt{i|u|us|iem}
-  cereal: graudaug*, labīb*, klijas
-  soySauce: sojas mērce
+  bread: >-
+    maize{|s}, rīvmaize, rupjmaize, baltmaize, sausiņ*, mīkla, maiz{i|ē|ei|īte|ītes|īšu}, *maize, *maizes,
+    mīkl{as|u|ā}, panēj*, panēt*, grauzdiņ*, lavaš*, barank*
+  pasta: makaron*, nūdel*, spageti, pelmeņ*, lazanj*, klimp*
+  bakery: cepum*, vafel*, vafeļ*, biskvīt*, piparkūk*, kūk{a|as}, kēks*, krekeri, krekeru, pankūk*, prjaņik*
+  beer: alus, alu, kvass, kvasa
+  flour: milt{i|u|us|iem}, miltos
+  cereal: graudaug*, labīb*, klijas, klij{u|ām}, musli*, graudu {pārslas|maisījums}
+  soySauce: sojas mērce, sojas mērc*
   starch: ciet{e|es}
   glucoseSyrup: glikozes sīrups, glikozes-fruktozes sīrups
   dextrin: dekstrīns
   yeastExtract: rauga ekstrakts
+  notForCoeliacs: nav piemērots {celiakijas slimniekiem|cilvēkiem ar celiakiju}
   glutenFree: bezglutēn*
-lookalikes: glutam*
+lookalikes: glutam*, {griķu|prosas|kukurūzas|rīsu} putraim*, piparkūku garšviel*, jāņmaiz*
 staples: rīs{i|u}, kukurūz*, griķ*, pros{a|as}, kvinoj*, tapiok*, lēc{as|u}, aunazirņ*
 sources: kartupeļ*, zirņ*, soj*, mandeļ*, kokos*, linsēkl*, sezam*, sinepju
 refined: dekstroze, maltodekstrīns, glikoze
@@ -35,11 +39,12 @@ cues:
   heading: sastāvdaļas, sastāvs
   contains: satur, alergēni
   mayContain:
-    before: var saturēt, iespējama, ražotnē, uzņēmumā
+    before: var saturēt, iespējama, ražotnē, uzņēmumā, var {būt|atrasties}, nav piemērots, kur {izmanto|pārstrādā}
     after: daļiņas, klātbūtne, pēdas
   freeFrom:
     before: bez, nesatur
   nutrition: uzturvērtība, enerģētiskā vērtība, ogļhidrāti, tostarp
+  negation: nav
 dishes: pīrāg*, pankūk*, pelmeņi, karbonāde
 foods: >-
   cukurs, sāls, ūdens, eļļa, cukur*, eļļ*, *skābe, skāb*, ābol*, antioksidant*, apelsīn*, apiņ*, aromatizētāj*, aug{u|ļu|ļi}, aveņ*, balt*, biezen*, biezinātāj*,

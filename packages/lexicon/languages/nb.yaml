@@ -5,30 +5,43 @@ terms:
   spelt: '*spelt*'
   ancientWheat: kamut*, enkorn*, emmer*
   barley: >-
-    bygg, bygg{malt|mel|ryn|gryn|flak|fiber|ekstrakt|ris}*, *byggmalt*, bygget
+    bygg, bygg{malt|mel|ryn|gryn|flak|fiber|ekstrakt|ris}*, *byggmalt*, bygget,
+    bygg{kli|korn|gress|stivelse|protein|sirup|grøt|kjerner|brød}*, {perle|helkorns|fullkorns}bygg
   rye: >-
-    rug, rug{mel|flak|kli|malt|surdeig|korn|brød}*, fullkornsrug*, rugen
+    rug, rug{mel|flak|kli|malt|surdeig|korn|brød}*, fullkornsrug*, rugen, rug{sikt|fiber|gryn|kjerner|sprø|stivelse}*,
+    svedjerug, helkornsrug*
+  hybridGrain: triticale
   gluten: '*gluten*, glutenholdig{|e} korn{|slag}'
   oats: '*havre*'
-  malt: malt, malt{ekstrakt|sirup|mel|eddik}*, maltet, vørter, vørterøl
+  malt: >-
+    malt, malt{ekstrakt|sirup|mel|eddik}*, maltet, vørter, vørterøl, malt{drikk|øl|pulver|aroma|flak}*,
+    {pilsner|karamell|sjokolade|münchner}malt, *maltekstrakt
   semolina: semule*
   wheatProduct: bulgur*, couscous*, seitan*, graham*
   brewersYeast: ølgjær
-  bread: '*brød, brødrasp, brødsmul*, griljermel, kavring*, panering, panert, butterdeig'
-  pasta: '*nudler, makaroni, spag{h|}etti, {kokt|fersk} pasta'
-  bakery: '*kjeks*, vaffel*, vafler'
-  beer: øl
+  bread: >-
+    *brød, brødrasp, brødsmul*, griljermel, kavring*, panering, panert, butterdeig, *brødet,
+    brød{terning|krutong|bit}*, strøkavring, panerte, {mør|filo|pizza|pai|wiener|gjær|frityr}deig, deig, deigen,
+    frityrrøre, {pizza|pai}bunn*, krutong*, lefse*, meljevning, lomper, potetlompe{|r}
+  pasta: >-
+    *nudler, makaroni, spag{h|}etti, {kokt|fersk} pasta, nudel*, pastaskruer, lasagne*, {fullkorns|egg}pasta,
+    tortellini, ravioli
+  bakery: >-
+    *kjeks*, vaffel*, vafler, kake, kaker, kake{bunn|smul|bit|deig}*, {panne|pepper|sukker|små|krum}kake{|r},
+    sukkerbrød, oblat*
+  beer: øl, ølet, {jule|lett|mørkt |lyst }øl, pils
   flour: mel, fullkornsmel, melet
-  cereal: korn, surdeig, kli
-  soySauce: soyasaus
+  cereal: korn, surdeig, kli, kornprodukt*, kornslag, kornblanding*, flerkorn*, müsli, surdeigs*
+  soySauce: soyasaus, soya saus, sojasaus
   starch: '*stivelse'
   glucoseSyrup: '*glukosesirup, glukose{-|- og | - og }fruktosesirup'
   dextrin: dekstrin
   yeastExtract: gjærekstrakt
+  notForCoeliacs: ikke egnet {for|ved|til} {|personer med }cøliaki{|kere}, uegnet {for|ved} {|personer med }cøliaki
 # "malt" is also "ground".
 lookalikes: >-
   *bokhvete*, johannesbrød*, *maltodekstrin, {pepper|mais|senneps}korn, frittgående, {sam|fin|grov}malt,
-  malt {kanel|ingefær|pepper|sort pepper|svart pepper|kaffe|kardemomme|nellik|muskat|koriander|spisskummen|chili|paprika|vanilje|mandel|gurkemeie}, sorter
+  malt {kanel|ingefær|pepper|sort pepper|svart pepper|kaffe|kardemomme|nellik|muskat|koriander|spisskummen|chili|paprika|vanilje|mandel|gurkemeie}
 staples: ris, *mais*, *bokhvete*, hirse*, quinoa*, tapioka*, linse*, kikert*
 sources: potet*, erte*, soya*, mand{el|ler}*, kokos*, johannesbrød*, guar*, linfrø*, sesam*, solsikke*, sennep*
 refined: dekstrose, *maltodekstrin, glukose, druesukker
@@ -55,4 +68,6 @@ foods: >-
   *kultur*, kylling*, *kjøtt*, *kål, lakris*, laks*, *le{c|s}itin*, *løk*, løpe, makrell*, *masse, *middel, *midler, myse*, *natrium*, naturlig*, oliven*, *ost, palme*, paprika*, pasteuriser*, *pepper*, pektin, persille, *protein*, *pulver*,
   *puré, raps*, rosiner, rød*, røk*, *saft, *sirup, smak*, *smør*, *sorbat, sort, stabilisator*, storfe*, surhets*, svin*, søt*, *tomat*, torsk*, vanil*, vegetabilsk*, vitamin*, xantan*
 fillers: med, i, hvorav, minst, opprinnelse, norsk*, tilsatt
-prose: oppbevar*, best, før, holdbar*, til, etter, åpning, kjøl*, tørt, ved, på, se, er, det, den, en, et, for, netto*, produ*, emballasje*, dager, ble, blir, har
+prose: >-
+  oppbevar*, best, før, holdbar*, til, etter, åpning, kjøl*, tørt, ved, på, se, er, det, den, en, et, for, netto*,
+  produ*, emballasje*, dager, ble, blir, har, sorter

@@ -1,35 +1,50 @@
 name: Dutch
 sourceSide: before
 terms:
-  wheat: '*tarwe*, durum*'
+  wheat: '*tarwe*, durum*, zeeuwse bloem'
   spelt: '*spelt*'
-  ancientWheat: kamut*, khorasan*, eenkoorn*, emmerkoren, emmermeel
-  barley: '*gerst*, gort, parelgort, gortmout'
+  ancientWheat: kamut*, khorasan*, eenkoorn*, emmerkoren, emmermeel, emmer, farro, emmer{bloem|vlokken}, eenkoren
+  barley: '*gerst*, gort, parelgort, gortmout, gort{meel|vlokken|pap}, {alkmaarse|gepelde} gort, gerstenat'
   rye: '*rogge*'
   hybridGrain: triticale, tritordeum
   gluten: '*gluten*, glutenbevattende {graan|granen}, glutenhoudende granen'
   oats: '*haver*'
-  malt: mout, mout{extract|meel|azijn|stroop|siroop|bloem|poeder|suiker|aroma|en}*, *mout, gemout*
+  malt: >-
+    mout, mout{extract|meel|azijn|stroop|siroop|bloem|poeder|suiker|aroma|en}*, *mout, gemout*,
+    mout{vlokken|korrels|koffie|wijn|drank|zuur|product|bestanddel}*, wort, bostel, bierbostel
   semolina: '*griesmeel*, *gries, semolina'
-  wheatProduct: '*bulgur*, *couscous*, seitan*'
+  wheatProduct: '*bulgur*, *couscous*, seitan*, boelgoer, bulghur, koeskoes, freekeh, tabouleh, taboulé'
   brewersYeast: '*biergist*'
   bread: >-
     *brood, brood{kruim|blok}*, broodje*, *paneermeel*, paneer{laag|mix}, gepaneerd*, *beschuit*, crouton*, panko,
-    toast, {blader|pizza|filo}deeg, deeg, beslag, knäckebröd, stokbrood*, matze*
-  pasta: '*noedel*, noodles, *macaroni, spaghetti, penne, fusilli, tagliatelle, tortellini, ravioli, lasagne*, *vermicelli, mie, eiermie, deegwaren, gnocchi, {gekookte|verse} pasta'
+    toast, {blader|pizza|filo}deeg, deeg, beslag, knäckebröd, stokbrood*, matze*, *broden, *broodje, *broodjes,
+    brood{meel|stuk|croutons|krokant|deeg|bodem|mix}*, panering, *deegvel*,
+    {korst|zand|gist|brood|taart|koekjes|soezen|kruimel|loempia}deeg, deeg{bodem|laag|lapjes|stukjes},
+    {pizza|taart}bodem, loempiavel*, soepstengel*, toastje*, ciabatta, bagel{|s}, brioche, pita, naan, roux, tempura*,
+    pistolet{|s}, krakeling*, pretzel*
+  pasta: >-
+    *noedel*, noodles, *macaroni, spaghetti, penne, fusilli, tagliatelle, tortellini, ravioli, lasagne*, *vermicelli,
+    mie, eiermie, deegwaren, gnocchi, {gekookte|verse} pasta, *spaghetti, deegwaar, eierdeegwaren, mienest*, bami,
+    tortelloni, cannelloni, farfalle, rigatoni, linguine, orzo, udon, elleboogjes
   bakery: >-
     *koek, *koeken, *koekje*, koek{kruim|stuk}*, *biscuit*, *wafel*, speculaas, speculoos, cracker*, cake, cookie*,
-    brownie*, *krokantjes, kruidnoten, pepernoten, lange vingers
-  beer: '*bier, pils'
-  flour: '*meel, bloem, patentbloem, volkorenbloem'
+    brownie*, *krokantjes, kruidnoten, pepernoten, lange vingers, koek{jes|bodem|deeg|brok|korrel}*, *cake,
+    cake{kruim|stuk}*, *gebak, speculaas{stuk|kruim|brok|pasta}*, speculoos*, bastogne*, sprits*, kletskop*, oublie*,
+    soes, soesjes, soezen, croissant*, muffin*, donut*, poffertjes, boudoirs, crumble, taaitaai, kapsel
+  beer: '*bier, pils, *bieren, bier{azijn|extract|beslag|saus}*, pilsener, geuze, trappist'
+  flour: '*meel, bloem, patentbloem, volkorenbloem, {banket|bak|zelfrijzende }bloem'
   cereal: >-
-    granen, graan, *zemelen, *desem, muesli, meergranen, ouwel, pasta
-  soySauce: '*sojasaus*, ketjap*, shoyu, teriyaki*'
+    granen, graan, *zemelen, *desem, muesli, meergranen, ouwel, pasta,
+    graan{vlokken|producten|product|korrels|mix|mengsel|crisp}*, granen{mix|vlokken|mengsel}*, ontbijtgranen, cruesli,
+    granola, tortilla*, hoorntje{|s}
+  soySauce: '*sojasaus*, ketjap*, shoyu, teriyaki*, soja saus, kecap*, hoisin*'
   starch: '*zetmeel, *zetmelen'
   glucoseSyrup: '*glucose{stroop|siroop}, *glucose-fructose{stroop|siroop}, fructose-glucose{stroop|siroop}'
   dextrin: dextrine
   yeastExtract: '*gistextract*'
-  notForCoeliacs: niet geschikt {voor|bij} {|mensen met |personen met }coeliakie*
+  notForCoeliacs: >-
+    niet geschikt {voor|bij} {|mensen met |personen met }coeliakie*,
+    {ongeschikt|niet aanbevolen|niet veilig} {voor|bij} {|mensen met |personen met }coeliakie*
   veryLowGluten: zeer laag glutengehalte, glutenarm*
 lookalikes: >-
   *boekweit*, johannesbrood*, sint jans brood*, *maltodextrine*, maltitol, glutam*, *glutamaat, {rijst|maïs}wafel*,

@@ -4,41 +4,48 @@ terms:
   wheat: '*pszen*, durum, krupczatk*'
   spelt: '*orkisz*'
   ancientWheat: kamut*, samopsz*, płaskur*, khorasan
-  barley: '*jęczmi*, pęcza*, kasza {perłowa|mazurska|wiejska}'
-  rye: >-
-    żyt{o|a|em}, *żytni*, żytnio, żytu, żytn*, na życie
+  barley: >-
+    *jęczmi*, pęcza*, kasza {perłowa|mazurska|wiejska}, pęcak*, kasz{y|ą|ę} {perłowej|perłową|mazurskiej|wiejskiej}
+  rye: żyt{o|a|em}, *żytni*, żytnio, żytu, żytn*, na życie, żur, żur{ek|ku|u|em}
   hybridGrain: pszenżyt*
   gluten: '*gluten*, zb{oża|óż|ożami} zawierając{e|ych|ymi} gluten'
-  oats: >-
-    owies, ows{a|em|ie}, owsian*, owsu
-  malt: >-
-    słód, słod{u|em|y|ów}, słodow*, słodzie
+  oats: owies, ows{a|em|ie}, owsian*, owsu, owsianka
+  malt: słód, słod{u|em|y|ów}, słodow*, słodzie, słodami, słodach, brzeczk*
   semolina: >-
-    semolin*, kasz{a|y|ka|ki} mann{a|y}, manna, grysik*, kaszą manną, kaszce mannie
-  wheatProduct: bulgur*, kuskus*, kus kus, seitan*, graham*
+    semolin*, kasz{a|y|ka|ki} mann{a|y}, manna, grysik*, kaszą manną, kaszce mannie, kasz{ę|kę|ką} mann{ę|ą}, manny
+  wheatProduct: bulgur*, kuskus*, kus kus, seitan*, graham*, burgul, freekeh
   brewersYeast: drożdż{e|y} {piwne|piwnych|piwowarskie|browarnicze}
   bread: >-
     chleb{|a|em}, chlebow*, bułk{a|i|ą}, bułk{a|i} tart{a|ej}, pieczyw{o|a}, panier*, grzank*, suchar*, ciast{o|a},
-    bułeczk*, bagietk*, tost{|y|owy}
-  pasta: makaron*, klusk*, kluseczk*, spaghetti, łazank*, zacierk*
-  bakery: herbatnik*, ciastk*, ciastecz*, wafel*, wafl*, biszkopt*, krakers*, piernik{|i}, opłat{ek|ki}, precel*
-  beer: piw{o|a}, piwem
-  flour: >-
-    mąk{a|i|ę|ą}, mączk{a|i}, mące
+    bułeczk*, bagietk*, tost{|y|owy}, chleb{y|ów|ie|ek|ki|ka}, bułk{ę|ami}, bułek, bułce, pieczyw{em|ie}, ciastem,
+    cieście, tostów, pumpernik*, chałk*, paluszki {słone|chlebowe}, krutony, zasmażk*, panko, tempur*, spód do pizzy,
+    bajgl*, {mąka z|okruchy|kawałki} macy
+  pasta: >-
+    makaron*, klusk*, kluseczk*, spaghetti, łazank*, zacierk*, klusek, nudl*, penne, lasagne, lazani*, tortellini,
+    ravioli, tagliatelle, pierog*, uszka, kopytka, gnocchi, świderki
+  bakery: >-
+    herbatnik*, ciastk*, ciastecz*, wafel*, wafl*, biszkopt*, krakers*, piernik{|i}, opłat{ek|ki}, precel*, ciastek,
+    piernik{a|ów|iem}, pierniczk*, opłat{ka|kiem|ków}, andrut*, gofr*, naleśnik*, kruszonk*, rogalik*, sucharki,
+    precelk*, brownie, babeczk*, pącz{ek|ki}, markiz{y}
+  beer: piw{o|a}, piwem, piwie, piwn{y|a|e|ej|ego}
+  flour: mąk{a|i|ę|ą}, mączk{a|i}, mące, mąkami, mączn*
   cereal: >-
-    zb{oże|oża|óż}, otręb*, zakwas{|u}, musli, płatki zbożowe, zbożow*
-  soySauce: sos{|u} sojow{y|ego}
+    zb{oże|oża|óż}, otręb*, zakwas{|u}, musli, płatki zbożowe, zbożow*, zakwas{em|ie|y}, zboż{em|ami}, wielozbożow*,
+    wieloziarnist*, granol*, tortill*, beszamel*
+  soySauce: sos{|u} sojow{y|ego}, sos{em|ie} sojowym, sojowy sos
   starch: skrobi{a|e|ę|ą|}
   glucoseSyrup: syrop{|u} glukozow{y|ego}, syrop{|u} glukozowo-fruktozow{y|ego}, syrop fruktozowo-glukozowy, syrop skrobiowy
   dextrin: dekstryn{a|y}
   yeastExtract: ekstrakt{|y|u} drożdż{owy|owe|y|owego}, {ekstrakt|wyciąg} z drożdży
-  notForCoeliacs: nieodpowiedni dla osób z celiakią
+  notForCoeliacs: >-
+    nieodpowiedni dla osób z celiakią,
+    {nieodpowiedni|nieodpowiednie|nieodpowiednia|niewskazany|nie nadaje się|nie jest odpowiedni|nie jest przeznaczony} dla {|osób }{z celiakią|chorych na celiakię|celiaków}
   veryLowGluten: bardzo niska zawartość glutenu, niskoglutenow*
   glutenFree: bez glutenow*, bezglutenow*
 lookalikes: >-
   {chleba|chleb} świętojański*, wafl{e|i} {ryżow|kukurydzian}*, słodk*, słodz*, glutam*, maltodekstryn*, maltitol,
   użyt*, zużyt*, spożyt*, miodow*, lodow*, sodow*, środk*, {aromat|smaku} {ciasteczkow|biszkoptow|herbatnikow}*, owoc*,
-  słodzik*
+  słodzik*, przypraw{a|y} do {piernika|pierników}
 staples: ryż*, kukurydz*, gryk*, gryczan*, jagl*, pros{o|a}, komos*, quinoa, sorgo, amarant*, tapiok*, maniok*, soczewic*, ciecierzyc*, cieciork*, teff, konjac
 sources: >-
   ziemnia*, kartofl*, groch*, grosz*, fasol*, bobu, soj{a|i}, sojow*, migdał*, kokos*, orzech*, kasztan*, arachid*, łubin*, {chleba|chleb} świętojański*, karob*, guar*, konop*, lnian*, lnu, chia, sezam*, słonecznik*, dyni*, gorczyc*, banan*, rybn*, jabł*
@@ -70,29 +77,29 @@ foods: >-
   cynamon*, cytr*, czarn*, czekolad*, czerwon*, czosn*, daktyl*, difosforan*, diglicer*, drobiow*, drożdż*, dwutlen*,
   ekstrakt*, emulg*, enzym*, estry, ferment*, filet*, fosfor*, fruktoz*, gałka, gazowan*, glazur*, glicer*, gorzk*,
   goździk*, grusz*, grys*, grzyb*, gum{a|y}, herbat{a|y}, hydroliz*, imbir*, indy*, inulin*, inwertowan*, izoaskorb*,
-  izolat, jagod*, jałow*, jod*, jogurt*, kakao*, kapust*, karagen*, karmel*, karot*, kaw{a|y}, kiszon*, kminek, kofein*,
-  kolendr*, koncentr*, konserw*, kop{er|erek|ru}, korze*, koszenil*, krem*, krowi*, ksantan*, ksylitol, kultur*, kurcz*,
-  kurkum*, laurow*, lecytyn*, liofiliz*, liś*, lubczyk*, łoso*, magnez*, majeran*, majonez, mak{|u}, makrel*, malin*,
-  mango, march*, margaryn*, mas{a|y|ło|ła}, maślan*, miazg*, mielon*, mięs*, mięt*, mineral*, mi{ód|odu}, mono, morel*,
-  morsk*, muszkat*, musztard*, nabłyszcz*, nadzien*, natk*, natural*, ocet, oct*, odtłuszcz*, ogór*, oregano, osłonk*,
-  palm*, papryk*, past{a|y}, pasteryz*, pasternak, pektyn*, pełn*, pestk*, pieczar*, pieprz*, pier{ś|si}, pietrusz*,
-  pirofosf*, płatk*, podpuszcz*, polew*, polifosf*, pomarańcz*, pomidor*, por{|a}, porzecz*, potas*, proszk*, proszek,
-  przecier*, przeciwutlen*, przeciwzbryl*, przypraw*, rafinow*, regulator*, rodzyn*, roślin*, rozmaryn*, ryboflawin*,
-  rzepak*, ser{|a|y|ek}, serwat*, shea, siemię, skór*, smak*, smalec, smażon*, sod{u|a}, sok{|i|u|ów}, sorb*, sos,
-  spirytusow*, spożywcz*, spulchn*, stabiliz*, stewi*, substancj*, sukraloz*, suszon*, syrop*, szczypior*, szpinak*,
-  szynk*, śledź*, śliw*, śmietan*, śwież*, tiamin*, tłuszcz*, tokoferol*, trifosf*, truskaw*, trzcin*, tuńczyk*, twar*,
-  tymian*, utwardz*, wanil*, wap{ń|nia}, warzyw*, wątrob*, wędzon*, węgl*, wieprz*, win{o|a|ny}, winogron*, wiórk*,
-  wiśni*, witamin*, wodorowęgl*, wołow*, wosk*, wzmacnia*, zagęszcz*, ziel*, zioł*, ziół, źródlan*, żelatyn*, żelaz*,
-  żelując*, żółt*, żurawin*, żyw{e|ych}, cytryn*, kwasow*, nerkow*, mieszank*, niacyn*, himalaj*, sorbinian*, mlekow*,
-  gotowan*, pantoten*, odtworzon*, dym{|u}, wędzarnicz*, mikrobiolog*, kwiat*, łuskan*, szparag*, annato, róż{a|y},
-  rybonukleotyd*, disodow*, monosodow*, biotyn*, wsad, jeżyn*, marakui, cytrus*, aroni*, baza, wyciąg*, tłocz*,
-  rozpuszczaln*, foliow*, teksturowan*, preparat*, twarog*, boczek, jabłk*, jabłek, kiełb*, karmelizowan*, kolagen*,
-  wzbogac*, kiełk*, tauryn*, marynowan*, szałwi*, długoziarnist*, blanszowan*, zalew*, granulowan*, bulion*, miąższ*,
-  kozieradk*, kurz*, włosk*, cykori*, ćwikłow*, fig{a|i}, jajow*, sacharyn*, grejpfrut*, łopatk*, szprot*, cząber,
-  melis*, agaw*, napój, krokosz*, posypk*, gujaw*, papai, liczi, kiwi, limon*, nać, kozi*, bzu, leśn*, susz, traw*,
-  farsz, mandaryn*, puder, deserow*, bakłażan*, pigw*, jarmuż*, rzodk*, szalotk*, alg{i|a}, surow*, kandyzowan*,
-  lukrecj*, borowik*, moszcz*, sok*, kasz{a|y|ka|ki}, dorsz*, mintaj*, pstrąg*, cielęc*, kacz*, gęs*, palon*, arabik*,
-  ziarnist*, nierafinowan*, ostropest*, maca
+  izolat, jagod*, jałow*, jod*, jogurt*, kakao*, kapust*, karagen*, karmel*, karot*, kaw{a|y}, kiszon*, kminek,
+  kofein*, kolendr*, koncentr*, konserw*, kop{er|erek|ru}, korze*, koszenil*, krem*, krowi*, ksantan*, ksylitol,
+  kultur*, kurcz*, kurkum*, laurow*, lecytyn*, liofiliz*, liś*, lubczyk*, łoso*, magnez*, majeran*, majonez, mak{|u},
+  makrel*, malin*, mango, march*, margaryn*, mas{a|y|ło|ła}, maślan*, miazg*, mielon*, mięs*, mięt*, mineral*,
+  mi{ód|odu}, mono, morel*, morsk*, muszkat*, musztard*, nabłyszcz*, nadzien*, natk*, natural*, ocet, oct*, odtłuszcz*,
+  ogór*, oregano, osłonk*, palm*, papryk*, past{a|y}, pasteryz*, pasternak, pektyn*, pełn*, pestk*, pieczar*, pieprz*,
+  pier{ś|si}, pietrusz*, pirofosf*, płatk*, podpuszcz*, polew*, polifosf*, pomarańcz*, pomidor*, por{|a}, porzecz*,
+  potas*, proszk*, proszek, przecier*, przeciwutlen*, przeciwzbryl*, przypraw*, rafinow*, regulator*, rodzyn*, roślin*,
+  rozmaryn*, ryboflawin*, rzepak*, ser{|a|y|ek}, serwat*, shea, siemię, skór*, smak*, smalec, smażon*, sod{u|a},
+  sok{|i|u|ów}, sorb*, sos, spirytusow*, spożywcz*, spulchn*, stabiliz*, stewi*, substancj*, sukraloz*, suszon*,
+  syrop*, szczypior*, szpinak*, szynk*, śledź*, śliw*, śmietan*, śwież*, tiamin*, tłuszcz*, tokoferol*, trifosf*,
+  truskaw*, trzcin*, tuńczyk*, twar*, tymian*, utwardz*, wanil*, wap{ń|nia}, warzyw*, wątrob*, wędzon*, węgl*, wieprz*,
+  win{o|a|ny}, winogron*, wiórk*, wiśni*, witamin*, wodorowęgl*, wołow*, wosk*, wzmacnia*, zagęszcz*, ziel*, zioł*,
+  ziół, źródlan*, żelatyn*, żelaz*, żelując*, żółt*, żurawin*, żyw{e|ych}, cytryn*, kwasow*, nerkow*, mieszank*,
+  niacyn*, himalaj*, sorbinian*, mlekow*, gotowan*, pantoten*, odtworzon*, dym{|u}, wędzarnicz*, mikrobiolog*, kwiat*,
+  łuskan*, szparag*, annato, róż{a|y}, rybonukleotyd*, disodow*, monosodow*, biotyn*, wsad, jeżyn*, marakui, cytrus*,
+  aroni*, baza, wyciąg*, tłocz*, rozpuszczaln*, foliow*, teksturowan*, preparat*, twarog*, boczek, jabłk*, jabłek,
+  kiełb*, karmelizowan*, kolagen*, wzbogac*, kiełk*, tauryn*, marynowan*, szałwi*, długoziarnist*, blanszowan*, zalew*,
+  granulowan*, bulion*, miąższ*, kozieradk*, kurz*, włosk*, cykori*, ćwikłow*, fig{a|i}, jajow*, sacharyn*, grejpfrut*,
+  łopatk*, szprot*, cząber, melis*, agaw*, napój, krokosz*, posypk*, gujaw*, papai, liczi, kiwi, limon*, nać, kozi*,
+  bzu, leśn*, susz, traw*, farsz, mandaryn*, puder, deserow*, bakłażan*, pigw*, jarmuż*, rzodk*, szalotk*, alg{i|a},
+  surow*, kandyzowan*, lukrecj*, borowik*, moszcz*, sok*, kasz{a|y|ka|ki}, dorsz*, mintaj*, pstrąg*, cielęc*, kacz*,
+  gęs*, palon*, arabik*, ziarnist*, nierafinowan*, ostropest*, maca
 fillers: >-
   w, tym, o, do, na, od, minimum, min, zmiennych, proporcjach, zawierając*, zawartoś*, obniżon*, częściowo, całkowicie,
   pochodzeni*, rolnictw*, upraw*, mechanicznie, oddzielon*, dodat*, łącznie, niskiej, wytworzenia, sporządzono,

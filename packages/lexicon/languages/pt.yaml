@@ -10,33 +10,46 @@ terms:
   gluten: '*glúten*'
   oats: aveia{|s}
   malt: malte{|s}, maltad{o|a|os|as}
-  semolina: sêmola{|s}, semolina
-  wheatProduct: bulgur, cuscuz, couscous, seitan, farinheira{|s}, alheira{|s}
+  semolina: sêmola{|s}, semolina, semolinas
+  wheatProduct: >-
+    bulgur, cuscuz, couscous, seitan, farinheira{|s}, alheira{|s}, burgul, bulgor, cuscus, quibe, kibe, tabule, matzá
   brewersYeast: '{levedura|levedo} de cerveja'
   bread: >-
     pão, pães, pão ralado, farinha de {rosca|pão}, panado{|s}, empanado{|s}, tosta{|s}, crouton{|s}, panko,
-    massa {folhada|quebrada}, broa
+    massa {folhada|quebrada}, broa, panad{a|as}, empanad{a|as}, enfarinhad{o|a|os|as}, pãozinho, pãezinhos,
+    torrad{inha|inhas}, crotons, baguete{|s}, brioche, gressinos,
+    massa {filo|tenra|areada|de pizza|de pastel|para pastel|de pão|podre}, base de pizza, tempura, roux,
+    polme de {farinha|fritura}
   pasta: >-
     macarrão, massa{|s} {alimentícia{|s}|cozida|fresca|com ovos}, espaguete, esparguete, talharim, lasanha, ravioli,
-    nhoque, aletria, noodles, penne, fusilli, cotovelinhos, capeletti, tortellini, canelone
-  bakery: bolacha{|s}, biscoito{|s}, wafer{|s}, waffer, bolo{|s}, pão de ló, cookie{|s}, brownie, obreia, hóstia
-  beer: cerveja{|s}
+    nhoque, aletria, noodles, penne, fusilli, cotovelinhos, capeletti, tortellini, canelone, macarrões, macarrãozinho,
+    massinha{|s}, massas, talharins, raviólis, canelones, tagliatelle, fettuccine, lámen, miojo, yakissoba, nhoques,
+    cappelletti, lasanhas, massa{|s} {com ovo|de ovo|seca|secas|frescas|instantânea}
+  bakery: >-
+    bolacha{|s}, biscoito{|s}, wafer{|s}, waffer, bolo{|s}, pão de ló, cookie{|s}, brownie, obreia, hóstia,
+    bolachinha{|s}, biscoitinho{|s}, bolinho{|s}, waffle{|s}, wafel, barquilho{|s}, crepe{|s}, panqueca{|s},
+    croissant{|s}, panetone, palitos {la reine|de champanhe}, cracker{|s}, rosquinha{|s}, queque{|s}, hóstias, obreias,
+    brownies
+  beer: cerveja{|s}, chope, chopp
   flour: farinha{|s}
   cereal: >-
-    cereal, cereais, farelo, massa {mãe|madre}, muesli, granola, pasta, massa
-  soySauce: molho {|de }soja, shoyu, teriyaki
+    cereal, cereais, farelo, massa {mãe|madre}, muesli, granola, pasta, massa, farelos, multicereais, sêmea{|s},
+    fermento natural, massa azeda, casquinha{|s}, bechamel
+  soySauce: molho {|de }soja, shoyu, teriyaki, molho{|s} {shoyo|de soya}, shoyo
   starch: amido{|s}, fécula{|s}
   glucoseSyrup: xarope{|s} {|de }gl{i|u}cose, xarope de gl{i|u}cose{-| e }frutose, xarope de frutose-glucose
   dextrin: dextrina{|s}
   yeastExtract: extra{c|}to{|s} de levedura{|s}
-  notForCoeliacs: não {|é }{adequado|indicado|recomendado} {para|a} celíacos
+  notForCoeliacs: >-
+    não {|é }{adequado|indicado|recomendado} {para|a} celíacos,
+    {não adequado|não é adequado|não apto|impróprio|não recomendado|não indicado|contraindicado} {para|a} {|pessoas |doentes |pessoas com doença |portadores de doença }{celíacos|celíacas|celíaca}
   veryLowGluten: teor muito baixo de glúten
 lookalikes: >-
   trigo {sarraceno|mourisco|serraceno}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol, maltose,
   isomalt*, {bolacha|bolachas|biscoito|tortitas} de {arroz|polvilho}, pão de queijo,
   {tratamento|melhorador} d{a|e} farinha, {sabor|aroma} {|de |a }{biscoito|bolacha|bolo}, avelã{|s}, areia, ameixa{|s},
   cereja{|s}, centro, marinha{|s}, sardinha{|s}, galinha, rainha, levada, elevada, nevada, mate, cavala,
-  {pasta|massa} de, em pasta, massa coalhada, pasta sabor
+  {pasta|massa} de, em pasta, massa coalhada, pasta sabor, pães de queijo, massas de {cacau|tomate|pimentão}
 staples: arroz, milho, trigo {sarraceno|mourisco}, sarraceno, painço, millet, quinoa, sorgo, teff, amaranto, tapioca, mandioca, polvilho, fubá, lentilha{|s}, grão de bico, konjac, araruta
 sources: >-
   batata{|s}, ervilha{|s}, fava{|s}, feijão, soja, amêndoa{|s}, coco, avelã{|s}, castanha{|s}, amendoim, tremoço,
@@ -70,38 +83,38 @@ foods: >-
   açúcar, sal, água, óleo{|s}, açúcares, sais, abacaxi, açafrão, açaí, acerola, acessulfame, acet*, acidez, acidific*,
   ácido{|s}, acidulante{|s}, aditivo{|s}, ágar, agente{|s}, alecrim, alga{|s}, alginato, alho{|s}, amarel*, amarg*,
   amóni{o|a}, amora{|s}, ananás, anidr*, anti, antiaglomerante{|s}, antioxidante{|s}, antiumectante{|s}, arábica,
-  aroma{|s}, aromat*, artificia{l|is}, ascorb*, aspartam*, atum, azeite, azeitona{|s}, azul, bacalhau, bacon, bactérias,
-  baunilha, bebida, benzoato, beta, betacaroteno, bicarbonato{|s}, biotina, bovin*, branc*, brócol*, cabra, cacau, café,
-  cafeína, calci*, caldo, camarão, canela, canola, caramel*, carbon*, carboximetil*, carmim, carnaúba, carne{|s},
-  carot*, carragen*, casca, casein*, cebola{|s}, cebolinha, celulose, cenoura{|s}, cera, chá, chocolate{|s}, citr*,
-  clara{|s}, clor*, coalho, coagulante, cobertura, cochonilha, coentro{|s}, cogumelo{|s}, colágeno, colza, cominho{|s},
-  concentrad*, condensado, condimento{|s}, conserva{dor|nte}*, corante{|s}, couve, cozid*, cravo, creme, cristal,
-  cultura{|s}, cúrcum*, defumad*, desnatad*, difosfato{|s}, diglic*, dióxido, dissódico, doce{|s}, edulcorante{|s},
-  emulsi*, enzima{|s}, eritorbato, erva{|s}, especiaria{|s}, espessante{|s}, espinafre{|s}, essência*, estabiliza*,
-  ésteres, esteviol, extra, extra{c|}to{|s}, ferment*, ferro, fibra{|s}, figo{|s}, filé, filete{|s}, floco{|s}, fólico,
-  folha{|s}, fosf*, framboesa{|s}, frango, fresc*, fruta{|s}, fruto{|s}, frutose, fumad*, fumaça, fumo, gás, gaseific*,
-  gelatina, gel{i|ei}ficante{|s}, gema{|s}, gengibre, glaceante{|s}, glicer*, goiaba, goma{|s}, gord*, grão{|s}, graxos,
-  guanilato, guaraná, hidrogen*, hidrolisad*, hortelã, inosinato, inteir*, intensificador{|es}, inulina, invertido,
-  iodad*, iodato, iogurte, ketchup, láct*, laranja{|s}, lecitina{|s}, legume{|s}, levedante{|s}, levedura{|s}, licor,
-  limão, líquid*, lombo, louro, lúpulo, magnésio, magr*, málico, manga, manjericão, manteiga, margarina, marinho,
-  mascavo, mel, melaço, menta, metabissulfito, minera{l|is}, mirtilo{|s}, mistura, moíd*, molho, mono, monossódico,
-  morango{|s}, moscada, mosto, nata{|s}, natura{l|is}, negr*, niacina, nitrato{|s}, nitrito{|s}, oliva, orégano,
-  orégãos, ovelha, óxido{|s}, palma, palmiste, páprica, passa{|s}, pasteuriza*, pectina{|s}, pedaço{|s}, peito, pele,
-  pepino{|s}, pera{|s}, peru, pêssego{|s}, pimenta{|s}, pimentão, pimento{|s}, pirofosfato, pó, polidextrose,
-  polifosfato{|s}, polpa{|s}, porco, potássio, potável, preparado, presunto, pret{o|a}, proteína{|s}, puré, queijo{|s},
-  químico{|s}, ralad*, realçador{|es}, recheio, reconstituíd*, refinad*, regulador{|es}, requeijão, revestimento,
-  riboflavina, sabor{|es}, sacarina, sacarose, salmão, salmoura, salsa, sec{o|a|os|as}, sequestrante{|s}, silício,
-  sintético, sódi{o|ca|co}, sorb{ato|ico}, soro, stevia, suco{|s}, sucralose, suín*, sulfato, sumo{|s}, tâmara{|s},
-  tart{árico|razina}, taurina, tempero{|s}, tiamina, tocofer*, tomate{|s}, tomilho, toucinho, tripa, tripolifosfato,
-  umectante{|s}, humidificante{|s}, urucum, vaca, vanilina, vegeta{l|is}, verde{|s}, vermelh*, vinagre, vinho, virgem,
-  vitamina{|s}, xantana, xarope{|s}, xilitol, zinco, propionato, diacetil, estearoil, polirricinoleato, cloridrato,
-  piridoxina, lático{|s}, brilhante, eritrosina, nicotinamida, fortificad*, pantot*, gotas, cianocobalamina,
-  fenilalanina, crepúsculo, proteico, retinila, melhorador{|es}, ciclamato, mussarela, uvas, permeado, rosmaninho,
-  titânio, texturizad*, coalhada, fiambre, pipoca, algodão, interesterificad*, antiespumante, chicória, aquoso, cremoso,
-  fumarato, azedo, crocante{|s}, azorrubina, indigotina, lactilato, granulado, triturad*, flor, perna, repolho,
-  malagueta, tinto, estearato, solúvel, calabresa, picante, rapadura, hidratad*, peixes, polvo, lula{|s}, chouriço,
-  pêra, melancia, melão, mamão, cajá, graviola, tangerina, camomila, palmito, azeitonas, filezinho, estragão, sálvia,
-  polme, torradas
+  aroma{|s}, aromat*, artificia{l|is}, ascorb*, aspartam*, atum, azeite, azeitona{|s}, azul, bacalhau, bacon,
+  bactérias, baunilha, bebida, benzoato, beta, betacaroteno, bicarbonato{|s}, biotina, bovin*, branc*, brócol*, cabra,
+  cacau, café, cafeína, calci*, caldo, camarão, canela, canola, caramel*, carbon*, carboximetil*, carmim, carnaúba,
+  carne{|s}, carot*, carragen*, casca, casein*, cebola{|s}, cebolinha, celulose, cenoura{|s}, cera, chá, chocolate{|s},
+  citr*, clara{|s}, clor*, coalho, coagulante, cobertura, cochonilha, coentro{|s}, cogumelo{|s}, colágeno, colza,
+  cominho{|s}, concentrad*, condensado, condimento{|s}, conserva{dor|nte}*, corante{|s}, couve, cozid*, cravo, creme,
+  cristal, cultura{|s}, cúrcum*, defumad*, desnatad*, difosfato{|s}, diglic*, dióxido, dissódico, doce{|s},
+  edulcorante{|s}, emulsi*, enzima{|s}, eritorbato, erva{|s}, especiaria{|s}, espessante{|s}, espinafre{|s}, essência*,
+  estabiliza*, ésteres, esteviol, extra, extra{c|}to{|s}, ferment*, ferro, fibra{|s}, figo{|s}, filé, filete{|s},
+  floco{|s}, fólico, folha{|s}, fosf*, framboesa{|s}, frango, fresc*, fruta{|s}, fruto{|s}, frutose, fumad*, fumaça,
+  fumo, gás, gaseific*, gelatina, gel{i|ei}ficante{|s}, gema{|s}, gengibre, glaceante{|s}, glicer*, goiaba, goma{|s},
+  gord*, grão{|s}, graxos, guanilato, guaraná, hidrogen*, hidrolisad*, hortelã, inosinato, inteir*,
+  intensificador{|es}, inulina, invertido, iodad*, iodato, iogurte, ketchup, láct*, laranja{|s}, lecitina{|s},
+  legume{|s}, levedante{|s}, levedura{|s}, licor, limão, líquid*, lombo, louro, lúpulo, magnésio, magr*, málico, manga,
+  manjericão, manteiga, margarina, marinho, mascavo, mel, melaço, menta, metabissulfito, minera{l|is}, mirtilo{|s},
+  mistura, moíd*, molho, mono, monossódico, morango{|s}, moscada, mosto, nata{|s}, natura{l|is}, negr*, niacina,
+  nitrato{|s}, nitrito{|s}, oliva, orégano, orégãos, ovelha, óxido{|s}, palma, palmiste, páprica, passa{|s},
+  pasteuriza*, pectina{|s}, pedaço{|s}, peito, pele, pepino{|s}, pera{|s}, peru, pêssego{|s}, pimenta{|s}, pimentão,
+  pimento{|s}, pirofosfato, pó, polidextrose, polifosfato{|s}, polpa{|s}, porco, potássio, potável, preparado,
+  presunto, pret{o|a}, proteína{|s}, puré, queijo{|s}, químico{|s}, ralad*, realçador{|es}, recheio, reconstituíd*,
+  refinad*, regulador{|es}, requeijão, revestimento, riboflavina, sabor{|es}, sacarina, sacarose, salmão, salmoura,
+  salsa, sec{o|a|os|as}, sequestrante{|s}, silício, sintético, sódi{o|ca|co}, sorb{ato|ico}, soro, stevia, suco{|s},
+  sucralose, suín*, sulfato, sumo{|s}, tâmara{|s}, tart{árico|razina}, taurina, tempero{|s}, tiamina, tocofer*,
+  tomate{|s}, tomilho, toucinho, tripa, tripolifosfato, umectante{|s}, humidificante{|s}, urucum, vaca, vanilina,
+  vegeta{l|is}, verde{|s}, vermelh*, vinagre, vinho, virgem, vitamina{|s}, xantana, xarope{|s}, xilitol, zinco,
+  propionato, diacetil, estearoil, polirricinoleato, cloridrato, piridoxina, lático{|s}, brilhante, eritrosina,
+  nicotinamida, fortificad*, pantot*, gotas, cianocobalamina, fenilalanina, crepúsculo, proteico, retinila,
+  melhorador{|es}, ciclamato, mussarela, uvas, permeado, rosmaninho, titânio, texturizad*, coalhada, fiambre, pipoca,
+  algodão, interesterificad*, antiespumante, chicória, aquoso, cremoso, fumarato, azedo, crocante{|s}, azorrubina,
+  indigotina, lactilato, granulado, triturad*, flor, perna, repolho, malagueta, tinto, estearato, solúvel, calabresa,
+  picante, rapadura, hidratad*, peixes, polvo, lula{|s}, chouriço, pêra, melancia, melão, mamão, cajá, graviola,
+  tangerina, camomila, palmito, azeitonas, filezinho, estragão, sálvia, polme, torradas
 fillers: >-
   em, com, para, ao, no, na, por, mínimo, proporç*, variáve*, contendo, teor, parcialmente, agricultura, portugal,
   brasil, ue, idêntico, enriquecid*, adicionad*, tipo, base, total, derivados, mecanicamente, separada, reino, partir,

@@ -1,32 +1,39 @@
 name: Romanian
 sourceSide: after
 terms:
-  wheat: >-
-    grâu, grâul{|ui}, grîu, grâne
-  spelt: spelta, alac
-  barley: >-
-    orz, orzul{|ui}, arpacaș, orzoaică, orzuri
+  wheat: grâu, grâul{|ui}, grîu, grâne, grîul{|ui}, grâne{le|lor}, durum, grâuri
+  spelt: spelta, alac, alacul{|ui}
+  ancientWheat: kamut, khorasan
+  barley: orz, orzul{|ui}, arpacaș, orzoaică, orzuri, arpacaș{ul|ului}, orzoaicei
   rye: secar{ă|ei}
   hybridGrain: triticale
   gluten: '*gluten*, cereale {care conțin|cu conținut de|ce conțin} gluten'
-  oats: ovăz{|ul|ului}
-  malt: malț{|ul|ului}, malțificat*
+  oats: ovăz{|ul|ului}, ovăzuri, ovez
+  malt: malț{|ul|ului}, malțificat*, malțuri, must de bere
   semolina: griș, griș{ul|ului}
   wheatProduct: bulgur, cușcuș, couscous, seitan, graham
   brewersYeast: drojdie {inactivă de bere|de bere inactivă}
   beerYeast: drojdie de bere
-  bread: pâine, pesmet, crutoane, aluat, foietaj, covrig*
-  pasta: paste {făinoase|alimentare|fierte}, tăi{e|}ței, fidea, macaroane, spaghete
-  bakery: biscui{t|te|ți}, napolitan*, vaf{ă|e}, pișcot*, blat, fursec*
-  beer: bere
-  flour: >-
-    făin{ă|uri}, făinii
-  cereal: cereale, tărâțe, maia, borș
-  soySauce: sos {|de }soia
+  bread: >-
+    pâine, pesmet, crutoane, aluat, foietaj, covrig*, pâin{i|ii|ea|ică}, pesmet{ul|ului|i}, aluat{ul|ului|uri},
+    foi {de plăcintă|de foietaj}, chifl{ă|e}, lipi{e|i}, baghet{ă|e}, crutoanele, grisine, panat{|ă|e}, rântaș,
+    cozonac*, sticksuri
+  pasta: >-
+    paste {făinoase|alimentare|fierte}, tăi{e|}ței, fidea, macaroane, spaghete, tăiței{i|lor}, tăieței{i|lor},
+    paste{le}, paste {cu ou|proaspete|uscate}, găluș{te|ti}, lasagna, tortellini, fidea{ua}
+  bakery: >-
+    biscui{t|te|ți}, napolitan*, vaf{ă|e}, pișcot*, blat, fursec*, biscuiți{i|lor}, biscuitul, vafel{e|ă},
+    blat{uri|ul}, pandișpan*, turtă dulce, chec, clătit{ă|e}, foi de {napolitană|tort}, croissant
+  beer: bere, ber{ea|ii}
+  flour: făin{ă|uri}, făinii, făinoase, făinurile
+  cereal: cereale, tărâțe, maia, borș, cereal{ă|ele|elor}, tărâț{ă|ele|elor}, musli, multicereale
+  soySauce: sos {|de }soia, sos{ul|ului} de soia
   starch: amidon{|uri}
   glucoseSyrup: sirop {|de }glucoză, sirop {|de }glucoză{-| și }fructoză
   dextrin: dextrină
   yeastExtract: extract {de|din} drojdie
+  notForCoeliacs: >-
+    {nu este recomandat|nerecomandat|nu este potrivit|contraindicat|nu se recomandă} {persoanelor cu|pentru persoanele cu|în} {boală celiacă|boala celiacă|celiachie}
 lookalikes: orez*, glutam*, maltodextrin*, maltitol, grâu negru, tratare a făinii, mere, pere, miere, seara
 staples: orez*, porumb*, mălai, hrișcă, mei, quinoa, sorg, tapioca, linte, năut
 sources: cartof*, mazăre, fasole, soia, migdal*, cocos, alune, castane, roșcove, carruba, guar, cânepă, in, susan, floarea soarelui, dovleac, muștar, lupin

@@ -1,32 +1,39 @@
 name: Slovak
 sourceSide: either
 terms:
-  wheat: '*pšenic*, *pšenič*'
+  wheat: '*pšenic*, *pšenič*, durum'
   spelt: špald*
   ancientWheat: kamut*
-  barley: jačme*, jačm*, krúpy, krúp{ami|ach}
+  barley: jačme*, jačm*, krúpy, krúp{ami|ach}, geršľ*, krúpky, krúpok, krúpkami
   rye: >-
-    raž, raž{e|i|ou}, ražn{á|é|ý|ej|ého|ú}, žit{o|a}, žit{e|om|ný|ná|né}, ražn{om|ou|ých|ým}
-  gluten: lepok, lepk{u|om}, glutén*
+    raž, raž{e|i|ou}, ražn{á|é|ý|ej|ého|ú}, žit{o|a}, žit{e|om|ný|ná|né}, ražn{om|ou|ých|ým}, ražn{ú|o|í|ými},
+    žitn{ej|ého|ú|ou|ých}
+  hybridGrain: tritikale, raž{ovec|ovca}
+  gluten: lepok, lepk{u|om}, glutén*, lepkov*, lepky
   oats: >-
     ovos, ovs{a|om}, ovsen*, ovs{e|u}
-  malt: >-
-    slad{|u|om}, sladov*, slade
+  malt: slad{|u|om}, sladov*, slade, slad{y|mi}, mladin{a|y}
   semolina: krupic*, krupičk*, semolin*
-  wheatProduct: bulgur*, kuskus*, seitan*, graham*
+  wheatProduct: bulgur*, kuskus*, seitan*, graham*, maces*
   brewersYeast: pivovarské kvasnice
-  bread: chlieb, chleba, strúhank*, žemľ*, rožok, pečivo, cesto
-  pasta: cestovin*, rezanc*, špaget*, halušk*
-  bakery: sušienk*, oblátk*, piškót*, perník*, keks*
-  beer: piv{o|a}, pivom
-  flour: >-
-    múk{a|y|u|ou}, múke
-  cereal: obilnin*, otrub*
-  soySauce: sójov{á|ej} omáčk*
+  bread: >-
+    chlieb, chleba, strúhank*, žemľ*, rožok, pečivo, cesto, chleb{om|u|ový|ová|ové|y}, chlebíč*, pečiv{a|om},
+    rožk{y|ov}, cest{om|íčko|íčku}, {lístkového|kysnutého|krehkého|kúsky|z} cesta, krutón*, suchár*, hriank*, knedľ*,
+    baget*, zápražk*, obaľovan*, trojobal*, praclík*
+  pasta: >-
+    cestovin*, rezanc*, špaget*, halušk*, makarón*, kolienk*, slíž*, fliačk*, pirohy, mrveničk*, rezanec, tarhoň{a|ou}
+  bakery: >-
+    sušienk*, oblátk*, piškót*, perník*, keks*, sušienok, oblátok, oplátk*, vafl*, kreker*, krekr*, medovník*, korpus*,
+    palacink*
+  beer: piv{o|a}, pivom, pive, pivn{ý|á|é}
+  flour: múk{a|y|u|ou}, múke, múčn*
+  cereal: obilnin*, otrub*, obil{ie|ia|nín|ný|ná|né}, kvás{ok|ku}, müsli, cereáli{e|í|ami}
+  soySauce: sójov{á|ej} omáčk*, sójov{ou|ú} omáčk*
   starch: škrob{|u|y|om}
   glucoseSyrup: glukózový sirup, glukózo{|vo}-fruktózový sirup
   dextrin: dextrín
   yeastExtract: kvasn{ičný|icový} extrakt, {extrakt|výťažok} z {kvasníc|droždia}
+  notForCoeliacs: '{nevhodné|nevhodný|nie je vhodné|nie je vhodný} pre {celiatikov|celiakov|osoby s celiakiou}'
   glutenFree: bezlepkov*, bezgluténov*
 lookalikes: sladid*, sladk*, glutam*
 staples: ryž*, kukuri*, pohánk*, pšen{o|a|ová}, pros{o|a}, quino*, cirok*, tapiok*, šošovic*, cícer*
@@ -40,7 +47,9 @@ cues:
   heading: zloženie, zložky
   contains: obsahuje, alergény
   mayContain:
-    before: '{môže|môžu} obsahovať, stop{y|ové}, v {závode|prevádzke|podniku}, na linke'
+    before: >-
+      {môže|môžu} obsahovať, stop{y|ové}, v {závode|prevádzke|podniku}, na linke, stôp, {nevhodné|nie je vhodné} pre,
+      sa spracúva*, sa spracováva*
   freeFrom:
     before: bez, neobsahuje
   negation: nie je

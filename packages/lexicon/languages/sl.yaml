@@ -2,31 +2,40 @@ name: Slovenian
 sourceSide: either
 terms:
   wheat: '*pšenic*, *pšenič*, durum'
-  spelt: pir{a|e|o}, pirin{|a|e|i|o|ega|ih}
+  spelt: >-
+    pir{a|e|o}, pirin{|a|e|i|o|ega|ih}, {iz|zrna|zrnje|kosmiči|polnozrnate|ekspandirane} piri,
+    piri {moka|zdrob|kosmiči|otrobi}, {v|na|pri|o} piri, pirov*, pirin{im|imi|em|ega}
   ancientWheat: kamut*, korasan*
-  barley: ječmen*, ješprenj*
-  rye: >-
-    rž, rži, ržen*, ržjo
+  barley: ječmen*, ješprenj*, ješpren*, ričet
+  rye: rž, rži, ržen*, ržjo, ržn*
+  hybridGrain: tritikal*
   gluten: gluten*
   oats: >-
     oves, ovs{a|om}, ovsen*, ovsu
-  malt: slad{|u|a|om}, sladn{i|ega|a}
-  semolina: >-
-    zdrob{|a}, zdrob{u|om}
+  malt: slad{|u|a|om}, sladn{i|ega|a}, sladn{o|e|ih|im}, sladov*, pivin{a|e}
+  semolina: zdrob{|a}, zdrob{u|om}, zdrobov*
   wheatProduct: bulgur*, kuskus*, sejtan*, seitan*, graham*
   brewersYeast: pivski kvas
-  bread: kruh{|a}, drobtin*, testo
-  pasta: testenin*, rezanc*, špaget*
-  bakery: piškot*, keks*, vafelj, vafl*, oblat{|i}, biskvit*
-  beer: piv{o|a}
+  bread: >-
+    kruh{|a}, drobtin*, testo, kruh{om|u|ov|ove|ovi|ova|ovih}, kruhk*,
+    {listnatega|vlečenega|kvašenega|krhkega|iz} testa, testom, prepečen{ec|ca}, panir*, panad{a|e}, toast*, prest{a|e},
+    grisin*, prežganj*, mlinci, žemljic{a|e}
+  pasta: >-
+    testenin*, rezanc*, špaget*, makaron*, njok*, žlikrof*, tortelin*, ribana kaša, jušne zakuhe, jušna zakuha,
+    vlivanc*
+  bakery: >-
+    piškot*, keks*, vafelj, vafl*, oblat{|i}, biskvit*, napolitank*, oblat{a|ov|om}, kreker*, peciv{o|a}, medenjak*,
+    palačink*
+  beer: piv{o|a}, piv{om|u}
   flour: >-
     mok{a|e|o}, moki
-  cereal: žit{a|o}, žitaric*, otrob*
-  soySauce: sojin{a|e} omak*
+  cereal: žit{a|o}, žitaric*, otrob*, žit{|i|ni|na|ne|nih}, droži, müsli
+  soySauce: sojin{a|e} omak*, sojino omako
   starch: škrob{|a|i}
   glucoseSyrup: glukozni sirup, glukozno-fruktozni sirup
   dextrin: dekstrin
   yeastExtract: kvasni {ekstrakt|izvleček}, {ekstrakt|izvleček} kvasa
+  notForCoeliacs: ni primer{en|no|na} za {|osebe s |bolnike s }celiakijo
   glutenFree: brezglutensk*
 lookalikes: >-
   {sadni|krompirjev|jabolčni|paradižnikov} pire, zemlj{a|e|o}, sladk*, sladil*, glutam*
@@ -41,12 +50,15 @@ cues:
   heading: sestavine
   contains: vsebuje, alergeni
   mayContain:
-    before: lahko vsebuje, vsebuje lahko, sled{i|ove|ovi}, v obratu, na liniji
+    before: >-
+      lahko vsebuje, vsebuje lahko, sled{i|ove|ovi}, v obratu, na liniji, sledov, sledeh, lahko vsebujejo,
+      v {prostorih|obratih|tovarni}, ni primer{en|no|na} za
     after: v sled{eh|ovih}
   freeFrom:
     before: brez, ne vsebuje
   serving: postrezite, navodilo za pripravo
   nutrition: hranilna vrednost, energijska vrednost, ogljikovi hidrati, od tega, nasičene
+  negation: ni
 dishes: štruklji, potica, žlikrofi, palačink*, burek, zrezek
 foods: >-
   sladkor, sol, voda, olje, olj*, kislin*, kislost*, antioksidant*, arom*, askorb*, barvil*, bel{a|i|o}, beljakovin*, citr*, čaj*, čebul*, česen, čokolad*, črn*,

@@ -4,29 +4,40 @@ sourceSide: either
 terms:
   wheat: '*pšenic*, *pšenič*, durum, *пшениц*, *пшенич*, дурум'
   spelt: 'spelt*, krupnik*, спелт*, крупник*'
-  barley: 'ječam*, ječm*, geršl*, јечам*, јечм*, гершл*'
+  barley: ječam*, ječm*, geršl*, јечам*, јечм*, гершл*, geršla, гершла
   rye: >-
     raž, raži, ražan*, ražen*, раж, ражи, ражан*, ражен*, ražju, ражју
+  hybridGrain: tritikale, тритикале
   gluten: 'gluten*, глутен*'
   oats: 'ovas, ovs{a|om}, ovsen*, zob, zoben*, овас, овс{а|ом}, овсен*, зоб, зобен*'
-  malt: 'slad{|a|om}, sladn{i|og|o}, слад{|а|ом}, сладн{и|ог|о}'
+  malt: >-
+    slad{|a|om}, sladn{i|og|o}, слад{|а|ом}, сладн{и|ог|о}, sladn{a|e|om|im}, sladu, sladov*, сладн{а|е|ом|им}, сладу,
+    сладов*
   semolina: 'griz{|a}, krupic*, гриз{|а}, крупиц*, griz{u|om}, гриз{у|ом}'
-  wheatProduct: 'bulgur*, kuskus*, sejtan*, булгур*, кускус*, сејтан*'
+  wheatProduct: bulgur*, kuskus*, sejtan*, булгур*, кускус*, сејтан*, tarana, тарана, graham*, грахам*
   brewersYeast: 'pivski kvasac, пивски квасац'
   bread: >-
-    hleb{|a}, hlebn{e|ih} mrvic*, prezl*, testo, dvopek*,
-    хлеб{|а}, хлебн{е|их} мрвиц*, презл*, тесто, двопек*
-  pasta: 'testenin*, rezanc*, špaget*, makaron*, тестенин*, резанц*, шпагет*, макарон*'
-  bakery: 'keks*, vafl*, obland*, biskvit*, piškot*, кекс*, вафл*, обланд*, бисквит*, пишкот*'
-  beer: 'piv{o|a}, пив{о|а}'
+    hleb{|a}, hlebn{e|ih} mrvic*, prezl*, testo, dvopek*, хлеб{|а}, хлебн{е|их} мрвиц*, презл*, тесто, двопек*,
+    hleb{om|u|ni|na}, хлеб{ом|у|ни|на}, testom, тестом, {lisnatog|kiselog|od} testa, {лиснатог|киселог|од} теста,
+    peciv{o|a}, пецив{о|а}, панир*, pohovan*, похован*, kore za {pitu|gibanicu}, коре за {питу|гибаницу}, јуфк*,
+    крутон*, тост, запршк*, лепињ*, хљеб*, тијесто
+  pasta: >-
+    testenin*, rezanc*, špaget*, makaron*, тестенин*, резанц*, шпагет*, макарон*, њок*, лазањ*, резанац, фида, fida
+  bakery: >-
+    keks*, vafl*, obland*, biskvit*, piškot*, кекс*, вафл*, обланд*, бисквит*, пишкот*, крекер*, наполитанк*, медењак*,
+    палачинк*, колач*, кроасан*
+  beer: piv{o|a}, пив{о|а}, piv{om|u}, пив{ом|у}
   flour: >-
     brašn{o|a|om}, брашн{о|а|ом}, brašnu, брашну
-  cereal: 'žitaric*, mekinj*, житариц*, мекињ*'
+  cereal: žitaric*, mekinj*, житариц*, мекињ*, жит{о|а|не|ни}, мусли
   soySauce: 'soja sos, sojin sos, соја сос, сојин сос'
   starch: 'skrob{|a|om}, скроб{|а|ом}'
   glucoseSyrup: 'glukozni sirup, glukozno-fruktozni sirup, глукозни сируп, глукозно-фруктозни сируп'
   dextrin: 'dekstrin, декстрин'
   yeastExtract: 'ekstrakt kvasca, екстракт квасца'
+  notForCoeliacs: >-
+    nije {pogodno|pogodan} za {|osobe sa |obolele od }celijakij*,
+    није {погодно|погодан} за {|особе са |оболеле од }целијакиј*
   glutenFree: 'bezglutensk*, безглутенск*'
 lookalikes: 'sladol*, glutam*, сладол*, глутам*'
 staples: >-

@@ -1,38 +1,50 @@
 name: Swedish
 sourceSide: before
 terms:
-  wheat: '*vete*, durum*'
+  wheat: '*vete*, durum*, manitoba*, vetet'
   spelt: '*dinkel*, spelt*'
   ancientWheat: kamut*, enkorn*, emmer*
   barley: >-
-    korn, korn{malt|mjöl|gryn|flingor|fiber|stärkelse|sirap|extrakt|kross}*, *kornmalt*, fullkornskorn*, matkorn, kornet
+    korn, korn{malt|mjöl|gryn|flingor|fiber|stärkelse|sirap|extrakt|kross}*, *kornmalt*, fullkornskorn*, matkorn,
+    kornet, korn{kli|flakes|kärn|protein|groddar|gräs|drav|bröd|sikt|surdeg}*, pärlkorn, pärlgryn, nakenkorn
   rye: >-
-    råg, råg{mjöl|sikt|flingor|kross|korn|kli|malt|surdeg|fiber|kärn|bröd}*, *fullkornsråg*, *rågmjöl*, rågen
+    råg, råg{mjöl|sikt|flingor|kross|korn|kli|malt|surdeg|fiber|kärn|bröd}*, *fullkornsråg*, *rågmjöl*, rågen,
+    råg{flakes|gryn|fullkorn|skållning|krisp|puffar|stärkelse|extrakt|skorp|sur}*, svedjeråg, skållråg
   hybridGrain: rågvete, triticale
   gluten: '*gluten*, spannmål som innehåller gluten'
   oats: '*havre*'
-  malt: malt, malt{extrakt|sirap|mjöl|vinäger|arom}*, *maltextrakt, mältat, mältad, {pilsner|karamell}malt, malten
-  semolina: mannagryn*, semolina
+  malt: >-
+    malt, malt{extrakt|sirap|mjöl|vinäger|arom}*, *maltextrakt, mältat, mältad, {pilsner|karamell}malt, malten,
+    malt{dryck|socker|ättika|pulver|flingor|korn}*, vört, vört{extrakt|bröd|sirap}*, mältade, *maltsirap,
+    {choklad|rost|münchner|färg|ljus|rök}malt, svagdricka
+  semolina: mannagryn*, semolina, manna
   wheatProduct: bulgur*, couscous*, seitan*, graham*, kruskakli
   brewersYeast: öljäst, bryggerijäst
   bread: >-
     *bröd, brödsmul*, skorp{or|mjöl}, panering, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg, deg, pizzabotten,
-    knäcke*, tortillabröd
+    knäcke*, tortillabröd, *brödet, bröd{krutong|kub|bit|tärning|kross|deg|botten}*, skorpa, skorpsmul*, panad,
+    frityrsmet, tempura*, {filo|vårrulle|kak|wiener|vete}deg*, paj{skal|botten}, baguette*, kavring, redning
   pasta: >-
     *nudlar, makaroner, spag{h|}etti, penne, fusilli, tagliatelle, tortellini, lasagne*, {kokt|färsk} pasta, gnocchi,
-    ravioli
-  bakery: '*kex, kex*, *kakor, kaksmul*, kakbit*, rån, *våffl*, pepparkak*, sockerkaka, wafer'
-  beer: '{lätt|stark|folk}öl, öl'
+    ravioli, nudel*, makaron*, pastaskruv*, äggpasta, fullkornspasta, tortelloni, farfalle, risoni, dumpling*
+  bakery: >-
+    *kex, kex*, *kakor, kaksmul*, kakbit*, rån, *våffl*, pepparkak*, sockerkaka, wafer, kak{kross|botten|crunch}*,
+    {tårt|sockerkaks}botten, rån{bit|smul|flarn}*, våffel*, brownie*, cookie*, pannkak*, croissant*, muffin*, oblat*,
+    biskvi*, kaka, {mjuk|kladd|pann|drömm}kaka
+  beer: '{lätt|stark|folk}öl, öl, {lager|mellan|jul|ljus|mörk}öl, ölet, porter, pilsner'
   flour: '*mjöl, mjölet'
-  cereal: >-
-    spannmål, kli, *surdeg, müsli, pasta
-  soySauce: sojasås*
+  cereal: spannmål, kli, *surdeg, müsli, pasta, spannmåls*, sädesslag, flerkorn*, surdegs*, granola, tortilla*
+  soySauce: sojasås*, {kinesisk|japansk|ljus|mörk} soja, ketjap*, teriyaki*, shoyu
   starch: '*stärkelse, *stärkelser'
   glucoseSyrup: '*glukossirap, glukos-fruktossirap, stärkelsesirap'
   dextrin: '*dextrin'
   yeastExtract: jästextrakt
+  notForCoeliacs: >-
+    {inte|ej} lämplig{|t} {för|vid} {|personer med }celiaki, olämplig{|t} {för|vid} {|personer med }celiaki
   veryLowGluten: mycket låg glutenhalt
-lookalikes: '*bovete*, *maltodextrin*, maltitol, glutam*, *glutamat, *mjölk*, johannesbröd*, {ris|majs}kakor, glasnudlar, mjölbehandling*, veten*, samvete*, medvet*, {majs|peppar|senaps|ris}korn, frigående, malen, salten, halten'
+lookalikes: >-
+  *bovete*, *maltodextrin*, maltitol, glutam*, *glutamat, *mjölk*, johannesbröd*, {ris|majs}kakor, glasnudlar,
+  mjölbehandling*, {majs|peppar|senaps|ris}korn, frigående, vetenskap*, samvete*, medvet*
 staples: ris, ris{gryn|puffar}*, *fullkornsris*, *majs*, *bovete*, hirs*, quinoa*, durra*, sorghum*, teff*, amarant*, tapioka*, kassava*, lins*, *kikärt*, konjak*
 sources: >-
   *potatis*, ärt*, bön, *bön{a|or}, *soja*, *mandel*, *kokos*, *nöt*, kastanj*, lupin*, johannesbröd*, fruktkärn*,
@@ -42,7 +54,8 @@ refined: '*dextros, *maltodextrin*, *glukos, druvsocker, alkohol, vodka'
 allergens: '*mjölk*, laktos, ägg*, soja*, *nötter, jordnöt*, mandel, mandlar, sesam*, senap*, selleri*, lupin*, fisk, kräftdjur, skaldjur, blötdjur, sulfit*, svaveldioxid'
 joiners: och, eller, samt
 linkers: av, från
-qualifiers: modifiera*, nativ, ekologisk*, eko, fullkorn, fullkorns, andra, annan, även, torka*, rosta*, bl a, t ex, ev
+qualifiers: >-
+  modifiera*, nativ, ekologisk*, eko, fullkorn, fullkorns, andra, annan, även, torka*, rosta*, bl a, t ex, ev, malen
 cues:
   heading: ingredienser, ingrediens, innehåll, innehållsförteckning
   contains: innehåller, allergener, allergiinformation
@@ -80,7 +93,7 @@ foods: >-
   stekt*, palsternack*, ansjovis, räk*, rödbet*, kalv*, höns*, järn*, hackad*, skivad*, pistage*, salmiak, *korv,
   torsk*, sej, *blandning, *beredning, *lösning, kärnmjölk*, råris
 fillers: >-
-  med, i, varav, minst, varierande, mängd, ursprung, sverige, svensk*, odling, delvis, helt, tillsatt*, motsvarar, inkl,
-  krav, eu, som, per, kalifornisk*
+  med, i, varav, minst, varierande, mängd, ursprung, sverige, svensk*, odling, delvis, helt, tillsatt*, motsvarar,
+  inkl, krav, eu, som, per, kalifornisk*, salten, halten
 prose: >-
   att, bäst, dag{|ar}, datum, de, den, denna, det, efter, en, ett, för, före, förpack*, förvara*, förvaring, har, högst, hållbar*, inom, kyl*, minuter, netto*, ovansida, produkt{|en}, på, rumstemperatur, se, skakas, svalt, till, tillverk*, torrt, under, vid, vikt, är, öppna*, över

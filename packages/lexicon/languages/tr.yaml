@@ -1,30 +1,37 @@
 name: Turkish
 sourceSide: before
 terms:
-  wheat: '*buğday*, durum'
+  wheat: '*buğday*, durum, dövme, aşurelik, gendime'
   spelt: kavuzlu, spelt, dinkel
-  ancientWheat: siyez*, kavılca*, kamut
-  barley: >-
-    arpa{|sı|dan|lı}, arpa{yı|nın|da}
+  ancientWheat: siyez*, kavılca*, kamut, gernik, karakılçık
+  barley: arpa{|sı|dan|lı}, arpa{yı|nın|da}, arpa{lar|ları|ya|nin|sından}
   rye: çavdar*
   hybridGrain: tritikale
   gluten: gl{u|ü}ten*
   oats: yulaf*
-  malt: malt{|ı|lı}, malttan
+  malt: malt{|ı|lı}, malttan, malt{ın|a|lar|ları}
   semolina: irmi{k|ği}*
-  wheatProduct: bulgur*, kuskus*, firik, tarhana*, yarma, seitan
+  wheatProduct: bulgur*, kuskus*, firik, tarhana*, yarma, seitan, firi{ği|kli}, düğürcük, keşkek*, yarma{sı}, boza
   brewersYeast: bira mayası
-  bread: ekme{k|ği}*, galeta*, yufka*, hamur{|u}, lavaş, kadayıf*, simit
-  pasta: makarna*, şehriye*, erişte*, mantı
-  bakery: bisküvi*, gofret*, kraker*, kek, kurabiye*, unlu mamul*
-  beer: bira{|sı}
-  flour: un{|u|lar|ları}
-  cereal: tahıl{|lar|ları}, kepe{k|ği}
-  soySauce: soya sosu
+  bread: >-
+    ekme{k|ği}*, galeta*, yufka*, hamur{|u}, lavaş, kadayıf*, simit, hamur{dan|lu|un|unda|ları}, milföy*, lavaş{ı|lar},
+    pide{|si}, bazlama, kruton*, pane{|li|lenmiş}, peksimet*, etimek, grisini, simi{di|tler}, güllaç, börek*, böreği,
+    poğaça*, kadayif*
+  pasta: makarna*, şehriye*, erişte*, mantı, spagetti, noodle, lazanya, mantı{sı|lar}, eriştesi
+  bakery: >-
+    bisküvi*, gofret*, kraker*, kek, kurabiye*, unlu mamul*, kek{i|ler|li}, pandispanya*, kedidili, kedi dili,
+    baklava*, waffle, kornet, kağıt helva*, pötibör, büskivi*, bisküvit*, çörek*, kruvasan, krep
+  beer: bira{|sı}, bira{lar|lı|dan|yla}
+  flour: >-
+    un{|u|lar|ları}, un{dan|undan|la|uyla|unu|lar},
+    unlu {karışım|kaplama|harç|sos|hamur|ürün|ürünler|gıda|gıdalar|çorba|tatlı}, un karışımı
+  cereal: tahıl{|lar|ları}, kepe{k|ği}, tahıl{lı|ı|lardan}, hububat*, kepekli, ekşi maya, müsli, granola
+  soySauce: soya sosu, soya sos{|ları|lu}
   starch: nişasta{|sı|lar}
   glucoseSyrup: gl{i|u}koz şurubu, gl{i|u}koz-fruktoz şurubu
   dextrin: dekstrin
   yeastExtract: maya {ekstraktı|özütü|ekstresi}
+  notForCoeliacs: çölyak {hastaları|hastalarına|hastalığı olanlar} {için |}{uygun değildir|tüketmemelidir|önerilmez}
   glutenFree: gl{u|ü}tensiz*
 lookalikes: kara buğday*, karabuğday*, glutam*, arpacık
 staples: pirin{ç|ci}, mısır*, karabuğday*, darı, kinoa, tapyoka, mercime*, nohut*
@@ -38,7 +45,9 @@ cues:
   contains: içerir, içermektedir, alerjen{|ler}
   mayContain:
     before: eser miktarda, iz miktarda
-    after: içerebilir, bulunabilir, hatta üretil*, tesiste, hatlarda, fabrikada
+    after: >-
+      içerebilir, bulunabilir, hatta üretil*, tesiste, hatlarda, fabrikada, içerebilmektedir, bulaş{ma|ı|abilir}*,
+      ihtiva edebilir, işlenen, işlendiği
   freeFrom:
     after: içermez, içermeyen, yoktur, içermemektedir
   negation: değildir, değil
