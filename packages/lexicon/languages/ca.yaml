@@ -56,7 +56,7 @@ cues:
   negation: no és, no podem garantir
   serving: serviu, ideal per
   nutrition: informació nutricional, valor energètic, hidrats de carboni, dels quals
-dishes: fideuà, coca, croquetes, bunyols, mandonguilles, escudella, entrepà
+dishes: fideuà, croquetes, bunyols, mandonguilles, escudella, entrepà, coca de recapte
 foods: >-
   sucre, sal, aigua, oli, olis, àcid*, all, alls, antioxidant*, arom*, bolets, cacau, cafè, canya, canyella, carbassa,
   carn, ceba, cítric, clorur, colorant*, concentrat, conserva{nt|dor}*, cuit*, emulgent*, emulsionant*, espècies,

@@ -63,13 +63,30 @@ cues:
   nutrition: výživové {údaje|hodnoty}, energetická hodnota, sacharidy, z toho, nasycené
 dishes: řízek, svíčková, guláš, palačink*, koláč*, bramborák*, smažený sýr
 foods: >-
-  cukr, sůl, voda, olej, cukr*, soli, olej*, kyselin*, kyselost*, agar, antioxidant*, arom*, askorb*, banán*, barviv*, benzoan*, bíl*, bob{y|ů}, cibul*, citr*,
-  čaj*, čerstv*, čern*, červen*, česn*, čokolád*, draseln*, drožd*, dusitan*, emulgátor*, enzym*, extrakt*, fazol*, fosforečnan*, difosforečnan*, fruktóz*, guma,
-  hmot*, hověz*, hub{|y}, chmel*, chuť*, chuti, jabl*, jahod*, jedl*, jodid*, jogurt*, kaka*, karagenan*, karamel*, karoten*, káv*, kmín*, koncentr*, konzerva*,
-  koření, krém*, kultur*, kuřec*, kvas*, kypřic*, látk*, lecitin*, lískov*, malin*, mas{o|a}, másl*, mastn*, med, mlet*, mořsk*, mrkev, náplň*, ocet, odstředěn*,
-  odtučněn*, okurk*, oliv*, ovoc*, palmov*, paprik*, past{a|y}, paster*, pektin*, pepř*, petržel*, pitn*, plnotučn*, plod*, polev*, pomeranč*, práš*, pražen*,
-  protlak*, přírodn*, pyré, rajč*, regulátor*, rostlinn*, rozink*, řepk*, sádlo, semen*, semín*, sirup*, skořic*, slunečnic*, smetan*, směs*, sodn*, sorb*,
-  stabilizátor*, sušen{á|é|ý|ého}, sušin*, sýr*, syrovátk*, syřidl*, šťáv*, tuk*, tvaroh*, uhličitan*, hydrogenuhličitan*, vanil*, vápenat*, vepřov*, vín{o|a},
-  vitam*, vláknin*, vločk*, xanthan*, zahušťovad*, zahuštěn*, zelen*, zelí, zvýrazňovač*, želatin*, želírující, žlout*
-fillers: s, se, v, ve, na, nejméně, obsah, obsahující, podíl*, kontrolovan*, ekologick*, zemědělství, max, min, původ*
+  cukr, sůl, voda, olej, cukr*, soli, olej*, kyselin*, kyselost*, agar, antioxidant*, arom*, askorb*, banán*, barviv*,
+  benzoan*, bíl*, bob{y|ů}, cibul*, citr*, čaj*, čerstv*, čern*, červen*, česn*, čokolád*, draseln*, drožd*, dusitan*,
+  emulgátor*, enzym*, extrakt*, fazol*, fosforečnan*, difosforečnan*, fruktóz*, guma, hmot*, hověz*, hub{|y}, chmel*,
+  chuť*, chuti, jabl*, jahod*, jedl*, jodid*, jogurt*, kaka*, karagenan*, karamel*, karoten*, káv*, kmín*, koncentr*,
+  konzerva*, koření, krém*, kultur*, kuřec*, kvas*, kypřic*, látk*, lecitin*, lískov*, malin*, mas{o|a}, másl*, mastn*,
+  med, mlet*, mořsk*, mrkev, náplň*, ocet, odstředěn*, odtučněn*, okurk*, oliv*, ovoc*, palmov*, paprik*, past{a|y},
+  paster*, pektin*, pepř*, petržel*, pitn*, plnotučn*, plod*, polev*, pomeranč*, práš*, pražen*, protlak*, přírodn*,
+  pyré, rajč*, regulátor*, rostlinn*, rozink*, řepk*, sádlo, semen*, semín*, sirup*, skořic*, slunečnic*, smetan*,
+  směs*, sodn*, sorb*, stabilizátor*, sušen{á|é|ý|ého}, sušin*, sýr*, syrovátk*, syřidl*, šťáv*, tuk*, tvaroh*,
+  uhličitan*, hydrogenuhličitan*, vanil*, vápenat*, vepřov*, vín{o|a}, vitam*, vláknin*, vločk*, xanthan*, zahušťovad*,
+  zahuštěn*, zelen*, zelí, zvýrazňovač*, želatin*, želírující, žlout*, acesulfam*, ananas*, angrešt*, anýz*, aspartam*,
+  avokád*, bazalk*, bez{inky|ový}, bobkov*, borůvk*, brokolic*, broskv*, brusink*, bujón*, bylin*, celulóz*, cuket*,
+  datl*, destilát*, dřeň, dusičnan*, džem*, ester*, fenykl*, fík*, glycer*, grep*, hřebíč*, heřmán*, hlív*, hořk*,
+  hrášek, hrozn*, hruš*, chilli, chlorid*, inulin*, játr*, jeřab*, kachn*, kapust*, kardamom*, karubin*, kečup*, kešu,
+  klíčk*, kofein*, kopr*, koriandr*, krůt*, křen*, kurkum*, květák*, kysan*, zakysan*, lák, libeček, lilek, limet*,
+  losos*, majonéz*, majorán*, mák, makrel*, mandarin*, mango*, margarín*, marcipán*, mát{a|y}, meduňk*, melas*, meruň*,
+  mineráln*, muškát*, nať, nikotinamid*, oregano, ostružin*, oxid*, pastin*, pažitk*, pistáci*, podmásl*, pórek,
+  povidl*, riboflavin*, rozmarýn*, rum, rybíz*, řep{a|y|ný}, salát*, sardin*, slanin*, sladidl*, sleď*, stevi*,
+  sukralóz*, šalvěj*, šípk*, špenát*, šunk*, švestk*, tresk*, třeš*, třtin*, tuňák*, tymián*, uhličit*, višn*, vosk*,
+  zázvor*, žampion*, želez*, kousk*, uzen*, vařen*, mražen*, sterilovan*, slazen*, kandovan*, ztužen*, nakládan*,
+  lihov*, okyselující, protispékav*, leštic*, zvlhčující
+fillers: >-
+  s, se, v, ve, na, nejméně, obsah, obsahující, podíl*, kontrolovan*, ekologick*, zemědělství, max, min, původ*,
+  různém, poměru, proměnliv*, snížen*, vysok*, nejvýše, celkov*, částečně, plně, jakosti, panensk*, jemn*, hrub*,
+  tmav*, hněd*, žlut{á|é|ý}, cel{á|é|ý}, tekut*, pekařsk*, mikrobiáln*, přípravek, sycená, pramenitá, strojně,
+  oddělen*
 prose: sklad*, uchovávejte, teplot*, suchu, chladu, minimální, trvanlivost*, spotřebujte, otevření, výrob*, vyroben*, obal*, hmotnost, datum, viz, po, při, do, od, je, pro, chraňte

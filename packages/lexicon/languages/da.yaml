@@ -64,9 +64,26 @@ cues:
   nutrition: næringsindhold, næringsdeklaration, energi, kulhydrat*, heraf {sukkerarter|mættede}
 dishes: frikadelle*, smørrebrød, tartelet*, pandekage*, æbleskiver, fiskefilet, brun sovs
 foods: >-
-  sukker, salt, vand, olie, *sukker*, *salt, *olie*, *syre*, agurk*, ananas, antioxidant*, appelsin*, *aroma*, ascorbin*, *bær*, banan*, *bønne*, *carbonat*, calcium*, chili*, *chokolade*, citr*, *eddike, *ekstrakt*,
-  emulgator*, farve*, *fedt*, *fibre, *fløde*, *fosfat*, *frugt*, *frø, fru{k|c}tose, *gummi, gelatine, grøn*, gulerod, gulerødder, gær, havsalt, honning, humle, hvid*, ingefær, *juice, kaffe*, *kakao*, kalium*, kanel, karamel*,
-  *kerner, *koncentr*, konserver*, *krydderi*, *kultur*, kylling*, *kød*, *kål, lakrids*, *lecithin*, *løg*, løbe, *masse, *middel, *midler, *natrium*, naturlig*, okse*, oliven*, *ost, palme*, paprika*, pasteurisere*, *peber*,
-  pektin, persille, *protein*, *pulver*, *puré, raps*, rosiner, rød*, røg*, *saft, *sirup, smag*, *smør*, *sorbat, sort, stabilisator*, surheds*, svine*, søde*, *tomat*, valle*, vanil*, vegetabilsk*, vitamin*, xanthan*, æble*
-fillers: med, i, heraf, mindst, oprindelse, dansk*, tilsat
+  sukker, salt, vand, olie, *sukker*, *salt, *olie*, *syre*, agurk*, ananas, antioxidant*, appelsin*, *aroma*,
+  ascorbin*, *bær*, banan*, *bønne*, *carbonat*, calcium*, chili*, *chokolade*, citr*, *eddike, *ekstrakt*, emulgator*,
+  farve*, *fedt*, *fibre, *fløde*, *fosfat*, *frugt*, *frø, fru{k|c}tose, *gummi, gelatine, grøn*, gulerod, gulerødder,
+  gær, havsalt, honning, humle, hvid*, ingefær, *juice, kaffe*, *kakao*, kalium*, kanel, karamel*, *kerner, *koncentr*,
+  konserver*, *krydderi*, *kultur*, kylling*, *kød*, *kål, lakrids*, *lecithin*, *løg*, løbe, *masse, *middel, *midler,
+  *natrium*, naturlig*, okse*, oliven*, *ost, palme*, paprika*, pasteurisere*, *peber*, pektin, persille, *protein*,
+  *pulver*, *puré, raps*, rosiner, rød*, røg*, *saft, *sirup, smag*, *smør*, *sorbat, sort, stabilisator*, surheds*,
+  svine*, søde*, *tomat*, valle*, vanil*, vegetabilsk*, vitamin*, xanthan*, æble*, abrikos*, acesulfam*, agar, ahorn*,
+  allehånde, ansjos*, artiskok*, asparges*, aspartam, aubergine*, avocado*, bacon, basilikum, *benzoat, bivoks,
+  blomme*, bouillon*, broccoli, cashew*, cayenne*, *cellulose, champignon*, cheddar*, dadler, dild, *dioxid, enzym*,
+  estragon, fennikel*, fersken*, figner, fiske*, flæsk*, fyld, *glycerid*, glycerol, granatæble*, grise*, gurkemeje,
+  hasselnød*, hyben*, hyldeblomst*, hævemid*, inulin, jod*, kalkun*, kalve*, kapers, kardemomme, karry*, *caroten*,
+  carrageenan, ketchup, *klorid, *chlorid, koffein, koriander*, kærnemælk*, laks*, lamme*, lever*, lime*, makrel*,
+  mango*, marcipan*, margarine, mayonnaise, merian, mineral*, mono, muskat*, mynte, *mynte, nellike*, *nitrit*,
+  *nitrat, nougat*, oregano, overtræk*, pastinak*, pistacie*, porre*, pære*, rabarber*, rejer, rosmarin*, salat*,
+  sild*, skinke*, sorbitol, spinat*, spæk, squash, stevi*, sukralose, *svamp*, svesker, svovl*, te, timian, torsk*,
+  tun, urter, *urter, vin, *vin, yoghurt*, *blanding, *flager, *stykker, kogt*, stegt*, hakke{t|de}, frisk*, frosne,
+  soltørre*, udstene*, hærde*, spidskommen
+fillers: >-
+  med, i, heraf, mindst, oprindelse, dansk*, tilsat, hel{|e}, fin{|t|e}, grov{|t|e}, lys{|t|e}, mørk{|t|e}, gul{|e},
+  brun{|t|e}, sød{|t|e}, flydende, delvist, fuldt, dobbelt, reduceret, arabisk, jordbrug, landbrug, kontrolleret,
+  fremstillet, varierende, maks
 prose: opbevar*, bedst, før, holdbar*, til, efter, åbning, køl*, tørt, ved, på, se, er, det, den, en, et, for, netto*, produ*, emballage*, dage

@@ -51,8 +51,22 @@ cues:
   negation: ei ole
 dishes: pirukas, pannkoo*, pelmeenid, kotlet*
 foods: >-
-  suhkur, sool, vesi, õli, *suhkur, *sool, *vesi, *õli, *hape, *aine*, *pulber, *rasv*, *mahl*, *siirup, *valk, *liha, *juust*, *koor, *sibul*, *pipar, *ekstrakt*, *letsitiin*, *fosfaat*, *karbonaat*, *äädikas, *seemn*, *kontsentra*, *püree, *regulaator*,
-  antioksüdant*, apelsin*, emulgaator*, happesus*, helbed, humal*, juuretis*, kakao*, kalium*, kaalium*, kaltsium*, kaneel*, kohupiim*, kohv*, küüslau*, lõhna, looduslik*, maasika*, maitse*, mesi, naatrium*, paksendaja*, palmi*, paprika*,
-  pastöriseeritud, pektiin, porgand*, päevalille*, pärm, rapsi*, rosina*, sidrun*, stabilisaator*, šokolaad*, taimne, taimsed, toiduvärv*, tomat*, vadaku*, vanill*, vitamiin*, või, vürts*, želatiin, õun*
-fillers: vähemalt, sh, päritolu
+  suhkur, sool, vesi, õli, *suhkur, *sool, *vesi, *õli, *hape, *aine*, *pulber, *rasv*, *mahl*, *siirup, *valk, *liha,
+  *juust*, *koor, *sibul*, *pipar, *ekstrakt*, *letsitiin*, *fosfaat*, *karbonaat*, *äädikas, *seemn*, *kontsentra*,
+  *püree, *regulaator*, antioksüdant*, apelsin*, emulgaator*, happesus*, helbed, humal*, juuretis*, kakao*, kalium*,
+  kaalium*, kaltsium*, kaneel*, kohupiim*, kohv*, küüslau*, lõhna, looduslik*, maasika*, maitse*, mesi, naatrium*,
+  paksendaja*, palmi*, paprika*, pastöriseeritud, pektiin, porgand*, päevalille*, pärm, rapsi*, rosina*, sidrun*,
+  stabilisaator*, šokolaad*, taimne, taimsed, toiduvärv*, tomat*, vadaku*, vanill*, vitamiin*, või, vürts*, želatiin,
+  õun*, ananass*, aprikoos*, aspartaam*, atsesulfaam*, banaan*, basiilik*, *bensoaat*, dattel*, datli*, *dioksiid,
+  ensüüm*, fruktoos*, glasuur*, *glütserii*, glütserool, heering*, ingver*, inuliin*, jogurt*, jood*, *jõhvika*,
+  kalkuni*, kana*, *kapsa*, karamell*, kardemon*, karoteen*, karrageen*, *kaste, keefir*, ketšup*, kirs*, *kloriid,
+  kofeiin*, koriand*, *kultuur*, *kummi, *kurk, kurgi*, kurkum*, kõrvits*, kööm*, laap, loorber*, lõhe*, majonees*,
+  mango*, margariin*, *marja*, *mass, mineraal*, moos*, muskaat*, mustika*, mädarõi*, *münt, nelk, *nitrit*, oad,
+  oliiv*, peedi*, peet, peekon*, pekk, peterselli*, petersell*, pirn*, ploom*, porru*, puljong*, pune, rosmariin*,
+  salat*, seen{ed|te}, sink, singi*, *sorbaat, sorbitool*, spinat*, sukraloos*, *sõstra*, *sõstar, tee, till,
+  *tsitraat*, tuunikala*, tüümian*, täidis*, vaarika*, vein, veise*, viinamar*, virsik*, ürdid, *segu, *tükid, suitsu*,
+  keedetud, röstitud, jahvatatud, külmutatud, värske*, rafineeri*, hüdrogeeni*, kondenseeri*, kontsentreeri*
+fillers: >-
+  vähemalt, sh, päritolu, osaliselt, täielikult, must, valge, punane, roheline, kollane, pruun, tume, magus, hapu,
+  vedel, terve, muutuvas, vahekorras, sisaldus*, vähendatud
 prose: säilita*, hoida, parim, enne, kõlblik, kuni, jahedas, kuivas, kohas, pakend*, toot*, toode, temperatuuril, pärast, avamist, neto*, on

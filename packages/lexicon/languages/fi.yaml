@@ -28,7 +28,9 @@ terms:
     lese{ttä|itä}, mysli*, hapanjuur*, raski
   soySauce: soijakastike*, soijakastikke*
   starch: '*tärkkelys, *tärkkelystä'
-  glucoseSyrup: glukoosisiirappi*, glukoosi-fruktoosisiirappi*, tärkkelyssiirappi*
+  glucoseSyrup: >-
+    glukoosisiirappi*, glukoosi-fruktoosisiirappi*, tärkkelyssiirappi*, glukoosi siirappi*,
+    glukoosi-fruktoosi siirappi*, tärkkelys siirappi*
   dextrin: dekstriini
   yeastExtract: hiivauut{e|etta}
   notForCoeliacs: ei {sovi|sovellu} {keliaakikoille|keliaakikolle|keliakiaa sairastaville|gluteenittomaan}
@@ -55,10 +57,25 @@ cues:
   nutrition: ravintosisältö, ravintoarvo*, energia{|a}, hiilihydraat*, josta {sokereita|tyydyttyn*}
 dishes: '*piirakka, lihapull*, pannukak*, lettu, kalakukko, pulla, korvapuusti, mämmi'
 foods: >-
-  sokeri, suola, vesi, öljy, *sokeri*, *suola*, *öljy*, *happo*, *aine*, *aromi*, *jauhe*, *uute*, *rasva*, *mehu*, *tiiviste*, *sose*, *siirappi*, *proteiini*, *kuitu*, *liha*, *juusto*, *kerma*, *sipuli*, *pippuri*, *mauste*, *siemen*,
-  *marja*, *lesitiini*, *fosfaat*, *karbonaat*, *sitraat*, *sorbaat*, *natrium*, *kumi, *väri*, *vitamiini*, *suklaa*, *kaakao*, *etikka, *hapate, *hiutale*, ananas*, appelsiini*, askorbiini*, banaani*, broileri*, chili*, hedelm*, hera*, hiiva,
-  humala*, hunaja*, jodioi*, juoksut*, kahvi*, kalium*, kalsium*, kana*, kaneli*, karamelli*, kasvi*, kurkku*, lakritsi*, liivate*, lohi*, luontai*, mansik*, mustik*, omena*, palmu*, paprika*, pastöroi*, pektiini*, persilja*, porkkana*, puoluk*,
-  rapsi*, rypsi*, rusina*, sian*, naudan*, sitruuna*, tomaatti*, vadelm*, vanil*, voi, yrtti*, auringonkuk*, happamuuden*, hapettumisen*, antioksidant*, *karotiini, kofeiini, luonnolli*, stabilointi*
+  sokeri, suola, vesi, öljy, *sokeri*, *suola*, *öljy*, *happo*, *aine*, *aromi*, *jauhe*, *uute*, *rasva*, *mehu*,
+  *tiiviste*, *sose*, *siirappi*, *proteiini*, *kuitu*, *liha*, *juusto*, *kerma*, *sipuli*, *pippuri*, *mauste*,
+  *siemen*, *marja*, *lesitiini*, *fosfaat*, *karbonaat*, *sitraat*, *sorbaat*, *natrium*, *kumi, *väri*, *vitamiini*,
+  *suklaa*, *kaakao*, *etikka, *hapate, *hiutale*, ananas*, appelsiini*, askorbiini*, banaani*, broileri*, chili*,
+  hedelm*, hera*, hiiva, humala*, hunaja*, jodioi*, juoksut*, kahvi*, kalium*, kalsium*, kana*, kaneli*, karamelli*,
+  kasvi*, kurkku*, lakritsi*, liivate*, lohi*, luontai*, mansik*, mustik*, omena*, palmu*, paprika*, pastöroi*,
+  pektiini*, persilja*, porkkana*, puoluk*, rapsi*, rypsi*, rusina*, sian*, naudan*, sitruuna*, tomaatti*, vadelm*,
+  vanil*, voi, yrtti*, auringonkuk*, happamuuden*, hapettumisen*, antioksidant*, *karotiini, kofeiini, luonnolli*,
+  stabilointi*, aprikoosi*, asesulfaami*, aspartaami*, avokado*, basilika*, *bentsoaat*, *herukka*, hiilidioksidi*,
+  hyytelöimis*, inkivääri*, inuliini*, jogurt*, juuri*, *kaali*, kalkkuna*, kardemumma*, karpalo*, karrageeni*,
+  *kastike, katkara*, ketsuppi*, kinkku*, kirsik*, kookos*, korianteri*, ksantaani*, ksylitoli*, kumina*, kurkuma*,
+  kurpitsa*, lakka, lime*, luumu*, majoneesi*, mango*, margariini*, meirami*, minttu*, *minttu, muskotti*, neilikka*,
+  *nitriitti*, nostatus*, oliivi*, oregano*, pekoni*, persikka*, piimä*, pinaatti*, punajuuri*, purjo*, päärynä*,
+  rahka*, raparperi*, riboflaviini*, rosmariini*, *rouhe, *rypäle*, sakkaroosi*, salaatti*, savu*, sien{i|et}*,
+  silakka*, silava*, silli*, sorbitoli*, sukraloosi*, säilöntä*, taateli*, tee, tilli*, timjami*, tonnikala*, viikuna*,
+  *viini, *vaha, yrtit, fruktoosi*, *kulööri, glyser*, keitet*, kovetet*, pakaste*, *valmiste
 fillers: >-
-  vähintään, josta, alkuperä*, suomalai*, suomi, sis, luomuviljel*
-prose: säilyt*, parasta, ennen, avattuna, viileä*, kuiva{|ssa}, katso, pakkau*, valmist*, tuote*, päivä*, viimeinen, käyttö*, on, ei, netto*
+  vähintään, josta, alkuperä*, suomalai*, suomi, sis, luomuviljel*, osittain, täysin, vihreä*, punai*, musta, valkoi*,
+  keltai*, tumma, vaalea, makea, tuore*, kokonai*, pitoisuus, vähä*, runsaasti, noin, ekstra*, pitkäjyväi*
+prose: >-
+  säilyt*, parasta, ennen, avattuna, viileä*, kuiva{|ssa}, katso, pakkau*, valmist*, tuote*, päivä*, viimeinen,
+  käyttö*, on, ei, netto*, ruisku*

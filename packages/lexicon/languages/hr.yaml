@@ -58,14 +58,31 @@ cues:
   nutrition: hranjiv{a|e} vrijednost{|i}, nutritivn{a|e} vrijednost{|i}, energija, ugljikohidrati, od {kojih|čega}, zasićene
 dishes: burek, štrukli, palačink*, pohan*, fritule, pašticada, ćevap*
 foods: >-
-  šećer, sol, voda, ulje, šećer*, soli, ulj*, kiselin*, kiselost*, agar, antioksidan*, arom*, askorb*, banan*, bijel*, bjelanč*, bojil*, boja, cimet*, citrat*, crn*, crven*,
-  čaj*, češnjak*, čokolad*, dim{|a}, dimljen*, dizanje, ekstrakt*, emulgator*, ferment*, fosfat*, difosfat*, polifosfat*, fruktoz*, gljiv*, goved*, goveđ*, grah, grožđ*, guma, hmelj*,
-  jabu*, jagod*, jodiran*, jogurt*, kaka*, kalcij*, kalij*, karagenan*, karamel*, karbonat*, hidrogenkarbonat*, karoten*, kav{a|e}, koncentr*, konzervans*, krastav*, krem*,
-  ksantan*, kuhinjsk*, kultur*, kupus*, kvas{ac|ca}, lecitin*, limun*, list*, luk{|a}, malin*, mas{a|e}, masla*, maslin*, mast{|i}, masn*, med{|a}, mes{o|a}, mješavin*, mljeven*,
-  mono*, diglicerid*, morsk*, mrkv*, naranč*, natrij*, nitrit*, obran*, ocat, oct*, okus*, pahuljic*, palm*, papar, papr*, past{a|e}, pasteriz*, pektin*, peršin*, pileć*, pojačivač*,
-  povrć*, prah*, prirodn*, protein*, pržen*, punjenj*, punomasn*, rajčic*, regulator*, repič*, sir{|a}, siril*, sirup*, sirutk*, slanin*, slatk*, sok{|a}, sorb*, stabilizator*,
-  suh*, suncokret*, sušen*, svinj*, svjež*, tvar*, ugušćen*, vanil*, vin{o|a}, višnj*, vitamin*, vlakn*, voć*, vrhnj*, začin*, zelen*, zgušnjivač*, želatin*, žumanj*, biljn*,
-  dioksid*, ugljik*, klorid*, hlorid*, glutaminat*, kofein*, origano, bosilj*, kurkum*, karmin*, tkivo, kožic*, jetr*, skuš*, tunj*, sardin*, losos*, mineraln*, gaziran*,
-  rafini*, jestiv*, starter*, bakterij*, želiranje, učvršćiv*, hidrogen*, tokofer*, narandž*, kečap*, vinsk*
-fillers: s, sa, u, za, na, najmanje, udio, udjel*, dijelov*, koje sadrže, podrijetl*, smanjen*, sadržaj*, mehanički, suhe tvari
+  šećer, sol, voda, ulje, šećer*, soli, ulj*, kiselin*, kiselost*, agar, antioksidan*, arom*, askorb*, banan*, bijel*,
+  bjelanč*, bojil*, boja, cimet*, citrat*, crn*, crven*, čaj*, češnjak*, čokolad*, dim{|a}, dimljen*, dizanje,
+  ekstrakt*, emulgator*, ferment*, fosfat*, difosfat*, polifosfat*, fruktoz*, gljiv*, goved*, goveđ*, grah, grožđ*,
+  guma, hmelj*, jabu*, jagod*, jodiran*, jogurt*, kaka*, kalcij*, kalij*, karagenan*, karamel*, karbonat*,
+  hidrogenkarbonat*, karoten*, kav{a|e}, koncentr*, konzervans*, krastav*, krem*, ksantan*, kuhinjsk*, kultur*, kupus*,
+  kvas{ac|ca}, lecitin*, limun*, list*, luk{|a}, malin*, mas{a|e}, masla*, maslin*, mast{|i}, masn*, med{|a}, mes{o|a},
+  mješavin*, mljeven*, mono*, diglicerid*, morsk*, mrkv*, naranč*, natrij*, nitrit*, obran*, ocat, oct*, okus*,
+  pahuljic*, palm*, papar, papr*, past{a|e}, pasteriz*, pektin*, peršin*, pileć*, pojačivač*, povrć*, prah*, prirodn*,
+  protein*, pržen*, punjenj*, punomasn*, rajčic*, regulator*, repič*, sir{|a}, siril*, sirup*, sirutk*, slanin*,
+  slatk*, sok{|a}, sorb*, stabilizator*, suh*, suncokret*, sušen*, svinj*, svjež*, tvar*, ugušćen*, vanil*, vin{o|a},
+  višnj*, vitamin*, vlakn*, voć*, vrhnj*, začin*, zelen*, zgušnjivač*, želatin*, žumanj*, biljn*, dioksid*, ugljik*,
+  klorid*, hlorid*, glutaminat*, kofein*, origano, bosilj*, kurkum*, karmin*, tkivo, kožic*, jetr*, skuš*, tunj*,
+  sardin*, losos*, mineraln*, gaziran*, rafini*, jestiv*, starter*, bakterij*, želiranje, učvršćiv*, hidrogen*,
+  tokofer*, narandž*, kečap*, vinsk*, acesulfam*, ananas*, aspartam, bademi, bagrem*, bazg*, borovnic*, breskv*,
+  brokul*, brusnic*, bučin*, bundev*, burbon, cikl*, cikorij*, cvjetač*, datulj*, dinj*, đumbir*, ekstrudat*, esteri,
+  estri, glazur*, grejp*, hren*, inćun*, inulin*, janjet*, kadulj*, kamilic*, kapar*, kaš{a|e|ica}, kelj, kesten*, kim,
+  klinčić*, komorač*, kopar, kopr{a|iva}, korijand*, kruš{ka|ke}, kupin*, lignj*, lovor*, magnezij*, mahun*, majonez*,
+  mak{|a}, mandarin*, mango, marelic*, margarin*, marmelad*, mažuran*, melas*, ment{a|e}, metvic*, muškat*,
+  nikotinamid*, oslić*, pastrnjak*, patlidžan*, pekmez*, piridoksin*, pistaci*, poriluk*, preljev*, puret*, pureć*,
+  ribiz*, riboflavin*, rum, ružmarin*, salat*, smokv*, srdel*, sukraloz*, sumpor*, šampinjon*, šipak*, šljiv*, špinat*,
+  šunk*, telet*, tikvic*, timijan*, trešnj*, trsk*, vlasac, željez*, žutanj*, komadić*, zrn{o|a}, kuhan*,
+  pečen{i|a|o|e}, smrznut*, ukiseljen*, zaslađen*, sjeckan*, steriliz*, ekstrudiran*, kandiran*
+fillers: >-
+  s, sa, u, za, na, najmanje, udio, udjel*, dijelov*, koje sadrže, podrijetl*, smanjen*, sadržaj*, mehanički,
+  suhe tvari, protiv, zgrudnjavanja, potpuno, djelomično, visoko, smeđ*, žut{i|a|o|e}, ljut{i|a|o|e}, kisel{i|a|o|e},
+  tekuć*, čvrst*, krupn*, sitn*, šumsk*, promjenjiv*, omjer*, izvor*, kategorij*, ukupn*, uzgoj*, ekološk*, organsk*,
+  prehramben*, pekarsk*, tretiranje, zadržavanje, vlage, glaziranje, poliranje
 prose: čuvati, temperatur*, suhom, hladnom, mjestu, najbolje, upotrijebiti, otvaranja, nakon, proizv*, pakiranj*, ambalaž*, neto, količina, datum, rok, vidi, do, je, se, hrvatska

@@ -71,7 +71,21 @@ foods: >-
   petrezselyem*, por, pörkölt, püré*, repce*, rost*, sajt*, savanyú*, savó*, sertés*, sovány, stabilizátor*, sűrít*,
   szabályozó*, szalonna, szárított, szárazanyag*, színezék*, szorbát*, szőlő*, tartósító*, tea, tej*, tengeri,
   térfogatnövelő*, természetes, töltelék*, túró*, uborka*, vaj, vaníli*, vitamin*, xantán*, zöld*, zselatin*,
-  zselésítő*, saláta, ivóvíz, homogén*, hőkezelt, *tenyészet, *baktérium*, enzim*, laktáz, klorid, nitrát, dioxid, szén,
-  koffein, kurkum*, aszkorb*, hering*, *filé, ízesít*, keverék*, áfonya*, shiitake
-fillers: legalább, tartalom, változó, arányban, szer, szerek, gátló, hozzáadott, teljes, ízű, magas, ultramagas, hőmérsékleten, részben
+  zselésítő*, saláta, ivóvíz, homogén*, hőkezelt, *tenyészet, *baktérium*, enzim*, laktáz, klorid, nitrát, dioxid,
+  szén, koffein, kurkum*, aszkorb*, hering*, *filé, ízesít*, keverék*, áfonya*, shiitake, aceszulfám*, ananász*,
+  articsóka*, aszpartám*, avokádó*, babérlevél*, barack*, *barack, bazsalikom*, birs*, bodza*, bor, borjú*, brokkoli*,
+  cékla*, cellulóz*, chili*, ciklamát*, cseresznye*, cukkini*, datolya*, dinnye*, ecet*, eritrit*, észter*, faggyú,
+  fagyanta, füge*, glicer*, görögszéna, grapefruit*, gyömbér*, harcsa*, inulin*, jód*, kacsa*, kakukkfű*, kamilla*,
+  kapor, kapri*, karalábé*, karfiol*, karragén*, kelkáposzta, kesudió*, ketchup*, kivi, kolbász*, koriander*, körte*,
+  lazac*, lekvár*, liba*, likőr*, lime, magnézium*, máj, majonéz*, majoránna*, mák, makréla*, mandarin*, mangó*,
+  marcipán*, margarin*, menta*, *menta, niacin*, nikotinamid*, oregánó*, padlizsán*, paszternák*, pép, piridoxin*,
+  pisztácia*, póré*, pulyka*, répa*, retek*, riboflavin*, ribiszke*, ribizli*, rozmaring*, rum, sáfrány*, sonka*,
+  spárga*, spenót*, sütőtök*, szacharin*, szardínia*, szeder*, szegfűszeg*, szerecsendió*, szilva*, szorbit*,
+  szukralóz*, tárkony*, tonhal*, torma*, tök, vas, xilit*, zsálya*, nedvesítő*, szilárdító*, szabályzó*, *készítmény,
+  aszalt, kandírozott, fagyasztott, főtt, sült, pirított, extrudált, aprított, darált, morzsolt, dehidratált, *darabok,
+  *velő
+fillers: >-
+  legalább, tartalom, változó, arányban, szer, szerek, gátló, hozzáadott, teljes, ízű, magas, ultramagas,
+  hőmérsékleten, részben, szegény, vörös, piros, sárga, barna, édes, csípős, nyers, egész, vegyes, földi, csemege,
+  lapított, kemény, lágy, folyékony, csökkentett, zsírszegény, szűz, extra, hidegen, sajtolt, eredetű, mértékben
 prose: tárol*, hűvös, száraz, helyen, minőségét, megőrzi, fogyaszt*, felbontás*, után, gyárt*, forgalmaz*, csomagol*, nettó, tömeg, termék*, készült, között, lásd, származ*

@@ -49,11 +49,23 @@ cues:
   nutrition: maistinė vertė, energinė vertė, angliavandeniai, iš kurių
 dishes: koldūnai, blynai, kibinai, šakotis
 foods: >-
-  cukrus, druska, vanduo, aliejus, cukr*, drusk*, aliej*, rūgšt*, antioksidant*, apelsin*, apyni*, act*, augalin*, avieč*, balt*, braški*, cinamon*, citr*, česnak*,
-  daržov*, dažikl*, džiovint*, ekstrakt*, emulsikl*, ferment*, fosfat*, geriamasis, glaist*, grietin*, įdar*, jautien*, jogurt*, juod*, kakav*, kalcio, kalio,
-  karamel*, karbonat*, kav{a|os}, kiaulien*, kildymo, koncentr*, konservant*, kruop*, kultūr*, kvapi*, lecitin*, mas{ė|ės}, medus, medžiag*, mėsa, mėsos, mielės,
-  miltel*, mork*, natrio, natūral*, nugriebt*, obuol*, palmių, paprik*, past{a|os}, pasteriz*, pektin*, pipir*, pomidor*, prieskon*, raps*, raug*, razin*,
-  reguliuojan*, riebal*, saldikl*, saulėgrąž*, sirup*, stabilizator*, stiprikl*, sult*, sūr{is|io}, sviest*, svogūn*, šokolad*, išrūg*, tirštikl*, tyrė, uog*,
-  vais*, vanil*, varšk*, vištien*, vitamin*, želatin*, dribsni*
-fillers: su, iš, ne mažiau, kaip, kiekis
+  cukrus, druska, vanduo, aliejus, cukr*, drusk*, aliej*, rūgšt*, antioksidant*, apelsin*, apyni*, act*, augalin*,
+  avieč*, balt*, braški*, cinamon*, citr*, česnak*, daržov*, dažikl*, džiovint*, ekstrakt*, emulsikl*, ferment*,
+  fosfat*, geriamasis, glaist*, grietin*, įdar*, jautien*, jogurt*, juod*, kakav*, kalcio, kalio, karamel*, karbonat*,
+  kav{a|os}, kiaulien*, kildymo, koncentr*, konservant*, kruop*, kultūr*, kvapi*, lecitin*, mas{ė|ės}, medus, medžiag*,
+  mėsa, mėsos, mielės, miltel*, mork*, natrio, natūral*, nugriebt*, obuol*, palmių, paprik*, past{a|os}, pasteriz*,
+  pektin*, pipir*, pomidor*, prieskon*, raps*, raug*, razin*, reguliuojan*, riebal*, saldikl*, saulėgrąž*, sirup*,
+  stabilizator*, stiprikl*, sult*, sūr{is|io}, sviest*, svogūn*, šokolad*, išrūg*, tirštikl*, tyrė, uog*, vais*,
+  vanil*, varšk*, vištien*, vitamin*, želatin*, dribsni*, abrikos*, acesulfam*, agar*, agurk*, aguon*, alyvuog*,
+  ananas*, aspartam*, banan*, bazilik*, benzoat*, burokėl*, celiulioz*, ciberžol*, cukinij*, datul*, diglicerid*,
+  dioksid*, džem*, ester*, fig{os|ų}, fruktoz*, garstyč*, glicer*, gryb*, gvazdik*, imbier*, inulin*, joduot*,
+  kalakut*, kalendr*, karagenin*, karoten*, kefyr*, kepen*, kmyn*, kofein*, kopūst*, krap*, kriauš*, krien*, ksantan*,
+  kumpis, lašin*, lašiš*, laur*, lazdyn*, majonez*, mairūn*, mang{ai|ų}, margarin*, mėlyn*, mėt{os|ų}, mineral*,
+  moliūg*, mono*, muskat*, nitrit*, padaž*, pasuk*, persik*, petražol*, pievagryb*, por{ai|ų}, pupel*, raudonėl*,
+  rozmarin*, salot*, serbent*, silk{ė|ės|ių}, skaidul*, slyv*, sorbat*, sorbitol*, spanguol*, sukraloz*, špinat*,
+  tun{as|ų}, vyn{as|o}, vynuog*, vyšni*, žolel*, arbat*, chlorid*, derv{a|os}, guma, gabalėl*, rūkyt*, virt{a|as|i},
+  kepint*, skrudint*, šaldyt*, šviež*, rafinuot*, valgom*, hidrint*, sutirštint*, bakterij*, užpil*
+fillers: >-
+  su, iš, ne mažiau, kaip, kiekis, iš dalies, visiškai, raudon*, žali{a|as|i|ųjų|osios}, gelton*, rud{as|asis}, saldž*,
+  skyst*, kintam*, santykiu, sumažint*, mažiausiai, sausųjų, kilmė*
 prose: laikyti, temperatūr*, sausoje, vėsioje, vietoje, geriausias, iki, tinka, vartoti, pagamint*, gamintoj*, pakuot*, grynasis, data, nuo, produkt*

@@ -47,11 +47,23 @@ cues:
   negation: nav
 dishes: pīrāg*, pankūk*, pelmeņi, karbonāde
 foods: >-
-  cukurs, sāls, ūdens, eļļa, cukur*, eļļ*, *skābe, skāb*, ābol*, antioksidant*, apelsīn*, apiņ*, aromatizētāj*, aug{u|ļu|ļi}, aveņ*, balt*, biezen*, biezinātāj*,
-  biezpien*, burkān*, citr*, cūkgaļ*, dabīg*, dārzeņ*, dzeramais, ekstrakts, emulgator*, etiķ*, ferment*, fosfāt*, gaļ{a|as}, garš*, glazūr*, ieraug*, irdinātāj*,
-  jogurt*, kafij*, kakao, kalcija, kālija, kaltēt*, kanēl*, karamel*, karbonāt*, koncentr*, konservant*, krāsviel*, krējum*, kultūr*, ķiplok*, lecitīn*, liellop*, masa,
-  medus, meln*, nātrija, olbaltum*, palmu, paprik*, pārsl*, past{a|as}, pasteriz*, pastiprinātāj*, pektīn*, pildījum*, pipar*, pulver*, rapš*, raugs, regulētāj*, rozīn*,
-  saldinātāj*, saulespuķ*, saus{ais|ā|na}, sier*, sīpol*, sīrup*, stabilizētāj*, sul{a|as}, sūkal*, sviest*, šokolād*, tauk*, tomāt*, vājpien*, vaniļ*, vanilīn*, vist*,
-  vitamīn*, zemeņ*, žāvēt*, želatīn*
-fillers: ar, vismaz, saturs, viela, vielas
+  cukurs, sāls, ūdens, eļļa, cukur*, eļļ*, *skābe, skāb*, ābol*, antioksidant*, apelsīn*, apiņ*, aromatizētāj*,
+  aug{u|ļu|ļi}, aveņ*, balt*, biezen*, biezinātāj*, biezpien*, burkān*, citr*, cūkgaļ*, dabīg*, dārzeņ*, dzeramais,
+  ekstrakts, emulgator*, etiķ*, ferment*, fosfāt*, gaļ{a|as}, garš*, glazūr*, ieraug*, irdinātāj*, jogurt*, kafij*,
+  kakao, kalcija, kālija, kaltēt*, kanēl*, karamel*, karbonāt*, koncentr*, konservant*, krāsviel*, krējum*, kultūr*,
+  ķiplok*, lecitīn*, liellop*, masa, medus, meln*, nātrija, olbaltum*, palmu, paprik*, pārsl*, past{a|as}, pasteriz*,
+  pastiprinātāj*, pektīn*, pildījum*, pipar*, pulver*, rapš*, raugs, regulētāj*, rozīn*, saldinātāj*, saulespuķ*,
+  saus{ais|ā|na}, sier*, sīpol*, sīrup*, stabilizētāj*, sul{a|as}, sūkal*, sviest*, šokolād*, tauk*, tomāt*, vājpien*,
+  vaniļ*, vanilīn*, vist*, vitamīn*, zemeņ*, žāvēt*, želatīn*, acesulfām*, agar*, ananas*, aprikoz*, aspartām*,
+  askorbīn*, banān*, bazilik*, benzoāt*, biet*, biešu, buljon*, bumbier*, celuloz*, dateļ*, diglicerīd*, dille*, diļļu,
+  dioksīd*, dzērve*, ester*, fruktoz*, glicer*, gurķ*, ievārīj*, ingver*, inulīn*, jodēt*, kāpost*, karagin*, karotīn*,
+  kefīr*, kofeīn*, koriandr*, krustnagl*, ksantān*, kurkum*, ķimen*, ķirb*, ķirš*, las{is|ša}, lauru, lazdu, magon*,
+  majonēz*, mango, margarīn*, mārrut*, mellen*, mērc*, minerāl*, mono*, muskat*, nitrīt*, ogas, ogu, olīv*, paniņ*,
+  persik*, pētersīļ*, plūm*, pup{as|iņas|iņu}, purav*, rozmarīn*, salāt*, sēn{es}, sēņu, siļķ*, sorbāt*, sorbīt*,
+  speķ*, spināt*, sukraloz*, sveķ*, šampinjon*, šķiedrviel*, šķiņķ*, tēj{a|as}, timiān*, tītar*, tunc*, upeņ*,
+  vīn{s|a}, vīnog*, zaļum*, hlorīd*, gabaliņ*, kūpināt*, vārīt*, grauzdēt*, saldēt*, svaig*, rafinēt*, diedzēt*,
+  iebiezināt*, baktērij*, jūras, pārtikas, niedru
+fillers: >-
+  ar, vismaz, saturs, viela, vielas, daļēji, pilnībā, sarkan*, zaļ{ā|ais|ie|ās}, dzelten*, brūn*, sald{ā|ais|ie},
+  šķidr*, mainīg*, proporcij*, samazināt*, beztauku, izcelsm*
 prose: uzglabāt, temperatūr*, sausā, vēsā, vietā, ieteicams, izlietot, līdz, ražot*, iepakojum*, neto, pēc, atvēršanas, skatīt, produkt*

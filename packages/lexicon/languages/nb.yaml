@@ -63,11 +63,27 @@ cues:
   nutrition: næringsinnhold, energi, karbohydrat*, hvorav {sukkerarter|mettede}
 dishes: kjøttkaker, lefse*, lompe*, raspeball*, pannekake*, fiskegrateng, brun saus
 foods: >-
-  sukker, salt, vann, olje, *sukker*, *salt, *olje*, *syre*, agurk*, ananas, antioksidant*, appelsin*, *aroma*, askorbin*, *bær*, banan*, *bønne*, *karbonat*, kalsium*, chili*, *sjokolade*, sitr*, *eddik, *ekstrakt*, emulgator*, eple*,
-  farge*, *fett*, *fiber, *fløte*, *fosfat*, *frukt*, *frø, *gummi, gelatin, grønn*, gulrot, gulrøtter, gjær, honning, humle, hvit*, ingefær, *juice, kaffe*, *kakao*, kalium*, kanel, karamell*, *kjerner, *konsentr*, konserver*, *krydder*,
-  *kultur*, kylling*, *kjøtt*, *kål, lakris*, laks*, *le{c|s}itin*, *løk*, løpe, makrell*, *masse, *middel, *midler, myse*, *natrium*, naturlig*, oliven*, *ost, palme*, paprika*, pasteuriser*, *pepper*, pektin, persille, *protein*, *pulver*,
-  *puré, raps*, rosiner, rød*, røk*, *saft, *sirup, smak*, *smør*, *sorbat, sort, stabilisator*, storfe*, surhets*, svin*, søt*, *tomat*, torsk*, vanil*, vegetabilsk*, vitamin*, xantan*
-fillers: med, i, hvorav, minst, opprinnelse, norsk*, tilsatt
+  sukker, salt, vann, olje, *sukker*, *salt, *olje*, *syre*, agurk*, ananas, antioksidant*, appelsin*, *aroma*,
+  askorbin*, *bær*, banan*, *bønne*, *karbonat*, kalsium*, chili*, *sjokolade*, sitr*, *eddik, *ekstrakt*, emulgator*,
+  eple*, farge*, *fett*, *fiber, *fløte*, *fosfat*, *frukt*, *frø, *gummi, gelatin, grønn*, gulrot, gulrøtter, gjær,
+  honning, humle, hvit*, ingefær, *juice, kaffe*, *kakao*, kalium*, kanel, karamell*, *kjerner, *konsentr*, konserver*,
+  *krydder*, *kultur*, kylling*, *kjøtt*, *kål, lakris*, laks*, *le{c|s}itin*, *løk*, løpe, makrell*, *masse, *middel,
+  *midler, myse*, *natrium*, naturlig*, oliven*, *ost, palme*, paprika*, pasteuriser*, *pepper*, pektin, persille,
+  *protein*, *pulver*, *puré, raps*, rosiner, rød*, røk*, *saft, *sirup, smak*, *smør*, *sorbat, sort, stabilisator*,
+  storfe*, surhets*, svin*, søt*, *tomat*, torsk*, vanil*, vegetabilsk*, vitamin*, xantan*, aprikos*, acesulfam*, agar,
+  allehånde, ansjos*, asparges*, aspartam, aubergine*, avokado*, bacon, basilikum, *benzoat, bivoks, brisling*,
+  brokkoli, buljong*, cashew*, cayenne*, *cellulose, dadler, dill, *dioksid, drue*, enzym*, estragon, fennikel*,
+  fersken*, fiken*, fiske*, flesk*, fyll, *glyserid*, glyserol, granateple*, gurkemeie, hasselnøtt*, hevemid*, hyse*,
+  inulin, jod*, kalkun*, kapers, kardemomme, karri*, *karoten*, karragenan, karve, ketchup, *klorid, koffein,
+  koriander*, lamme*, lever*, lime*, majones*, mango*, marsipan*, margarin*, merian, mineral*, mono, muskat*, mynte,
+  *mynte, nellik*, *nitritt*, *nitrat, nype*, oregano, pastinakk*, pistasj*, plomme*, purre*, pære*, rabarbra*, reker,
+  rogn, *rogn, rosmarin*, rømme*, salat*, sei, sild*, sjampinjong*, skinke*, sopp, sorbitol, spekk, spinat*,
+  spisskummen, squash, stevi*, sukralose, svisker, svovel*, syltetøy, te, timian, tunfisk*, urter, *urter, vin, *vin,
+  yoghurt*, *blanding, *flak, *biter, kokt*, stekt*, hakke{t|de}, fersk*, frosne, soltørke*, herde*,
+  fuktighetsbevarende
+fillers: >-
+  med, i, hvorav, minst, opprinnelse, norsk*, tilsatt, hel{|e}, fin{|t|e}, grov{|t|e}, lys{|t|e}, mørk{|t|e}, gul{|e},
+  brun{|t|e}, flytende, delvis, helt, redusert, jordbruk, landbruk, fremstilt, varierende, modnet, renskåret
 prose: >-
   oppbevar*, best, før, holdbar*, til, etter, åpning, kjøl*, tørt, ved, på, se, er, det, den, en, et, for, netto*,
   produ*, emballasje*, dager, ble, blir, har, sorter

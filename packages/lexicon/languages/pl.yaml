@@ -99,13 +99,29 @@ foods: >-
   łopatk*, szprot*, cząber, melis*, agaw*, napój, krokosz*, posypk*, gujaw*, papai, liczi, kiwi, limon*, nać, kozi*,
   bzu, leśn*, susz, traw*, farsz, mandaryn*, puder, deserow*, bakłażan*, pigw*, jarmuż*, rzodk*, szalotk*, alg{i|a},
   surow*, kandyzowan*, lukrecj*, borowik*, moszcz*, sok*, kasz{a|y|ka|ki}, dorsz*, mintaj*, pstrąg*, cielęc*, kacz*,
-  gęs*, palon*, arabik*, ziarnist*, nierafinowan*, ostropest*, maca
+  gęs*, palon*, arabik*, ziarnist*, nierafinowan*, ostropest*, maca, acerol*, agrest*, aloes*, amylaz*, anyż*, arbuz*,
+  awokado, bambus*, baranin*, bergamot*, boczk*, boczniak*, bób, brukselk*, brukiew, brzoz*, chałw*, cheddar, cydr*,
+  cyklaminian*, cynk*, czereśn*, dziczyzn*, dżem*, erytry*, estragon*, eukaliptus*, feta, galaretk*, golonk*, gouda,
+  granat*, guanylan*, hibiskus*, inozyn*, jajo, jarzębin*, jelit*, kalafior*, kalarep*, kalmar*, kapar*, karczoch*,
+  kardamon*, karp{|ia}, kazein*, kefir*, keczup*, ketchup*, klementynk*, konfitur*, krewetk*, królik*, kurk{a|i},
+  lawend*, len, likier*, lip{a|y}, makadami*, marcepan*, marmolad*, mascarpone, melas*, melon*, mirabel*, morszczuk*,
+  morw*, mozzarell*, nagiet*, nektar*, pekan*, pesto, pini{i|owe}, pistacj*, podgrzyb*, pokrzyw*, powidł*, poziomk*,
+  rabarbar*, rokitnik*, rukol*, rum{|u}, rumian*, rzep{a|y}, rzeżuch*, sałat*, sardel*, sardynk*, selen*, siarczan*,
+  słonin*, spirulin*, szafran*, szczaw*, tamaryn*, tofu, trufl*, wodorost*, wodorotlen*, wywar*, napar*, żołądk*,
+  krojon*, mrożon*, pieczon*, grillowan*, parzon*, ekspandowan*, preparowan*, rozdrobnion*, kruszon{y|e|a}, solon*,
+  sterylizowan*, topion*, kostk*, kawałk*, plastr*, połówk*, pędy
 fillers: >-
   w, tym, o, do, na, od, minimum, min, zmiennych, proporcjach, zawierając*, zawartoś*, obniżon*, częściowo, całkowicie,
   pochodzeni*, rolnictw*, upraw*, mechanicznie, oddzielon*, dodat*, łącznie, niskiej, wytworzenia, sporządzono,
   wyprodukowano, produkty, przetwory, pochodzące, pochodzący, jakości, pierwszego, najwyższej, wysokiej, kontrolowan*,
   certyfikowan*, bezpośrednio, wyłącznie, zależności, termicznie, atlantyck*, hiszpańsk*, fao, ich, mniej, niż, ekstra,
-  środek, utrzymująca, wilgoć, zimno, próżniowo
+  środek, utrzymująca, wilgoć, zimno, próżniowo, odmian*, gatun{ek|ku}, klas{a|y}, cał{y|a|e}, drobn*, grub*, jasn*,
+  ciemn{y|a|e}, chud*, półtłust*, tłust{y|a|e}, płynn*, płynie, jadaln*, zwierzęc*, dzik{i|a|iej}, kamienn*, łaman*,
+  oczyszczon*, filtrowan*, mikrofiltrowan*, bezwodn*, nieaktywn*, błyskawiczn*, dojrzewając*, wyciskan*, otrzyman*,
+  źródł{o|a}, chowu, udział, ogółem, kompleks*, wiejsk*, polsk{i|a|ie}, greck*, rzymsk*, brazylijsk*, belgijsk*,
+  prowansalsk*
 prose: >-
-  atmosferze, chłodn*, chronić, ciągu, dat{a|ę|y}, dla, dni, jest, lodów*, masa netto, miejsc*, minut*, najlepiej, należy, netto, nie, numer, ochronnej, opakowani*, otwarciu, pakowan*, partii, po, podan*, polsk*, porcj*, producent, produkt{|u}, przechow*, przed,
-  przez, się, są, spożyć, such{ym|e}, temperatur*, to, termin, używan*, za, że
+  atmosferze, chłodn*, chronić, ciągu, dat{a|ę|y}, dla, dni, jest, lodów*, masa netto, miejsc*, minut*, najlepiej,
+  należy, netto, nie, numer, ochronnej, opakowani*, otwarciu, pakowan*, partii, po, podan*, polsk*, porcj*, producent,
+  produkt{|u}, przechow*, przed, przez, się, są, spożyć, such{ym|e}, temperatur*, to, termin, używan*, za, że, użyt*,
+  zużyt*, spożyt*

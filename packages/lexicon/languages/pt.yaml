@@ -47,9 +47,9 @@ terms:
 lookalikes: >-
   trigo {sarraceno|mourisco|serraceno}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol, maltose,
   isomalt*, {bolacha|bolachas|biscoito|tortitas} de {arroz|polvilho}, pão de queijo,
-  {tratamento|melhorador} d{a|e} farinha, {sabor|aroma} {|de |a }{biscoito|bolacha|bolo}, avelã{|s}, areia, ameixa{|s},
-  cereja{|s}, centro, marinha{|s}, sardinha{|s}, galinha, rainha, levada, elevada, nevada, mate, cavala,
-  {pasta|massa} de, em pasta, massa coalhada, pasta sabor, pães de queijo, massas de {cacau|tomate|pimentão}
+  {tratamento|melhorador} d{a|e} farinha, {sabor|aroma} {|de |a }{biscoito|bolacha|bolo}, avelã{|s}, ameixa{|s},
+  cereja{|s}, marinha{|s}, sardinha{|s}, galinha, mate, cavala, {pasta|massa} de, em pasta, massa coalhada,
+  pasta sabor, pães de queijo, massas de {cacau|tomate|pimentão}
 staples: arroz, milho, trigo {sarraceno|mourisco}, sarraceno, painço, millet, quinoa, sorgo, teff, amaranto, tapioca, mandioca, polvilho, fubá, lentilha{|s}, grão de bico, konjac, araruta
 sources: >-
   batata{|s}, ervilha{|s}, fava{|s}, feijão, soja, amêndoa{|s}, coco, avelã{|s}, castanha{|s}, amendoim, tremoço,
@@ -114,17 +114,32 @@ foods: >-
   algodão, interesterificad*, antiespumante, chicória, aquoso, cremoso, fumarato, azedo, crocante{|s}, azorrubina,
   indigotina, lactilato, granulado, triturad*, flor, perna, repolho, malagueta, tinto, estearato, solúvel, calabresa,
   picante, rapadura, hidratad*, peixes, polvo, lula{|s}, chouriço, pêra, melancia, melão, mamão, cajá, graviola,
-  tangerina, camomila, palmito, azeitonas, filezinho, estragão, sálvia, polme, torradas
+  tangerina, camomila, palmito, azeitonas, filezinho, estragão, sálvia, polme, torradas, abacate, abelha{|s},
+  abobrinha, acelga, agrião, aipim, alcachofra{|s}, alcaparra{|s}, alface, alperce{|s}, ameijoa{|s}, amilase, anato,
+  anchova{|s}, aneto, anis, arando{|s}, ave{|s}, bambu, banha, beringela, borrego, cação, cachaça, capim, caranguejo,
+  carapau{|s}, cardamomo, cebolinho, chantilly, cheddar, choco{|s}, chuchu, cidreira, codorniz, coelho, compota,
+  cordeiro, costela, courato{|s}, courgette, cupuaçu, curgete, damasco{|s}, endro, eritritol, espargo{|s}, aspargo{|s},
+  fígado, folacina, funcho, geleia, ginja{|s}, groselha{|s}, hibisco, jabuticaba, jaca, kiwi, lima, linguiça, macis,
+  maionese, mandioquinha, manjerona, marmelada, marmelo, mexilh{ão|ões}, miolo, morcela, mortadela, mozzarela,
+  muçarela, nabo, néctar, paio, papaia, papoila, parmesão, pato, pescada, pevides, pinh{ão|ões}, piri piri, pitanga,
+  poró, provolone, quiabo, rabanete, ricota, romã, rúcula, rum, salame, salsicha{|s}, salsinha, sultanas, tamarindo,
+  tília, tofu, toranja, truta, vagem, vitela, zimbro, selênio, selenito, glicosídeo{|s}, oligossacarídeo{|s},
+  propilenoglicol, taumatina, melhorante{|s}, talco, congelad*, ultracongelad*, assad*, frit{o|a|os|as}, grelhad*,
+  picad*, fatiad*, pelad*, flocad*, extrudid*, extrusad*, parboilizad*, vaporizad*, rechead*, cristalizad*, salgad*,
+  adoçad*, raspa{|s}, cubos, calda, gelado, sorvete
 fillers: >-
   em, com, para, ao, no, na, por, mínimo, proporç*, variáve*, contendo, teor, parcialmente, agricultura, portugal,
   brasil, ue, idêntico, enriquecid*, adicionad*, tipo, base, total, derivados, mecanicamente, separada, reino, partir,
   agrobacterium, bacillus, thuringiensis, tumefaciens, viridochromogenes, streptomyces, zea mays, geneticamente,
   transgênic*, reduzido, mist{o|a}, composto, obtid*, categoria, superior, baixo, fin{o|a|os|as}, rico, comestível,
-  zona, proveniente{|s}
+  zona, proveniente{|s}, meio, agulha, carolino, longo, grosso, grande{|s}, pequen{o|a|os|as}, médio, simples, puro,
+  claro, escuro, dourad{o|a}, silvestre{|s}, tropica{l|is}, variedade, calibre, espécie{|s}, doadora{|s}, gene,
+  padronizad*, desengordurad*, branquead*, fracionad*, clarificad*, selecionad*, processad*, tratad*, criad*, derivado,
+  substituto, dibásico, tribásico, inorgânico, eletrolítico, fcf, espanha, frança, índia
 prose: >-
   aberto, abertura, abrigo, abrir, agite, alimento, antes, após, até, atmosfera, bem, calor, cada, conserv{ar|e|ação},
-  consum*, data, depois, deve, dia{|s}, embala*, entre, esta, este, fabricad*, frigorífico, geladeira, indústria, local,
-  lote, luz, mais, mant{er|enha}, minutos, muito, não, noss*, os, pela, pelo, peso, porção, preferência, produto{|s},
-  produzido, protetora, que, receita, refriger*, se, ser, seu, sob, sol, sua, tampa, temperatura, um, uma, validade,
-  ver, vide, apenas, ltda, cnpj, rua, cep, arejado, suas, pode, podem, quantidade, prazo, registro, são, sac, marca,
-  evitar, evite, beber
+  consum*, data, depois, deve, dia{|s}, embala*, entre, esta, este, fabricad*, frigorífico, geladeira, indústria,
+  local, lote, luz, mais, mant{er|enha}, minutos, muito, não, noss*, os, pela, pelo, peso, porção, preferência,
+  produto{|s}, produzido, protetora, que, receita, refriger*, se, ser, seu, sob, sol, sua, tampa, temperatura, um, uma,
+  validade, ver, vide, apenas, ltda, cnpj, rua, cep, arejado, suas, pode, podem, quantidade, prazo, registro, são, sac,
+  marca, evitar, evite, beber, areia, centro, rainha, levada, elevada, nevada, fonte{|s}, regularmente, dentista

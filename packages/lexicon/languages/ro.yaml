@@ -34,7 +34,7 @@ terms:
   yeastExtract: extract {de|din} drojdie
   notForCoeliacs: >-
     {nu este recomandat|nerecomandat|nu este potrivit|contraindicat|nu se recomandă} {persoanelor cu|pentru persoanele cu|în} {boală celiacă|boala celiacă|celiachie}
-lookalikes: orez*, glutam*, maltodextrin*, maltitol, grâu negru, tratare a făinii, mere, pere, miere, seara
+lookalikes: orez*, glutam*, maltodextrin*, maltitol, grâu negru, tratare a făinii, mere, pere, miere
 staples: orez*, porumb*, mălai, hrișcă, mei, quinoa, sorg, tapioca, linte, năut
 sources: cartof*, mazăre, fasole, soia, migdal*, cocos, alune, castane, roșcove, carruba, guar, cânepă, in, susan, floarea soarelui, dovleac, muștar, lupin
 refined: dextroză, maltodextrin*, glucoză, alcool
@@ -55,24 +55,38 @@ cues:
 dishes: plăcint*, papanași, clătite, șnițel, chiftel*, cozonac, gogoși, pane
 foods: >-
   zahăr, sare, apă, ulei, uleiuri, zaharuri, acid*, acizi*, afânare, afine, afumat*, agar, agen{t|ți}, albuș, amestec,
-  amoniu, ananas, antiaglomerant*, antioxidan*, ardei, arom*, ascorb*, banane, benzoat, bicarbonat, boabe, boia, brânză,
-  busuioc, cacao, cafea, caise, calciu, caramel*, carbon*, carmin, carne, caroten*, caragenan, castraveți, cașcaval,
-  căpșun*, ceai, ceapă, celuloză, cheag, cimbru, ciocolată, citr*, ciuperc*, clorură, coajă, coloran*, concentrat*,
-  condiment*, conservan*, corector*, coriandru, cremă, culturi, curcum*, dafin, deshidratat*, difosfa*, digliceride*,
-  dioxid, drojdie, dulce, emulsifi*, emulgator*, enzim*, extract*, fermen*, fibr*, ficat, file, fosfa*, fruct*, frunze,
-  fulgi, fum, gălbenuș, gelatină, gelifian*, glazură, glicer*, grăsim*, grași, gumă, hamei, hidrogenat*, iaurt, iodat*,
-  invertit, îndulcitor*, îngroșare, lactic*, lămâie, lecitin*, legume, mac, margarină, masă, măsline, mărar, mentă,
-  mineral*, mono, monosodic, morcov*, natural*, neagră, negru, nitrit, oțet, palmier, pastă, pasteurizat*, pădure,
-  pătrunjel, pectin*, piept, piersic*, piper, piure, polifosfa*, porc, portocal*, potasiu, potabilă, potențiator*, praf,
-  proaspăt*, protein*, prune, pudră, pui, pulbere, pulpă, rafinat*, rapiță, regulator*, roși*, rozmarin, scorțișoară,
-  sfeclă, sirop, slănină, smântână, sodiu, sorb*, sos, stabiliza*, stafide, struguri, suc, șorici, tomate, ton,
-  trifosfa*, umplutură, unt, uscat*, usturoi, vacă, vanil*, varză, vegetal*, verde, vin, vișin*, vită, vitamin*, xantan,
-  zer, zmeură, aciditate, semidegresat*, iute, roșu, omogenizat*, copt, coapte, poliricinoleat, umezire, etilic, rom,
-  sâmburi, propionat, fenilalanin*, metabisulfit, eritorbat, întărire, oaie, capră, expandat*, praz, curmale, inozinat,
-  gogoșari, foi, condensat, telemea, sucraloză, membrană, ceară, confiat*, microbian, săruri, topire, rădăcină, bucăți,
-  chimen, spanac, ceafă, ienupăr, merișoare, măr, ierburi, cuișoare, amăruie, curcan, hrean, frișcă, dovlecei, leuștean,
-  macrou, preparat, carbogazoasă, maturat*
+  amoniu, ananas, antiaglomerant*, antioxidan*, ardei, arom*, ascorb*, banane, benzoat, bicarbonat, boabe, boia,
+  brânză, busuioc, cacao, cafea, caise, calciu, caramel*, carbon*, carmin, carne, caroten*, caragenan, castraveți,
+  cașcaval, căpșun*, ceai, ceapă, celuloză, cheag, cimbru, ciocolată, citr*, ciuperc*, clorură, coajă, coloran*,
+  concentrat*, condiment*, conservan*, corector*, coriandru, cremă, culturi, curcum*, dafin, deshidratat*, difosfa*,
+  digliceride*, dioxid, drojdie, dulce, emulsifi*, emulgator*, enzim*, extract*, fermen*, fibr*, ficat, file, fosfa*,
+  fruct*, frunze, fulgi, fum, gălbenuș, gelatină, gelifian*, glazură, glicer*, grăsim*, grași, gumă, hamei,
+  hidrogenat*, iaurt, iodat*, invertit, îndulcitor*, îngroșare, lactic*, lămâie, lecitin*, legume, mac, margarină,
+  masă, măsline, mărar, mentă, mineral*, mono, monosodic, morcov*, natural*, neagră, negru, nitrit, oțet, palmier,
+  pastă, pasteurizat*, pădure, pătrunjel, pectin*, piept, piersic*, piper, piure, polifosfa*, porc, portocal*, potasiu,
+  potabilă, potențiator*, praf, proaspăt*, protein*, prune, pudră, pui, pulbere, pulpă, rafinat*, rapiță, regulator*,
+  roși*, rozmarin, scorțișoară, sfeclă, sirop, slănină, smântână, sodiu, sorb*, sos, stabiliza*, stafide, struguri,
+  suc, șorici, tomate, ton, trifosfa*, umplutură, unt, uscat*, usturoi, vacă, vanil*, varză, vegetal*, verde, vin,
+  vișin*, vită, vitamin*, xantan, zer, zmeură, aciditate, semidegresat*, iute, roșu, omogenizat*, copt, coapte,
+  poliricinoleat, umezire, etilic, rom, sâmburi, propionat, fenilalanin*, metabisulfit, eritorbat, întărire, oaie,
+  capră, expandat*, praz, curmale, inozinat, gogoșari, foi, condensat, telemea, sucraloză, membrană, ceară, confiat*,
+  microbian, săruri, topire, rădăcină, bucăți, chimen, spanac, ceafă, ienupăr, merișoare, măr, ierburi, cuișoare,
+  amăruie, curcan, hrean, frișcă, dovlecei, leuștean, macrou, preparat, carbogazoasă, maturat*, acesulfam, agrișe,
+  albastru, anghinare, anason, aspartam, avocado, bacon, bambus, broccoli, bulion, calmar*, capere, cardamom, caju,
+  caș, castravete, căline, chimion, ciclamat, cireș*, coacăz*, coji, conopid*, cotlet, crevet*, cupru, cuvertură,
+  dovleac, dulceață, fasole, fenicul, fier, fistic, gâscă, gem, ghimbir, grepfrut, gușă, gutui, hering, hribi, icre,
+  ienibahar, iod, iodură, jeleu, ketchup, kiwi, lavandă, lămâi, lichior, linte, maghiran, magiun, magneziu, maioneză,
+  mandarin*, mango, marmeladă, mentol, miel, miere, mozzarella, mucegai, mure, mușețel, năut, nucșoară, oregano,
+  păstârnac, păstrăv, pepene, pere, pipote, pulpe, rață, ridich*, rodie, salată, salam, salvie, sardin*, scrumbie,
+  smochin*, soc, somon, sparanghel, supă, șofran, șuncă, tarhon, tei, trufe, țelină, urdă, urzic*, vinete, vițel, zară,
+  zaharină, zinc, fiert*, prefiert*, tocat*, măcinat*, congelat*, murat*, sărat*, îndulcit*, rehidratat*, sterilizat*,
+  reconstituit*, proaspete, proteic*, coagulare, felii, cuburi
 fillers: >-
-  cu, în, la, pentru, minim*, min, proporți*, variabil*, conținut, substanț*, redus, origine, ue, total, care, gust, al,
-  ai, ale, selecționat*, obținut*, adaos, sursă, standardizat, înaltă, superioară, calitate, derivate, provenit*, mare
-prose: păstra*, loc, ferit, răcoros, temperatur*, consuma*, preferință, înainte, după, deschidere, data, vezi, ambala*, produs*, fabricat*, românia, net*, cantitate, se, este, pe, un, o, a, zile, lot
+  cu, în, la, pentru, minim*, min, proporți*, variabil*, conținut, substanț*, redus, origine, ue, total, care, gust,
+  al, ai, ale, selecționat*, obținut*, adaos, sursă, standardizat, înaltă, superioară, calitate, derivate, provenit*,
+  mare, lemnoasă, lung, rotund, moale, tare, întreg*, mediu, medie, fin{|ă}, mic{|ă|i}, galben*, brun{|ă}, lichid*,
+  filtrat*, tratat*, termic, derivat, echivalent, esențial, crescut*, comestibil*, necomestibil*, izvor, categoria,
+  soi
+prose: >-
+  păstra*, loc, ferit, răcoros, temperatur*, consuma*, preferință, înainte, după, deschidere, data, vezi, ambala*,
+  produs*, fabricat*, românia, net*, cantitate, se, este, pe, un, o, a, zile, lot, seara

@@ -57,12 +57,26 @@ cues:
   nutrition: výživové {údaje|hodnoty}, energetická hodnota, sacharidy, z toho, nasýtené
 dishes: rezeň, pirohy, palacink*, koláč*, vyprážaný syr
 foods: >-
-  cukor, soľ, voda, olej, cukr*, olej*, kyselin*, kyslost*, antioxidant*, aróm*, askorb*, bielkovin*, biel*, bravčov*, cesnak*, cibuľ*, citr*, čaj*, čerstv*,
-  červen*, čiern*, čokolád*, draseln*, drožd*, dusitan*, emulgátor*, extrakt*, farbiv*, fazuľ*, fosforečnan*, guma, hmot*, hovädz*, hrozienk*, chmeľ*, chuti,
-  jabl*, jahod*, jedl*, jogurt*, kaka*, kapust*, karamel*, káv*, koncentr*, konzerva*, koren*, krém*, kultúr*, kurac*, kvas*, kypriac*, látk*, lecitín*, lieskov*,
-  malin*, masl*, mastn*, mäs*, med, mlet*, morsk*, mrkv*, náplň*, ocot, odstreden*, odtučnen*, oliv*, ovoc*, palmov*, paprik*, paradaj*, past{a|y}, paster*, pektín*,
-  pitn*, plnotučn*, polev*, pomaranč*, práš*, pražen*, pretlak*, prírodn*, pyré, rasc*, rastlinn*, regulátor*, repkov*, semen*, sirup*, slnečnic*, smotan*, sodn*,
-  sorb*, srvátk*, stabilizátor*, sušen{á|é|ý|ého}, sušin*, syr*, škoric*, šťav*, tuk*, tvaroh*, uhličitan*, uhork*, vanil*, vápenat*, vitamín*, vláknin*, vločk*,
-  xantán*, zahusťovad*, zahusten*, zelen*, zmes*, zvýrazňovač*, želatín*, žĺtk*
-fillers: s, so, v, vo, na, najmenej, obsah, obsahujúc*, podiel*, kontrolovan*, ekologick*, poľnohospodárstva, pôvod*
+  cukor, soľ, voda, olej, cukr*, olej*, kyselin*, kyslost*, antioxidant*, aróm*, askorb*, bielkovin*, biel*, bravčov*,
+  cesnak*, cibuľ*, citr*, čaj*, čerstv*, červen*, čiern*, čokolád*, draseln*, drožd*, dusitan*, emulgátor*, extrakt*,
+  farbiv*, fazuľ*, fosforečnan*, guma, hmot*, hovädz*, hrozienk*, chmeľ*, chuti, jabl*, jahod*, jedl*, jogurt*, kaka*,
+  kapust*, karamel*, káv*, koncentr*, konzerva*, koren*, krém*, kultúr*, kurac*, kvas*, kypriac*, látk*, lecitín*,
+  lieskov*, malin*, masl*, mastn*, mäs*, med, mlet*, morsk*, mrkv*, náplň*, ocot, odstreden*, odtučnen*, oliv*, ovoc*,
+  palmov*, paprik*, paradaj*, past{a|y}, paster*, pektín*, pitn*, plnotučn*, polev*, pomaranč*, práš*, pražen*,
+  pretlak*, prírodn*, pyré, rasc*, rastlinn*, regulátor*, repkov*, semen*, sirup*, slnečnic*, smotan*, sodn*, sorb*,
+  srvátk*, stabilizátor*, sušen{á|é|ý|ého}, sušin*, syr*, škoric*, šťav*, tuk*, tvaroh*, uhličitan*, uhork*, vanil*,
+  vápenat*, vitamín*, vláknin*, vločk*, xantán*, zahusťovad*, zahusten*, zelen*, zmes*, zvýrazňovač*, želatín*, žĺtk*,
+  acesulfám*, ananás*, aspartám*, banán*, bazalk*, bobkov*, brokolic*, broskyň*, brusnic*, bujón*, bylin*, celulóz*,
+  cuket*, cvikl*, čerešn*, čučoried*, datl*, dusičnan*, dym*, džem*, egreš*, enzým*, ester*, feferón*, fig{y|ov}*,
+  fruktóz*, glycer*, hrášok, hrozn*, hruš*, húb, huby, chilli, chlorid*, chren*, inulín*, jodid*, karagén*, karfiol*,
+  karotén*, karubín*, kečup*, kešu, klinček*, klíčk*, kofeín*, kôpor, koriand*, kože, kurkum*, kyslá, lekvár*, limet*,
+  losos*, majonéz*, majorán*, mak, makrel*, mandarín*, mango*, margarín*, marhuľ*, mät{a|y}, melas*, mineráln*,
+  morčac*, muškát*, ochucovad*, oregano, oxid*, pažítk*, pečeň*, petržlen*, pistáci*, pór, ríbezl*, rozmarín*, rum,
+  sardin*, slanin*, slivk*, stévi*, sukralóz*, šalát*, šampiňón*, šípk*, špenát*, šunk*, tresk*, trstin*, tuniak*,
+  tymian*, višn*, vosk*, zázvor*, želez*, žĺtok, kúsk*, úden*, varen*, mrazen*, steriliz*, sladen*, stužen*, liehov*,
+  difosforečnan*, hydrogenuhličitan*, benzoan*, želírujúc*, protihrudkujúc*
+fillers: >-
+  s, so, v, vo, na, najmenej, obsah, obsahujúc*, podiel*, kontrolovan*, ekologick*, poľnohospodárstva, pôvod*, rôznom,
+  pomer*, znížen*, vysok*, celkov*, čiastočne, úplne, panensk*, jemn*, hrub*, tmav*, hned*, žlt{á|é|ý}, cel{á|é|ý},
+  tekut*, mäkk*, pekársk*, mechanicky, separovan*, potravinársk*
 prose: skladujte, uchovávajte, teplot*, suchu, chlade, minimálna, trvanlivos*, spotrebujte, otvorení, výrob*, vyroben*, obal*, hmotnosť, dátum, po, pri, do, od, je, pre

@@ -61,11 +61,27 @@ cues:
   negation: ni
 dishes: štruklji, potica, žlikrofi, palačink*, burek, zrezek
 foods: >-
-  sladkor, sol, voda, olje, olj*, kislin*, kislost*, antioksidant*, arom*, askorb*, barvil*, bel{a|i|o}, beljakovin*, citr*, čaj*, čebul*, česen, čokolad*, črn*,
-  dimljen*, ekstrakt*, emulgator*, fižol*, fosfat*, gostil*, govej*, gumi, hmelj*, izvleč*, jabol*, jagod*, jedil*, jodiran*, jogurt*, kakav*, kalcij*, kalij*,
-  karamel*, karbonat*, kav{a|e}, kis, koncentr*, konzervans*, koren*, kosmič*, kultur*, kvas, lecitin*, limon*, malin*, mas{a|e}, masl*, mast, maščob*, med,
-  mes{o|a}, mlet*, morsk*, naravn*, natrij*, nitrit*, ogrščič*, ojačeval*, okus*, oljčn*, palm*, paprik*, paradižnik*, paster*, pektin*, peteršilj*, piščan*, polnomastn*,
-  pomaranč*, poper, posnet*, prah*, prašič*, pražen*, rastlinsk*, rdeč*, rozin*, sadj*, sadn{i|a|e|o}, semen*, sir{|a}, sirišč*, sirotk*, sirup*, smetan*, sok{|a}, sončnič*,
-  sorbat*, sredstv*, stabilizator*, suh*, sušen*, svinjsk*, uravnavanje, vanil*, vin{o|a}, vitamin*, vlaknin*, vzhajanje, začimb*, zelenjav*, zgoščen*, želatin*
-fillers: z, s, v, za, najmanj, delež*, delov, ki vsebujejo, poreklo
-prose: hranite, hraniti, shranjujte, temperatur*, suhem, hladnem, uporabno, porabite, odprtju, proizv*, embalaž*, izdel*, neto, količina, datum, glej, po, pri, do, od, na, je
+  sladkor, sol, voda, olje, olj*, kislin*, kislost*, antioksidant*, arom*, askorb*, barvil*, bel{a|i|o}, beljakovin*,
+  citr*, čaj*, čebul*, česen, čokolad*, črn*, dimljen*, ekstrakt*, emulgator*, fižol*, fosfat*, gostil*, govej*, gumi,
+  hmelj*, izvleč*, jabol*, jagod*, jedil*, jodiran*, jogurt*, kakav*, kalcij*, kalij*, karamel*, karbonat*, kav{a|e},
+  kis, koncentr*, konzervans*, koren*, kosmič*, kultur*, kvas, lecitin*, limon*, malin*, mas{a|e}, masl*, mast,
+  maščob*, med, mes{o|a}, mlet*, morsk*, naravn*, natrij*, nitrit*, ogrščič*, ojačeval*, okus*, oljčn*, palm*, paprik*,
+  paradižnik*, paster*, pektin*, peteršilj*, piščan*, polnomastn*, pomaranč*, poper, posnet*, prah*, prašič*, pražen*,
+  rastlinsk*, rdeč*, rozin*, sadj*, sadn{i|a|e|o}, semen*, sir{|a}, sirišč*, sirotk*, sirup*, smetan*, sok{|a},
+  sončnič*, sorbat*, sredstv*, stabilizator*, suh*, sušen*, svinjsk*, uravnavanje, vanil*, vin{o|a}, vitamin*,
+  vlaknin*, vzhajanje, začimb*, zelenjav*, zgoščen*, želatin*, acesulfam*, ananas*, aspartam*, banan*, bazilik*, bezg*,
+  borovnic*, breskev*, breskv*, brokoli*, brusnic*, buč{a|e|ke}, celuloz*, cimet*, cvetač*, češnj*, čili*, datelj*,
+  datlj*, diglicerid*, dioksid*, drobnjak*, encim*, estri, fig{a|e}, fruktoz*, glicer*, gob{e|a}, grozd*, hren*, hruš*,
+  ingver*, inulin*, jetr*, karagenan*, karoten*, kaš{a|e}, klorid*, kofein*, koper, koriand*, ksantan*, kumar*, kumin*,
+  kurkum*, lovor*, losos*, magnezij*, majaron*, majonez*, mak, mandarin*, mango*, marelic*, margarin*, marmelad*,
+  met{a|e}, mineral*, mono*, muškat*, nadev*, oliv*, origano, pes{a|e}, pistacij*, por, preliv*, puran*, ribez*,
+  robid*, rožmarin*, rum, rumenjak*, sardel*, skut*, slanin*, sliv*, solat*, sorbitol*, sukraloz*, šampinjon*, šipek,
+  špinač*, šunk*, timijan*, tun{a|e|ina}, višnj*, zelj{e|a}, zelišč*, želez*, zrn*, koščk*, kuhan*, prekajen*,
+  zamrznjen*, svež*, sladkan*, trsn*, ekstrudiran*, zgostitev, želirn*
+fillers: >-
+  z, s, v, za, najmanj, delež*, delov, ki vsebujejo, poreklo, manj, delno, popolnoma, spremenljiv*, rjav*,
+  rumen{a|i|o}, cel{a|i|o|imi}, tekoč*, deviško, ekstra, mehansko, izkoščen*, prehransk*, sprijemanju, proti,
+  ohranjanje, vlage
+prose: >-
+  hranite, hraniti, shranjujte, temperatur*, suhem, hladnem, uporabno, porabite, odprtju, proizv*, embalaž*, izdel*,
+  neto, količina, datum, glej, po, pri, do, od, na, je, zemlj{a|e|o}

@@ -81,19 +81,33 @@ foods: >-
   *klorid, koffein, kokt*, *koncentr*, konserver*, koriander*, *krydd*, *kultur*, *kummin, kyckling*, *kål, *kärnor,
   körsbär*, *kött*, lagerblad, lakrits*, *laktat, lamm*, lax*, *lecitin*, lime*, *lök*, löpe, mango*, margarin, *massa,
   *medel, mejram, mineral*, mono, morot*, morötter, muskot*, mynta, *natrium*, naturlig*, nejlik*, *nitrat, *nitrit*,
-  oliv*, oregano, *ost, ost*, palm*, *paprika*, {chili|curry|mandel|sesam|tomat}pasta, pastöriser*, *pektin*, *peppar*, persik*, persilj*, *protein*,
-  *pulver*, *puré*, päron*, raps*, riboflavin, rosmarin*, russin, rå{|a}, röd*, rök*, *saft, shea*, sill*, *sirap,
-  skinka, *smak*, *smör*, *sorbat, sorbitol, sparris, spenat, stabiliser*, stevi*, styckfryst*, sukralos, surhets*,
-  svart*, *svamp*, *sås, söt*, te, timjan, *tokoferol*, *tomat*, *vanilj*, vanillin, *vassle*, *vax, vegetabilisk*,
-  *vin, *vinäger, vit{|a|t}, vitamin*, xantan*, *yoghurt*, *ättik*, ört*, surhetsreglerande, skum*, förtjockning*,
-  syrning*, kryddblandning*, grönsak*, spis*, sötning*, vitvins*, purjo*, smakförstärkare, kolsyr*, havs*, *ämne,
-  *ämnen, laktas, fläsk*, fettreducera*, hassel*, klumpförebyggande, pantoten*, ytbehandling*, libbsticka, sockrad,
-  fuktighetsbevarande, bockhorns*, smaksätt*, lingon*, karnauba*, lysozym, fläder*, kvarg, mald*, jungfru*, pinje*,
-  majonnäs, visp*, safflor*, riven, grillad*, mosad*, soltorka*, schalotten*, druv*, sallad*, skalad*, passerade,
-  stekt*, palsternack*, ansjovis, räk*, rödbet*, kalv*, höns*, järn*, hackad*, skivad*, pistage*, salmiak, *korv,
-  torsk*, sej, *blandning, *beredning, *lösning, kärnmjölk*, råris
+  oliv*, oregano, *ost, ost*, palm*, *paprika*, {chili|curry|mandel|sesam|tomat}pasta, pastöriser*, *pektin*, *peppar*,
+  persik*, persilj*, *protein*, *pulver*, *puré*, päron*, raps*, riboflavin, rosmarin*, russin, rå{|a}, röd*, rök*,
+  *saft, shea*, sill*, *sirap, skinka, *smak*, *smör*, *sorbat, sorbitol, sparris, spenat, stabiliser*, stevi*,
+  styckfryst*, sukralos, surhets*, svart*, *svamp*, *sås, söt*, te, timjan, *tokoferol*, *tomat*, *vanilj*, vanillin,
+  *vassle*, *vax, vegetabilisk*, *vin, *vinäger, vit{|a|t}, vitamin*, xantan*, *yoghurt*, *ättik*, ört*,
+  surhetsreglerande, skum*, förtjockning*, syrning*, kryddblandning*, grönsak*, spis*, sötning*, vitvins*, purjo*,
+  smakförstärkare, kolsyr*, havs*, *ämne, *ämnen, laktas, fläsk*, fettreducera*, hassel*, klumpförebyggande, pantoten*,
+  ytbehandling*, libbsticka, sockrad, fuktighetsbevarande, bockhorns*, smaksätt*, lingon*, karnauba*, lysozym, fläder*,
+  kvarg, mald*, jungfru*, pinje*, majonnäs, visp*, safflor*, riven, grillad*, mosad*, soltorka*, schalotten*, druv*,
+  sallad*, skalad*, passerade, stekt*, palsternack*, ansjovis, räk*, rödbet*, kalv*, höns*, järn*, hackad*, skivad*,
+  pistage*, salmiak, *korv, torsk*, sej, *blandning, *beredning, *lösning, kärnmjölk*, råris, akacia*, alg{|er},
+  amylas*, anis, anka, aubergine*, avokado*, bacon, bambu*, banan*, blåklint*, blåmögel*, brie, cashew*, cheddar*,
+  erytritol, feferoni, fikon*, får{tarm|mjölk}, getmjölk*, glasyr, granatäpp*, groddar, hibiskus*, hjort*, hummer*,
+  isberg*, jalapeno*, kajenn*, kamomill*, kantarell*, kapris, ketchup, kiwi*, klorofyll*, krabb*, krasse, kräft*,
+  kålrot*, körvel, lever*, likör, makrill*, mandarin*, marmelad*, marsipan*, mascarpone, melass, melon*, mos,
+  mozzarella*, mussl*, mögel*, nektar*, nougat*, papaya*, parmesan*, pekan*, pesto, plommon*, pumpa*, rom, rova,
+  ruccola, rädis*, sackarin*, saffran*, salami, salvia, sardin*, smultron*, späck, spirulina, squash, stjärnanis, svål,
+  sylt, tofu, tonfisk*, tryffel*, vindruv*, xylitol, zucchini, älg*, öring, *färs, *skivor, *tärningar, tärnad*,
+  inlagd*, kanderad*, marinerad*, förkokt*, fryst*, djupfryst*, kallpressad*, rehydrerad*, urkärnad*, koagulerande,
+  konsistensgivande
 fillers: >-
   med, i, varav, minst, varierande, mängd, ursprung, sverige, svensk*, odling, delvis, helt, tillsatt*, motsvarar,
-  inkl, krav, eu, som, per, kalifornisk*, salten, halten
+  inkl, krav, eu, som, per, kalifornisk*, hel{|a}, fin{|a|t}, grov{|a|t}, stor{|a|t}, små, ljus{|a|t}, mörk{|a|t},
+  mjuk{|a|t}, mild{|a}, stark{|a}, gult, rött, torr{|a|t}, fet, mager, flytande, levande, odla{d|de|t}, fångad*,
+  berika{d|de|t}, pressad*, smält, klass, sort, spanien, italien, grekland, tyskland, frankrike, danmark, norge,
+  alaska, fransk*, italiensk*
 prose: >-
-  att, bäst, dag{|ar}, datum, de, den, denna, det, efter, en, ett, för, före, förpack*, förvara*, förvaring, har, högst, hållbar*, inom, kyl*, minuter, netto*, ovansida, produkt{|en}, på, rumstemperatur, se, skakas, svalt, till, tillverk*, torrt, under, vid, vikt, är, öppna*, över
+  att, bäst, dag{|ar}, datum, de, den, denna, det, efter, en, ett, för, före, förpack*, förvara*, förvaring, har,
+  högst, hållbar*, inom, kyl*, minuter, netto*, ovansida, produkt{|en}, på, rumstemperatur, se, skakas, svalt, till,
+  tillverk*, torrt, under, vid, vikt, är, öppna*, över, salten, halten, vetenskap*, samvete*, medvet*

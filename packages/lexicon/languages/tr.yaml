@@ -33,7 +33,7 @@ terms:
   yeastExtract: maya {ekstraktı|özütü|ekstresi}
   notForCoeliacs: çölyak {hastaları|hastalarına|hastalığı olanlar} {için |}{uygun değildir|tüketmemelidir|önerilmez}
   glutenFree: gl{u|ü}tensiz*
-lookalikes: kara buğday*, karabuğday*, glutam*, arpacık
+lookalikes: kara buğday*, karabuğday*, glutam*, arpacık, çörek otu, çörekotu
 staples: pirin{ç|ci}, mısır*, karabuğday*, darı, kinoa, tapyoka, mercime*, nohut*
 sources: patates*, bezelye*, soya, badem*, hindistan cevizi, keten tohumu, susam*, keçiboynuzu, kestane*, fındık*
 refined: dekstroz, maltodekstrin, glikoz
@@ -56,13 +56,25 @@ cues:
 dishes: pide, lahmacun, börek, böreği, gözleme, baklava, köfte*, künefe, dürüm döner, kısır, poğaça
 foods: >-
   şeker, tuz, su, yağ, şeker*, tuzu, suyu, *yağı, yağ{lar|lı|sız}, asi{t|di|tlik|tleri}, amonyum, antioksidan*, aroma*,
-  askorbik, ayçiçe*, baharat*, bal, beyaz*, biber*, bikarbonat, bitkisel, çay, çikolata*, çilek*, dana, doğal, domates*,
-  düzenleyici*, ekstrakt*, elma*, emülgatör*, et{|i}, ezme*, fasulye*, fosfat*, fruktoz, gam{|ı}, havuç, inek, jelatin*,
-  kabartıcı*, kahve*, kakao*, kalsiyum, kanola, karabiber, karamel*, karbonat*, kayısı*, kekik, kırmızı, kıvam, kimyon,
-  kitle*, konsantre*, koruyucu*, krema*, kuru*, kültür*, lesitin*, lif{|i}, limon*, margarin, maya{|sı}, maydanoz,
-  meyve*, nane, palm, pancar*, pastörize, pekmez*, pektin*, peynir*, portakal*, potasyum, protein*, püre*,
-  renklendirici*, salça*, sarımsak*, sebze*, sirke*, sitrik, sitrat, sodyum, soğan*, sorbat, stabilizör*, şurup, şurubu,
-  tahin, tarçın, tatlandırıcı*, tavuk*, tereyağ*, toz{|u}, üzüm*, vanil*, vişne*, vitamin*, yoğurt*, zeytin*, artırıcı*,
-  arttırıcı*, verici*, kavrulmuş, altı, bamya, patlıcan, kabak, salatalık, ıspanak
-fillers: en az, oranında, değişen, miktarlarda, özdeş
+  askorbik, ayçiçe*, baharat*, bal, beyaz*, biber*, bikarbonat, bitkisel, çay, çikolata*, çilek*, dana, doğal,
+  domates*, düzenleyici*, ekstrakt*, elma*, emülgatör*, et{|i}, ezme*, fasulye*, fosfat*, fruktoz, gam{|ı}, havuç,
+  inek, jelatin*, kabartıcı*, kahve*, kakao*, kalsiyum, kanola, karabiber, karamel*, karbonat*, kayısı*, kekik,
+  kırmızı, kıvam, kimyon, kitle*, konsantre*, koruyucu*, krema*, kuru*, kültür*, lesitin*, lif{|i}, limon*, margarin,
+  maya{|sı}, maydanoz, meyve*, nane, palm, pancar*, pastörize, pekmez*, pektin*, peynir*, portakal*, potasyum,
+  protein*, püre*, renklendirici*, salça*, sarımsak*, sebze*, sirke*, sitrik, sitrat, sodyum, soğan*, sorbat,
+  stabilizör*, şurup, şurubu, tahin, tarçın, tatlandırıcı*, tavuk*, tereyağ*, toz{|u}, üzüm*, vanil*, vişne*, vitamin*,
+  yoğurt*, zeytin*, artırıcı*, arttırıcı*, verici*, kavrulmuş, altı, bamya, patlıcan, kabak, salatalık, ıspanak, acı,
+  ahududu*, alabalık*, ananas*, anason*, antep, armut*, asesülfam*, aspartam*, ayran, ayva*, bakla, barbunya*,
+  benzoat*, bitter, böğürtlen*, brokoli*, bulyon*, çam, çemen*, çörek otu, çörekotu, defne*, dereotu*, digliserit*,
+  dioksit*, dolgu*, dut, enginar*, enzim*, erik*, ester*, fesleğen*, gliser*, greyfurt*, hamsi*, haşhaş*, hindi,
+  hurma*, ıhlamur*, incir*, inülin*, iyot*, kafein*, kaju*, kaplama*, karagenan*, karanfil*, karnabahar*, karoten*,
+  karpuz*, kaşar*, kavun*, kaymak*, ketçap*, kiraz*, kişniş*, kivi*, klorür*, ksantan*, kuşburnu*, kuzu, lahana*,
+  laktik, lor, magnezyum*, mandalina*, mango*, mantar*, marul*, mayonez*, mineral*, mono*, muz, nar, nitrit*, pamuk,
+  papatya*, pırasa*, pul, reçel*, safran*, sakız*, selüloz*, sığır*, somon*, sorbitol*, sos{|u}, sukraloz*, sumak*,
+  şeftali*, ton, turp*, turşu*, yaban mersini, zencefil*, zerdeçal*, parça*, öğütülmüş, dondurulmuş, haşlanmış, füme,
+  taze, rafine, hidrojenize, yoğunlaştırılmış, parlatıcı*, topaklanmayı, jelleştirici*, nem verici, bakteri*, invert,
+  özüt*
+fillers: >-
+  en az, oranında, değişen, miktarlarda, özdeş, kısmen, tamamen, yeşil, siyah, sarı, esmer, tatlı, sıvı, katı, yarım,
+  önleyici, azaltılmış, içme, sızma, natürel, yenilebilir
 prose: sakla*, muhafaza, serin, yerde, tüket*, tavsiye, edilen, tarih*, açıldıktan, sonra, üret*, ambalaj*, net, türk*, gıda, kodeksi*, uygun*, ediniz, için, bu, bir
