@@ -5,3 +5,7 @@
 - { text: 'Ingredients: flocs de civada, mel, poma.', verdict: caution, strict: contains }
 - { text: 'Ingredients: farina de blat de moro, aigua, oli, sal. Sense gluten.', verdict: noGluten }
 - { text: 'Ingredients: cacau, sucre. Pot contenir traces de llet i blat.', verdict: caution }
+- { text: 'Ingredients: aigua, ordis maltejats, llúpol, llevat.', verdict: contains }
+- { text: 'Ingredients: llet, sucre, trossets de bescuit, cacau.', verdict: contains }
+- { text: 'Ingredients: sucre, cacau, llet. Elaborat en una línia on es manipula blat.', verdict: caution }
+- { text: 'Ingredients: ametlles torrades, sucre, pasta de cacau, blat de moro.', verdict: noGluten }

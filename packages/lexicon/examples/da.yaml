@@ -7,3 +7,13 @@
 - { text: 'Ingredienser: kakao, sukker. Kan indeholde spor af nødder og gluten.', verdict: caution }
 - { text: 'Ingredienser: sukker, malet, salt, vand, mælk, kakaosmør.', verdict: caution }
 - { text: 'Ingredienser: sukker, malet kanel, salt, vand, kakaosmør.', verdict: noGluten }
+- { text: 'Ingredienser: hvede-, ris- og majsmel, vand, salt.', verdict: contains }
+- { text: 'Ingredienser: æbler, sukker, mørdej, kanel.', verdict: contains }
+- { text: 'Ingredienser: vand, rugkerner, solsikkekerner, salt.', verdict: contains }
+- { text: 'Ingredienser: dadler, kakao, mandler. Kan indeholde spor af nødder, byg og mælk.', verdict: caution }
+- { text: 'Ingredienser: kartofler, solsikkeolie, salt. Ikke egnet til en glutenfri kost.', verdict: caution }
+- { text: 'Ingredienser: boghvedemel, vand, salt, gær. Gluten- og laktosefri.', verdict: noGluten }
+- { text: 'Ingredienser: stivelse (majs), sukker, vand, salt.', verdict: noGluten }
+- { text: 'Ingredienser: tomater, basilikum, olivenolie, salt. Serveres med brød.', verdict: noGluten }
+- { text: 'Ingredienser: sukker, kakaosmør, mælkepulver,', verdict: unknown }
+- { text: 'Næringsindhold pr. 100 g: energi 410 kcal, kulhydrat 52 g, heraf sukkerarter 9 g', verdict: unknown }

@@ -21,3 +21,8 @@
 - { text: 'Zutaten: Zucker, Roqgenflocken, Salz', verdict: caution, reason: misread }
 - { text: 'Trocken lagern und vor Wärme schützen.', verdict: unknown }
 - { text: 'Zutaten: Zucker, Kakaobutter, Vollmilchpulver, Wei', verdict: unknown, reason: cutOff }
+- { text: 'Zutaten: Kartoffeln, Rapsöl, Salz. Kein glutenfreies Produkt.', verdict: caution }
+- { text: 'Zutaten: Kartoffeln, Rapsöl, Salz. Bei Zöliakie nicht verzehren.', verdict: caution }
+- { text: 'Zutaten: Kartoffeln, Rapsöl, Salz. Bei Zöliakie geeignet.', verdict: noGluten }
+- { text: 'Zutaten: Äpfel, Zucker, Ziehteig, Rosinen, Zimt.', verdict: contains }
+- { text: 'Guten, ersten, heizen, Wasser', verdict: unknown }

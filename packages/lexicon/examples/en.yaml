@@ -114,3 +114,10 @@
 - { text: 'Ingredients: water, wort, sugar, hops, citric acid.', verdict: contains }
 - { text: 'Ingredients: chamomile, St John’s wort, lemon balm, peppermint.', verdict: noGluten }
 - { text: 'Ingredients: butter, bere flour, sugar, sea salt.', verdict: contains }
+- { text: 'Ingredients: potatoes, sunflower oil, salt. Unsuitable for a gluten-free diet.', verdict: caution }
+- { text: 'Ingredients: potatoes, sunflower oil, salt. Do not eat if you have coeliac disease.', verdict: caution }
+- { text: 'Ingredients: potatoes, sunflower oil, salt. May not be suitable for coeliacs.', verdict: caution }
+- { text: 'Ingredients: potatoes, sunflower oil, salt. Suitable for coeliacs. Licensed by Coeliac UK.', verdict: noGluten }
+- { text: 'Ingredients: Enriched WHT FLR, sugar, palm oil, salt.', verdict: contains }
+- { text: 'Ingredients: water, soy sause, sugar, garlic.', verdict: caution }
+- { text: 'Tart cherries, apple juice, sunflower oil.', verdict: noGluten }

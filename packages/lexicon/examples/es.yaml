@@ -14,3 +14,7 @@
 - { text: 'Conservar en lugar fresco y seco, protegido de la luz.', verdict: unknown }
 - { text: 'Ingredientes: azúcar, sal, maíz. No apto para intolerantes al gluten.', verdict: caution }
 - { text: 'Ingredientes: azúcar, sal, maíz. Apto para intolerantes al gluten.', verdict: noGluten }
+- { text: 'Ingredientes: papas, aceite de girasol, sal. Contiene TACC.', verdict: contains }
+- { text: 'Ingredientes: papas, aceite de girasol, sal. Puede contener TACC.', verdict: caution }
+- { text: 'Ingredientes: agua, pollo, pasta de letras, apio, sal.', verdict: contains }
+- { text: 'Ingredientes: brotes de soja, agua, sal, vinagre. Apto para celíacos.', verdict: noGluten }

@@ -5,3 +5,12 @@
 - { text: 'Koostis: kaerahelbed, mesi, rosinad.', verdict: caution, strict: contains }
 - { text: 'Koostis: tatrajahu, kartulitärklis, vesi, sool. Gluteenivaba.', verdict: noGluten }
 - { text: 'Koostis: kakaomass, suhkur. Võib sisaldada pähkleid ja nisu.', verdict: caution }
+- { text: 'Koostis: nisu-, riisi- ja maisijahu, vesi, sool.', verdict: contains }
+- { text: 'Koostis: sealiha, veri, tangud, sibul, sool.', verdict: contains }
+- { text: 'Koostis: kohupiim, suhkur, leivapuru, kaneel.', verdict: contains }
+- { text: 'Koostis: datlid, kakao, mandlid. Võib sisaldada pähklite ja rukki jälgi.', verdict: caution }
+- { text: 'Koostis: kartul, rapsiõli, sool. Toode pole gluteenivaba.', verdict: caution }
+- { text: 'Koostis: tatrajahu, vesi, sool, pärm. Gluteeni- ja laktoosivaba.', verdict: noGluten }
+- { text: 'Koostis: tärklis (mais), suhkur, vesi, sool.', verdict: noGluten }
+- { text: 'Koostis: suhkur, kakaovõi, piimapulber,', verdict: unknown }
+- { text: 'Toitumisalane teave 100 g: energiasisaldus 410 kcal, süsivesikud 52 g, millest suhkrud 9 g', verdict: unknown }

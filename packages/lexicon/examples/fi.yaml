@@ -6,3 +6,13 @@
 - { text: 'Ainesosat: tattarijauho, perunatärkkelys, vesi, suola. Gluteeniton.', verdict: noGluten }
 - { text: 'Ainesosat: kaakaomassa, sokeri. Saattaa sisältää pieniä määriä pähkinää ja vehnää.', verdict: caution }
 - { text: 'Ainekset: sokeri, suola, vesi, jauhoista tehty suurus.', verdict: caution }
+- { text: 'Ainekset: vehnä-, riisi- ja maissijauho, vesi, suola.', verdict: contains }
+- { text: 'Ainekset: naudanliha, sipuli, tummaa olutta, suola.', verdict: contains }
+- { text: 'Ainekset: maito, sokeri, piparimuru, kaneli.', verdict: contains }
+- { text: 'Ainekset: taateli, kaakao, manteli. Valmistettu linjalla, jossa käsitellään vehnää.', verdict: caution }
+- { text: 'Ainekset: peruna, rypsiöljy, suola. Ei gluteeniton.', verdict: caution }
+- { text: 'Ainekset: peruna, rypsiöljy, suola. Ei sovi keliaakikoille.', verdict: caution }
+- { text: 'Ainekset: peruna, rypsiöljy, suola. Sopii keliaakikoille.', verdict: noGluten }
+- { text: 'Ainekset: tärkkelys (maissi), sokeri, vesi, tattarijauho, suola.', verdict: noGluten }
+- { text: 'Ainekset: sokeri, kaakaovoi, maitojauhe,', verdict: unknown }
+- { text: 'Ravintosisältö 100 g: energia 410 kcal, hiilihydraatit 52 g, josta sokereita 9 g', verdict: unknown }

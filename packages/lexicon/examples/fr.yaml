@@ -23,3 +23,5 @@
 - { text: 'Ingrédients : sucre, germe de bié, beurre', verdict: caution, reason: misread }
 - { text: 'À conserver au sec et à consommer rapidement après ouverture.', verdict: unknown }
 - { text: 'Matières grasses dont acides gras saturés Glucides dont sucres Protéines Sel', verdict: unknown, reason: nutritionTable }
+- { text: 'Ingrédients : pommes de terre, huile, sel. Ne convient pas à un régime sans gluten.', verdict: caution }
+- { text: 'Ingrédients : pommes de terre, oignons rôtis, chou frisé, sel. Convient aux cœliaques.', verdict: noGluten }

@@ -5,3 +5,6 @@
 - { text: 'Komposisi: havermut, madu, susu bubuk.', verdict: caution, strict: contains }
 - { text: 'Komposisi: tepung beras, pati jagung, gula, garam. Bebas gluten.', verdict: noGluten }
 - { text: 'Komposisi: kakao, gula. Diproduksi dengan peralatan yang juga memproses gandum dan susu.', verdict: caution }
+- { text: 'Komposisi: udang, kulit dimsum, bawang putih, garam.', verdict: contains }
+- { text: 'Komposisi: air, tauco, cabai, gula, garam.', verdict: caution }
+- { text: 'Komposisi: kentang, minyak sawit, garam. Tidak cocok untuk diet bebas gluten.', verdict: caution }

@@ -14,3 +14,5 @@
 - { text: 'Ingredienti: riso, sale, acqua. Non adatto alle persone intolleranti al glutine.', verdict: caution }
 - { text: 'Ingredienti: amido di cereali (mais, riso), zucchero, uova.', verdict: noGluten }
 - { text: 'Ingredienti: amido di cereali, zucchero, uova.', verdict: caution }
+- { text: 'Ingredienti: vongole, pasta al nero di seppia, olio, sale.', verdict: caution }
+- { text: 'Ingredienti: latte, zucchero, pasta al pistacchio, panna. Adatto ai celiaci.', verdict: noGluten }

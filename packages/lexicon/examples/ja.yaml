@@ -6,3 +6,7 @@
 - { text: '原材料名：米粉、コーンスターチ、蕎麦、麦芽糖、食塩。グルテンフリー', verdict: noGluten }
 - { text: '原材料名：カカオマス、砂糖。本品製造工場では、卵、小麦を含む製品を生産しています。', verdict: caution }
 - { text: '直射日光、高温多湿を避けて保存してください。', verdict: unknown }
+- { text: '原材料名：わかめ、焼きふ、ねぎ、食塩、かつおエキス', verdict: contains }
+- { text: '原材料名：豚肉、キャベツ、ギョーザの皮、食塩、にんにく', verdict: contains }
+- { text: '原材料名：米、食塩、植物油、砂糖。グルテンフリーではありません。', verdict: caution }
+- { text: '原材料名：はとむぎ、玄米、緑茶、黒糖', verdict: noGluten }

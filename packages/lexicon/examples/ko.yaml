@@ -5,3 +5,6 @@
 - { text: '원재료명: 귀리, 꿀, 아몬드', verdict: caution, strict: contains }
 - { text: '원재료명: 메밀가루, 감자전분, 밀크초콜릿, 설탕. 글루텐 프리', verdict: noGluten }
 - { text: '원재료명: 코코아, 설탕. 이 제품은 우유, 밀, 땅콩을 사용한 제품과 같은 제조시설에서 제조하고 있습니다.', verdict: caution }
+- { text: '원재료명: 닭고기, 배터믹스, 식용유, 정제소금', verdict: contains }
+- { text: '원재료명: 정제수, 춘장, 양파, 설탕', verdict: caution }
+- { text: '원재료명: 쌀, 설탕, 정제소금, 식용유. 글루텐 프리 제품이 아닙니다.', verdict: caution }

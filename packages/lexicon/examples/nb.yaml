@@ -6,3 +6,13 @@
 - { text: 'Ingredienser: potetmel, bokhvetemel, malt kardemomme, vann. Uten gluten.', verdict: noGluten }
 - { text: 'Ingredienser: kakao, sukker. Kan inneholde spor av nøtter og hvete.', verdict: caution }
 - { text: 'Sorter, sorter, sorter, vann', verdict: unknown }
+- { text: 'Ingredienser: hvete-, ris- og maismel, vann, salt.', verdict: contains }
+- { text: 'Ingredienser: torsk, rapsolje, brødpanering, salt.', verdict: contains }
+- { text: 'Ingredienser: lammekjøtt, vann, perlebygg, gulrot, salt.', verdict: contains }
+- { text: 'Ingredienser: dadler, kakao, mandler. Produsert i lokaler som også håndterer hvete.', verdict: caution }
+- { text: 'Ingredienser: poteter, solsikkeolje, salt. Ikke egnet for cøliakere.', verdict: caution }
+- { text: 'Ingredienser: bokhvetemel, vann, malt kanel, salt. Gluten- og laktosefri.', verdict: noGluten }
+- { text: 'Ingredienser: stivelse (mais), sukker, vann, salt.', verdict: noGluten }
+- { text: 'Ingredienser: tomater, basilikum, olivenolje, salt. Passer til brød.', verdict: noGluten }
+- { text: 'Ingredienser: sukker, kakaosmør, melkepulver,', verdict: unknown }
+- { text: 'Næringsinnhold per 100 g: energi 410 kcal, karbohydrat 52 g, hvorav sukkerarter 9 g', verdict: unknown }

@@ -8,3 +8,16 @@
 - { text: 'Kikkererwten, zout. Kan sporen van GERST bevatten.', verdict: caution }
 - { text: 'Ingrediënten: suiker, farwemeel, boter.', verdict: caution }
 - { text: 'Na openen gekoeld bewaren en beperkt houdbaar.', verdict: unknown }
+- { text: 'Ingrediënten: tarwe-, rijst- en maïsmeel, water, zout.', verdict: contains }
+- { text: 'Ingrediënten: water, gerstemoutazijn, suiker, mosterdzaad.', verdict: contains }
+- { text: 'Ingrediënten: dadels, cashewnoten, cacao. Gemaakt in een bedrijf waar ook tarwe wordt verwerkt.', verdict: caution }
+- { text: 'Ingrediënten: suiker, cacao. Kan sporen van noten bevatten. Vulling: tarwebloem, boter.', verdict: contains }
+- { text: 'Ingrediënten: aardappelen, zonnebloemolie, zout. Niet geschikt voor een glutenvrij dieet.', verdict: caution }
+- { text: 'Ingrediënten: rijst, suiker, zout, cacao. Dit is geen glutenvrij product.', verdict: caution }
+- { text: 'Ingrediënten: pasta (maïsmeel, rijstmeel), water, zout, olijfolie.', verdict: noGluten }
+- { text: 'Ingrediënten: zetmeel (aardappel), water, suiker, korenbloem, zout.', verdict: noGluten }
+- { text: 'Ingrediënten: tomaten, basilicum, olijfolie, zout. Lekker bij pasta of op brood.', verdict: noGluten }
+- { text: 'Ingrediënten: suiker, tarvebloem, boter, eieren.', verdict: caution }
+- { text: 'Ingrediënten: suiker, _tar-we_bloem, boter, eieren.', verdict: contains }
+- { text: 'Ingrediënten: suiker, cacaoboter, melkpoeder (melk,', verdict: unknown }
+- { text: 'Voedingswaarde per 100 g: energie 410 kcal, koolhydraten 52 g, waarvan suikers 9 g', verdict: unknown }

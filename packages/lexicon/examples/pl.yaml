@@ -8,3 +8,15 @@
 - { text: 'Składniki: kukurydza, cukier, ekstrakt stodowy, sól.', verdict: caution, reason: misread }
 - { text: 'Przechowywać w suchym i chłodnym miejscu.', verdict: unknown }
 - { text: 'Składniki: woda, żur, kiełbasa, czosnek, majeranek, sól.', verdict: contains }
+- { text: 'Składniki: mąka (pszenna, ryżowa), woda, sól, drożdże.', verdict: contains }
+- { text: 'Składniki: mięso wieprzowe, kasza jęcz., cebula, sól, pieprz.', verdict: contains }
+- { text: 'Składniki: twaróg, cukier, posypka z kruszonką, wanilia.', verdict: contains }
+- { text: 'Składniki: daktyle, kakao, orzechy. W zakładzie przetwarzana jest również pszenica.', verdict: caution }
+- { text: 'Składniki: ziemniaki, olej rzepakowy, sól. Niewskazane przy celiakii.', verdict: caution }
+- { text: 'Składniki: ziemniaki, olej rzepakowy, sól. Odpowiedni dla osób z celiakią.', verdict: noGluten }
+- { text: 'Składniki: makaron kukurydziany, woda, pieprz biały, płatki drożdżowe, sól.', verdict: noGluten }
+- { text: 'Składniki: słód ryżowy, woda, chmiel, drożdże.', verdict: noGluten }
+- { text: 'Składniki: pomidory, czosnek, oliwa, sól. Idealny do makaronu.', verdict: noGluten }
+- { text: 'Składniki: cukier, mąka pszcnna, masło, jaja.', verdict: caution }
+- { text: 'Składniki: cukier, tłuszcz kakaowy, mleko w proszku,', verdict: unknown }
+- { text: 'Przechowywać w suchym i chłodnym miejscu.', verdict: unknown }

@@ -10,3 +10,4 @@
 - { text: 'Ingredientes: cacau, açúcar. Pode conter vestígios de leite, glúten e soja.', verdict: caution }
 - { text: 'Manter em local seco, ao abrigo da luz.', verdict: unknown }
 - { text: 'Ingredientes: arroz, água, alheira, azeite, sal.', verdict: contains }
+- { text: 'Ingredientes: feijão, água, massa de cotovelo, azeite, sal.', verdict: contains }

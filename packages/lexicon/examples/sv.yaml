@@ -9,3 +9,13 @@
 - { text: 'Förvaras torrt och svalt. Bäst före: se botten.', verdict: unknown }
 - { text: 'Ingredienser: socker, salt, vatten, malen kanel.', verdict: noGluten }
 - { text: 'Salten, halten, malen, vatten', verdict: unknown }
+- { text: 'Ingredienser: vete-, ris- och majsmjöl, vatten, salt.', verdict: contains }
+- { text: 'Ingredienser: torsk, rapsolja, ströbrödspanering, salt.', verdict: contains }
+- { text: 'Ingredienser: vatten, socker, vörtextrakt, humle.', verdict: contains }
+- { text: 'Ingredienser: dadlar, kakao, mandel. Tillverkad i en fabrik som också hanterar vete.', verdict: caution }
+- { text: 'Ingredienser: potatis, solrosolja, salt. Passar inte vid celiaki.', verdict: caution }
+- { text: 'Ingredienser: bovetemjöl, vatten, salt, jäst. Gluten- och laktosfri.', verdict: noGluten }
+- { text: 'Ingredienser: stärkelse (majs), socker, vatten, salt.', verdict: noGluten }
+- { text: 'Ingredienser: tomater, basilika, olivolja, salt. Passar till bröd.', verdict: noGluten }
+- { text: 'Ingredienser: socker, kakaosmör, mjölkpulver,', verdict: unknown }
+- { text: 'Näringsvärde per 100 g: energi 410 kcal, kolhydrat 52 g, varav sockerarter 9 g', verdict: unknown }

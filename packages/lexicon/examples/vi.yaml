@@ -5,3 +5,6 @@
 - { text: 'Thành phần: yến mạch, mật ong, sữa.', verdict: caution, strict: contains }
 - { text: 'Thành phần: bột gạo, tinh bột khoai mì, đường, muối. Không chứa gluten.', verdict: noGluten }
 - { text: 'Thành phần: ca cao, đường. Có thể chứa sữa và lúa mì.', verdict: caution }
+- { text: 'Thành phần: mì, dầu cọ, muối, hành, ớt.', verdict: contains }
+- { text: 'Thành phần: tôm, bột xù, dầu thực vật, muối.', verdict: contains }
+- { text: 'Thành phần: củ mì, đường, muối, mì chính, dầu cọ.', verdict: noGluten }

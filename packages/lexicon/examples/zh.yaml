@@ -5,3 +5,7 @@
 - { text: '成分：燕麥片、蜂蜜、葡萄乾。', verdict: caution, strict: contains }
 - { text: '配料：荞麦粉、玉米淀粉、麦芽糊精、白砂糖。不含麸质。', verdict: noGluten }
 - { text: '配料：可可、白砂糖。可能含有花生和小麦。', verdict: caution }
+- { text: '配料：鸡肉、面糊、植物油、食用盐', verdict: contains }
+- { text: '配料：猪肉、云吞皮、白菜、食用盐', verdict: contains }
+- { text: '配料：大米、白砂糖、植物油、食用盐。不适合无麸质饮食。', verdict: caution }
+- { text: '配料：花生、辣椒面、植物油、食用盐。生产日期见包装背面。', verdict: noGluten }

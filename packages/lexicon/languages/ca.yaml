@@ -17,23 +17,29 @@ terms:
     pa, pa ratllat, farina de galeta, arrebossat, pasta {de full|fullada}, crostons, pans, panet{|s},
     pa {torrat|de motlle}, molla de pa, bastonets, biscot{|s}, arrebossa{da|ts|des}, empana{t|da|ts|des},
     enfarina{t|da|ts|des}, {massa|pasta} {de full|fullada|brisa|fil·lo|de pizza|trencada}, crostó, rosquillet{a|es},
-    tempura, torrades de pa
+    tempura, torrades de pa, massa de coca, torradetes
   pasta: >-
     fideus, macarrons, espaguetis, canelons, galets, pasta alimentària, fideu, fideuà, macarró, tallarin{s|es},
-    lasanya, raviolis, nyoquis, pastes alimentàries, pasta {fresca|seca|cuita|a l'ou}, tortel·linis
+    lasanya, raviolis, nyoquis, pastes alimentàries, pasta {fresca|seca|cuita|a l'ou}, tortel·linis,
+    pasta de {lletres|sopa|fideus|colors}
   bakery: >-
     galet{a|es}, neul{a|es}, pa de pessic, melindros, bescuit{|s}, carquinyoli{|s}, magdalen{a|es}, melindro,
-    ensaïmad{a|es}, croissant{|s}, brioix, gofr{a|es}, hòsti{a|es}, bunyol{|s}
+    ensaïmad{a|es}, croissant{|s}, brioix, gofr{a|es}, hòsti{a|es}, bunyol{|s}, crep{|s}, pastís
   beer: cervesa, cerveses
   flour: farin{a|es}
-  cereal: cereals, segó, massa mare, cereal, musli, cucurutxo
+  cereal: cereals, segó, massa mare, cereal, musli, cucurutxo, pasta
   soySauce: salsa de soja, salsa {|de }soia, salses de soja
   starch: midó, midons, fècula, fècules
   glucoseSyrup: xarop de glucosa, xarops de glucosa, xarop de glucosa {i|i de} fructosa
   dextrin: dextrina, dextrines
   yeastExtract: extracte de llevat, extractes de llevat
-  notForCoeliacs: no {|és }{apte|apta|recomanat|adequat} {per|per a|per als} {|persones }{celíacs|celíaques}
-lookalikes: blat {de moro|sarraí|negre}, glutam*, maltodextrin*, blats de moro, blat d'indi, pa de {figa|figues}
+  notForCoeliacs: >-
+    no {|és }{apte|apta|recomanat|adequat} {per|per a|per als} {|persones }{celíacs|celíaques},
+    no {apte|apta} per a {|una }diet{a|es} sense gluten, celía{c|cs|ca|ques|quia}
+  glutenFree: '{apte|apta} {per|per a|per a persones} celía{cs|ques}'
+lookalikes: >-
+  blat {de moro|sarraí|negre}, glutam*, maltodextrin*, blats de moro, blat d'indi, pa de {figa|figues}, pasta {de|d},
+  en pasta
 staples: arròs, blat de moro, moresc, panís, dacsa, fajol, blat sarraí, mill, quinoa, tapioca, llenti*, cigr{ó|ons}
 sources: patat{a|es}, pèsol{|s}, soja, ametll{a|es}, coco, avellan{a|es}, castany{a|es}, garrof{a|í}, guar, lli, sèsam, gira-sol
 refined: dextrosa, maltodextrin*, glucosa
@@ -62,19 +68,19 @@ foods: >-
   carn, ceba, cítric, clorur, colorant*, concentrat, conserva{nt|dor}*, cuit*, emulgent*, emulsionant*, espècies,
   espessidor*, estabilitz*, extra, extracte*, ferment*, fibra, formatge, fresc*, fruit*, gelatina, goma, greix*,
   herbes, iogurt, julivert, làctic*, lecitina, llard, llevat, llimona, llúpol, maduix*, mantega, marina, mel, mongetes,
-  nata, natural*, negre, oliv*, ovella, palma, pasta, pastanaga, pasteuritzada, pebre, pebrot*, pectina, pernil,
-  pollastre, pols, poma, porc, proteïn*, quall, refinat, sencera, desnatada, sodi, sòdic, suc, taronja, tomàquet*,
-  tonyina, vaca, vainilla, vedella, vegetal*, verge, vermell, vi, vinagre, xarop, xocolata, albercoc*, albergíni*,
-  alfàbrega, alga, algues, ametlló, anet, anís, anxov*, aranja, ascòrbic, ascorbat, avellan*, bacallà, be, bicarbonat,
-  blanc*, bròquil, brou, budell, cabra, cafeïna, calamar*, calci, càlcic, caramel*, carbassó, carbonat*, carns,
-  carxof*, cansalada, cebes, cirer*, citrat*, clara, clau, cobertura, cogombre*, col, comí, concentra{da|ts|des},
-  condensada, confitura, conill, corrector*, crema, cúrcuma, curat, dàtil*, diòxid, dolç*, edulcorant*, enciam, enzim*,
-  espàrrec*, espinac*, farigola, fesol*, fig{a|ues}, filet*, flocs, fonoll, formatges, fosfat*, fructosa, fulla,
-  fulles, fumat, gall dindi, gamb*, gasificant*, gelificant*, gerd*, gingebre, gras, grassa, grassos, ibèric, invertit,
-  iodada, làcti*, llom, llorer, lluç, magrana, magre, mandarin*, marí, mató, melmelada, menta, mineral*, mòlt*,
-  moniato, morè, moscada, most, musclo*, nabiu*, nitrat*, nitrit*, nou, orenga, pans{a|es}, pell, per{a|es}, pinya,
-  pinyons, pit, plàtan*, polpa, pomes, porro, potassi, potàssic, potenciador*, préssec*, prun{a|es}, puré, raïm,
-  regulador*, remolatxa, romaní, rovell, sabor, safrà, salmó, sardin*, seca, secs, semidesnatada, sèrum, sorbat,
-  sucres, sucs, te, tripa, verd*, vermella, vitamin*, xai, xampiny*, xantana, festuc*, anacard*, pasteuritzat, crua
+  nata, natural*, negre, oliv*, ovella, palma, pastanaga, pasteuritzada, pebre, pebrot*, pectina, pernil, pollastre,
+  pols, poma, porc, proteïn*, quall, refinat, sencera, desnatada, sodi, sòdic, suc, taronja, tomàquet*, tonyina, vaca,
+  vainilla, vedella, vegetal*, verge, vermell, vi, vinagre, xarop, xocolata, albercoc*, albergíni*, alfàbrega, alga,
+  algues, ametlló, anet, anís, anxov*, aranja, ascòrbic, ascorbat, avellan*, bacallà, be, bicarbonat, blanc*, bròquil,
+  brou, budell, cabra, cafeïna, calamar*, calci, càlcic, caramel*, carbassó, carbonat*, carns, carxof*, cansalada,
+  cebes, cirer*, citrat*, clara, clau, cobertura, cogombre*, col, comí, concentra{da|ts|des}, condensada, confitura,
+  conill, corrector*, crema, cúrcuma, curat, dàtil*, diòxid, dolç*, edulcorant*, enciam, enzim*, espàrrec*, espinac*,
+  farigola, fesol*, fig{a|ues}, filet*, flocs, fonoll, formatges, fosfat*, fructosa, fulla, fulles, fumat, gall dindi,
+  gamb*, gasificant*, gelificant*, gerd*, gingebre, gras, grassa, grassos, ibèric, invertit, iodada, làcti*, llom,
+  llorer, lluç, magrana, magre, mandarin*, marí, mató, melmelada, menta, mineral*, mòlt*, moniato, morè, moscada, most,
+  musclo*, nabiu*, nitrat*, nitrit*, nou, orenga, pans{a|es}, pell, per{a|es}, pinya, pinyons, pit, plàtan*, polpa,
+  pomes, porro, potassi, potàssic, potenciador*, préssec*, prun{a|es}, puré, raïm, regulador*, remolatxa, romaní,
+  rovell, sabor, safrà, salmó, sardin*, seca, secs, semidesnatada, sèrum, sorbat, sucres, sucs, te, tripa, verd*,
+  vermella, vitamin*, xai, xampiny*, xantana, festuc*, anacard*, pasteuritzat, crua
 fillers: amb, en, per, mínim, agricultura, procedent*, origen
 prose: conserv{eu|ar}, lloc, sec, consum*, preferentment, abans, després, obert, cop, envàs, envasat, producte, elaborat, pes, net, que, els, les, un, una, es, del, dies

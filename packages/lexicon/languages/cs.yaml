@@ -1,7 +1,7 @@
 name: Czech
 sourceSide: either
 terms:
-  wheat: '*pšenic*, *pšenič*, pšenk*, durum'
+  wheat: '*pšenic*, *pšenič*, pšenk*, durum, pšeni*, pš {bílkovina|vláknina|mouka|škrob|lepek|krupice|otruby|slad}'
   spelt: špald*
   ancientWheat: kamut*, jednozrnk*, dvouzrnk*, khorasan*
   barley: >-
@@ -27,20 +27,20 @@ terms:
     nočky, lasagne, tortellini, drobení, tarhoň{a|ou}
   bakery: >-
     sušenk*, oplat{ka|ky|ek}, piškot*, perník*, sušenek, oplat{ku|kou|kový|kové|ková|kami}, keks*, vafl*, krekr*,
-    perníč*, korpus*, drobenk*, palačink*, bábovk*, croissant*
+    perníč*, korpus*, drobenk*, palačink*, bábovk*, croissant*, bucht{a|y|ičky}
   beer: piv{o|a}, piv{u|em}, pivn{í|ího}, ležák*
   flour: mouk{a|y|u|ou}, mouce, mouk, moukami, moučn*
   cereal: >-
     obilovin*, otrub*, cereálie, obil{í|ný|ná|né|ných|niny|nin}, cereáln*, kvás{ek|ku|kem}, müsli, vícezrnn*,
-    cereáli{í|emi}
+    cereáli{í|emi}, kornout{|y|ek|ky}
   soySauce: sójov{á|é} omáčk*, sójovou omáčk*, omáčka sójová
   starch: škrob{|u|y|em}
   glucoseSyrup: gluk{ó|o}zový sirup, gluk{ó|o}zo-fruktózový sirup, glukosový sirup
   dextrin: dextrin
   yeastExtract: kvasničn{ý|í} extrakt, {extrakt|výtažek} z {kvasnic|droždí}, drožďový extrakt
   notForCoeliacs: >-
-    {nevhodné|nevhodný|není vhodné|není vhodný|není určeno} pro {celiaky|osoby s celiakií|bezlepkovou dietu}
-  glutenFree: bezlepkov*
+    {nevhodné|nevhodný|není vhodné|není vhodný|není určeno} pro {celiaky|osoby s celiakií|bezlepkovou dietu}, celiak*
+  glutenFree: bezlepkov*, {vhodné|vhodný|vhodná|určeno} pro {celiaky|osoby s celiakií}
 lookalikes: sladid*, sladk*, glutam*, svatojánsk{ý|ého} chl*, perníkov{é|ého} koření, moučkov*
 staples: rýž*, kukuři*, pohank*, jáhl*, jáhel*, pros{o|a}, quino*, čirok*, amarant*, tapiok*, čočk*, cizrn*
 sources: brambor*, hrach*, hrách, sój*, mandl*, kokos*, lněn*, sezam*, karob*, guar*, kaštan*, lupin*, konop*, dýň*

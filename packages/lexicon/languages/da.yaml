@@ -20,9 +20,9 @@ terms:
   wheatProduct: bulgur*, couscous*, seitan*, graham*
   brewersYeast: ølgær
   bread: >-
-    *brød, rasp, brødkrum*, panering, paneret, butterdej, *brødet, brød{tern|crouton|rasp|stykke}*, *rasp, panerede,
+    *brød, rasp, brødkrum*, paneret, butterdej, *brødet, brød{tern|crouton|rasp|stykke}*, *rasp, panerede,
     {mør|filo|pizza|tærte|wiener|gær|fritur|beignet}{|e}dej, dej, dejen, {pizza|tærte}bund*, tvebak*, krutoner,
-    tartelet*, melboller, opbagning, meljævning
+    tartelet*, melboller, opbagning, meljævning, *panering*
   pasta: >-
     *nudler, makaroni, spaghetti, {kogt|frisk} pasta, nudel*, pastaskruer, lasagne*, {fuldkorns|ægge}pasta, tortellini,
     ravioli
@@ -38,7 +38,9 @@ terms:
   dextrin: dextrin
   yeastExtract: gærekstrakt
   notForCoeliacs: >-
-    ikke {egnet|velegnet} {til|for|ved} {|personer med }cøliaki, uegnet {til|for|ved} {|personer med }cøliaki
+    ikke {egnet|velegnet} {til|for|ved} {|personer med }cøliaki, uegnet {til|for|ved} {|personer med }cøliaki,
+    {ikke egnet|uegnet} til {|en }glutenfri {kost|diæt}, cøliaki*
+  glutenFree: '{egnet|velegnet} {til|for|ved} {|personer med }cøliaki'
 lookalikes: >-
   *boghvede*, johannesbrød*, *maltodextrin, {peber|majs|senneps}korn, fritgående,
   malet {kanel|ingefær|peber|sort peber|hvid peber|kaffe|kardemomme|nellike|muskat|muskatnød|koriander|spidskommen|chili|paprika|vanilje|mandel|gurkemeje|allehånde},

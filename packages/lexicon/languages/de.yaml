@@ -9,41 +9,42 @@ terms:
   hybridGrain: triticale*, tritordeum
   gluten: '*gluten*, klebereiweiß, glutenhaltige{|s|n|m} getreide*, kleberprotein*, glutin'
   oats: '*hafer*, porridge'
-  malt: '*malz*'
-  semolina: '*grieß, *grieße, semolina, grieß{brei|klöß|nockerl|pudding|knödel}*, *griessli'
+  malt: '*malz*, ovomaltine'
+  semolina: '*grieß, *grieße, semolina, grieß{brei|klöß|nockerl|pudding|knödel}*, *griessli, griessler'
   wheatProduct: '*bulgur*, *couscous*, *seitan*, graham*, ebly, freekeh, matze{|n}, mazze{|n}, matzemehl, taboulé'
   brewersYeast: '*bierhefe*'
   bread: >-
-    *brot, *brote, brot{krum|würfel|brösel|chips|stück}*, *brötchen*, *brösel, *semmel*, paniermehl*, panade,
-    *panierung, paniert*, *zwieback*, croûton*, toast, baguette*, *brezel*, panko, mehlschwitze,
-    {blätter|mürbe|mürb|hefe|pizza|back|bier|strudel|nudel|filo}teig*, teig, ciabatta, fladenbrot*,
+    *brot, *brote, brot{krum|würfel|brösel|chips|stück}*, *brötchen*, *brösel, *semmel*, paniermehl*, *panierung,
+    paniert*, *zwieback*, croûton*, toast, baguette*, *brezel*, panko, mehlschwitze, ciabatta, fladenbrot*,
     *laugen{gebäck|stange}*, tempura*, *knödelbrot, *broten, *brösel{n}, bröseln, *weckerl, *weggli, *schrippe{|n},
     brez{e|en|n}, *brezn, salzstange{|n}, *panaden, panier, panat, mutschelmehl, weckmehl,
     {plunder|sand|rühr|brand|ausback|flammkuchen|kuchen|yufka|brot|waffel|pfannkuchen|wan tan}teig*,
     teig{mantel|hülle|blätter|platte|platten|boden|tasche|taschen|fäden}, pizzaboden, knäcke*, *toast,
     toast{brot|würfel}*, grissini, brioche, bagel{|s}, einbrenn{|e}, {semmel|servietten|speck|germ}knödel*, pinsa,
-    kadayif, yufka
+    kadayif, yufka, panier{misch|mix|masse}*, {krapfen|keks|plätzchen|cookie|crêpe|frühlingsrollen}teig*, *teig,
+    *teige, *panade, weck{würfel|brösel}, {blätter|mürbe|mürb|hefe|pizza|back|bier|strudel|nudel|filo}teig*
   pasta: >-
     *nudel, *nudeln, *teigwaren, *spätzle, spaghetti, makkaroni, penne, fusilli, tagliatelle, tortellini, ravioli,
     lasagne*, maultasche*, gnocchi, knöpfle, *teigware, pasta, rigatoni, farfalle, cannelloni, *fleckerl, *flädle,
     backerbsen, schupfnudeln, nudel{platte|blätter|einlage|nester}*, hörnli, spätzli, knöpfli, *nockerl{|n}, frittaten,
     tortelloni, linguine, bandnudel*, spirelli, orecchiette, kritharaki, udon, ramen, mie, teigwar*, spagetti,
-    maccheroni, eiergraupen
+    maccheroni, eiergraupen, flädle*, hörnchennudeln
   bakery: >-
     *keks*, *waffel*, *biskuit*, *gebäck*, *kuchen, *oblate*, spekulatius*, cookie*, cracker*, kräcker*, brownie*,
     amarettini, printen, *plätzchen, stollen, *krapfen, *streusel, *kuchen{boden|stücke|krümel|teig}*,
     {torten|mürbe|wiener }boden, *küchlein, *hippe{|n}, *guetzli, *biscuit*, cantuccini, crêpe{|s}, crumble,
     croissant{|s}, muffin{|s}, donut{|s}, windbeutel, *kipferl, palatschinken, eistüte{|n}, russisch brot, shortbread,
-    strudel
+    strudel, buchteln, {butter|nuss|waffel|eis}hörnchen
   beer: >-
     *bier, pils, pilsener, kölsch, *biere, *bieres, bier{würze|extrakt|treber|essig|sud|marinade|sauce|soße}*, radler,
-    {alt|bock|dunkel|schwarz}bier
+    {alt|bock|dunkel|schwarz}bier, kwas{s}
   flour: '*mehl, *mehle, *mehls, *mehlen, mehlmischung*'
   cereal: >-
     *getreide, getreide{flocken|erzeugnis|crispies|extrudat|mischung}*, cerealien, zerealien, *kleie, *sauerteig*,
     vollkornschrot, müsli, tortilla*,
     getreide{kaffee|mehl|keime|kleie|schrot|körner|basis|anteil|produkt|puffer|knusper}*,
-    {mehr|drei|vier|fünf|sechs}korn*, vollkornflocken, muckefuck, knuspermüsli, granola, anstellgut, backferment
+    {mehr|drei|vier|fünf|sechs}korn*, vollkornflocken, muckefuck, knuspermüsli, granola, anstellgut, backferment,
+    vollkornflakes, wrap{|s}, urkorn, knusperflakes
   soySauce: '*soja{sauce|soße}*, soja {sauce|soße}, shoyu, teriyaki*, ketjap*, sojawürzsauce, hoisin*'
   starch: >-
     *stärke, *stärken, *stärkemehl
@@ -52,9 +53,14 @@ terms:
   yeastExtract: '*hefeextrakt*, hefeautolysat'
   notForCoeliacs: >-
     nicht {|geeignet }{für|bei} {|menschen mit |personen mit }zöliakie*,
-    {für|bei} {|menschen mit |personen mit }zöliakie{|kranke|betroffene|patienten} {nicht geeignet|ungeeignet}
+    {für|bei} {|menschen mit |personen mit }zöliakie{|kranke|betroffene|patienten} {nicht geeignet|ungeeignet},
+    {nicht|ungeeignet|nicht geeignet} für {|eine |die }glutenfreie {ernährung|diät},
+    für {|eine |die }glutenfreie {ernährung|diät} {nicht geeignet|ungeeignet}, zöliakie*, kein{|e} glutenfreie{|s|n}
   veryLowGluten: sehr geringer glutengehalt, glutenarm*, glutenreduziert*
-  glutenFree: geeignet {bei|für menschen mit} glutenunverträglichkeit, bei glutenunverträglichkeit geeignet
+  glutenFree: >-
+    geeignet {bei|für menschen mit} glutenunverträglichkeit, bei glutenunverträglichkeit geeignet,
+    geeignet {bei|für menschen mit|für personen mit} zöliakie,
+    {bei|für menschen mit|für personen mit} zöliakie geeignet, {für zöliakiebetroffene|für zöliakiekranke} geeignet
 lookalikes: >-
   *buchweizen*, *schmalz*, schäfer*, *dunkel*, *rogen, glutam*, *glutamat*, gluco{n|no}*, *maltodextrin*,
   malto dextrin, cyclodextrin, maltit*, {reis|mais}waffel*, glasnudel{|n}, {ingwer|wurzel}bier, {johannis|affen}brot*,
@@ -62,9 +68,11 @@ lookalikes: >-
   {zucker|kakao|mandel|haselnuss}grieß, {geschmacks|schärfe|röst|kaffee}stärke, mehlbehandlung*, freiland*, *walze*,
   *gebacken*, *kernmehl, *lagerste*, seetang*, bulgari*, {erdbeer|himbeer|frucht}grieß, ofengebacken*, johannesbrot*,
   {schoko|schokoladen|zucker|kakao}streusel, {schoko|schokoladen}plätzchen, flensburger,
-  {hamburger|limburger|regensburger|salzburger|oldenburger|mecklenburger|brandenburger} {art|käse|milch|butter|land}
+  {hamburger|limburger|regensburger|salzburger|oldenburger|mecklenburger|brandenburger} {art|käse|milch|butter|land},
+  zöliakie gesellschaft, *steig, *steige, *steiger*, *steigen*
 staples: >-
-  *reis*, *mais*, *buchweizen*, *hirse*, *quinoa*, sorghum*, teff*, *amarant*, *tapioka*, *maniok*, *linsen*, *kichererbse*, konjak*, mungo*, sago*, pfeilwurzel*, polenta, cassava*
+  *reis*, *mais*, *buchweizen*, *hirse*, *quinoa*, sorghum*, teff*, *amarant*, *tapioka*, *maniok*, *linsen*,
+  *kichererbse*, konjak*, mungo*, sago*, pfeilwurzel*, polenta, cassava*, maisgrie{s|b}
 sources: >-
   *kartoffel*, *erbse*, *bohne*, *soja*, *mandel*, *kokos*, *nuss*, nüsse{|n}, *kastanie*, marone*, *lupine*,
   *johannisbrot*, carob*, guar*, tara, tarakern*, hanf*, lein*, *leinsa*, chia*, sesam*, *sonnenblume*, kürbis*, *senf*,
@@ -175,4 +183,5 @@ prose: >-
   verzehr*, vor, wärme, werden, wie, wir, wird, wurde{|n}, zu, zum, zur, kühlschrank, ungeöffnet, durchschnittlich*,
   übermäßig*, abführend, wirken, info*, inhalt, abtropfgewicht, glas, oben, fragen, täglich, herstell*, gestellt,
   winkel*, erste{|r|n|s}, heizen, reizen, beizen, mahlzeit, guten, hafen, käfer, seite{|n}, seiten*, schäfer*,
-  *lagerste*, bulgarien, etikett*, folie, verschließ*, appetit, mikrowelle, erwärmen, wichtig, schnell, entfernen
+  *lagerste*, bulgarien, etikett*, folie, verschließ*, appetit, mikrowelle, erwärmen, wichtig, schnell, entfernen,
+  zöliakie gesellschaft, *steig, *steige, *steiger*, *steigen*

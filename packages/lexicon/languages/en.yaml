@@ -4,7 +4,7 @@ terms:
   wheat: >-
     *wheat*, durum*, what {flour|protein|proteins|starch|germ|bran|fibre|fiber|flakes|semolina|malt|berries|dextrin},
     {whole|durum|cracked|malted|puffed|sprouted|enriched|hydrolysed|hydrolyzed|bleached|unbleached} what,
-    manitoba flour
+    manitoba flour, wht {flour|flr|starch|gluten|germ|bran|protein}, {whole|whl|enriched|durum} wht, middlings
   spelt: spelt, dinkel
   ancientWheat: '*kamut*, khorasan, einkorn, emmer, farro'
   barley: >-
@@ -15,25 +15,27 @@ terms:
   gluten: '*gluten*, gliadin, glutenin, hordein, secalin'
   oats: >-
     oat, oats, oatmeal, oatbran, oatmilk, oatflakes, oatcake{|s}, wholeoat{|s}, porridge, oaty, oatflour, oatgrass,
-    oatstraw, oatgroats, flapjack{|s}, oaten {meal|flour|flakes|bran|biscuit|biscuits}
-  malt: malt, malts, malted, malting, malty, wort, maltextract, maltmeal, ovaltine, horlicks, maltesers
+    oatstraw, oatgroats, flapjack{|s}, oaten {meal|flour|flakes|bran|biscuit|biscuits}, oates,
+    {rolled|whole grain|wholegrain} {oast|oals|oat s}
+  malt: malt, malts, malted, malting, malty, wort, maltextract, maltmeal, ovaltine, horlicks, maltesers, barm
   semolina: semolina, farina, semola, semolinas, semoule
   wheatProduct: >-
     bulg{u|a}r, bulghur, burghul, couscous, cous cous, seitan, freekeh, frikeh, graham{|s}, atta, maida, sooji, suji,
     rava, matz{o|a|ah|oh}, fregola, orzo, farfel, wheatberr{y|ies}, dalia, daliya, trahana{|s}, tarhana, ptitim,
-    moghrabieh, maftoul, matzos, matzahs, matzoh meal, bulgour, burgul, farik, mock duck, wheatena
+    moghrabieh, maftoul, matzos, matzahs, matzoh meal, bulgour, burgul, farik, mock duck, wheatena, weetabix
   brewersYeast: >-
-    brewer{s|'s|} yeast, brewing yeast, beer yeast, spent grain{|s}, vegemite, marmite {yeast extract|spread|paste}
+    brewer{s|'s|} yeast, brewing yeast, beer yeast, spent grain{|s}, vegemite, marmite {yeast extract|spread|paste},
+    brewer{s|'s} grain{|s}
   bread: >-
     bread, breads, bread crumb{|s}, breadstick{|s}, breading, breaded, crumb{|s}, panko, rusk{|s}, crouton{|s}, toast,
     baguette{|s}, bagel{|s}, brioche, ciabatta, focaccia, naan, pita, pitta, flatbread{|s}, crispbread{|s}, cornbread,
     corn bread, bun, buns, chapati{|s}, pretzel{|s}, batter, battered, tempura, roux, dough, pizza base, pizza crust,
     stuffing, challah, melba, zwieback, lavash, paratha, roti, crostini, breadcrumbed, crumbed,
-    {bread|dinner|kaiser|hoagie|sub|ciabatta} roll{|s}, toasts, naans, pitas, pittas, chapatti{|s}, parathas,
-    poori{|s}, bhatura, crumpet{|s}, bannock{|s}, grissini, lefse, sippets, predust, pre dust, breader, breadings,
-    batters, doughs, yorkshire pudding{|s},
+    {bread|dinner|kaiser|hoagie|sub|ciabatta} roll{|s}, toasts, naans, pitas, pittas, chapatti{|s}, parathas, bhatura,
+    crumpet{|s}, bannock{|s}, grissini, lefse, sippets, predust, pre dust, breader, breadings, batters, doughs,
+    yorkshire pudding{|s},
     {spring roll|egg roll|wonton|gyoza|dumpling|samosa} {wrapper|wrappers|skin|skins|sheet|sheets}, hardtack, taralli,
-    beurre manie
+    beurre manie, lavosh, pooris
   pasta: >-
     pasta, pastas, noodle{|s}, macaroni, spaghetti, penne, fusilli, linguin{e|i}, fettuc{c|}in{e|i}, tagliatelle,
     rigatoni, rotini, farfalle, lasagn{e|a}, ravioli, tortell{i|o}ni, vermicelli, udon, ramen, soba, gnocchi,
@@ -41,7 +43,7 @@ terms:
     cavatappi, ziti, spaetzle, pierogi{|es}, lo mein, lasagnes, manicotti, campanelle, cavatelli, radiatore,
     mostaccioli, casarecce, tagliolini, agnolotti, cappelletti, paccheri, trofie, pastina, acini di pepe, angel hair,
     spaghettini, spaghettis, macaronis, tortiglioni, chow mein, yakisoba, gyoza{|s}, potsticker{|s}, pelmeni, kreplach,
-    knish{|es}, spatzle
+    knish{|es}, spatzle, farfalline, ditali, stelline, anelli, lumache
   bakery: >-
     biscuit{|s}, cookie{|s}, wafer{|s}, cracker{|s}, cake, cakes, pastry, pastries, shortbread, shortcake, shortcrust,
     gingerbread, brownie{|s}, muffin{|s}, waffle{|s}, croissant{|s}, do{ugh|}nut{|s}, filo, phyllo, pie crust, sponge,
@@ -50,16 +52,19 @@ terms:
     gingersnap{|s}, ginger snap{|s}, snickerdoodle{|s}, blondie{|s}, biscoff, feuilletine, choux, eclair{|s},
     profiterole{|s}, crepe{|s}, cupcake{|s}, cheesecake base, {pie|tart|flan} {shell|shells|case|cases|base},
     piecrust{|s}, savoiardi, lady finger{|s}, fillo, cannoli, stollen, speculaas, lebkuchen, pizzelle, hobnob{|s},
-    teacake{|s}, fruitcake, poundcake, spongecake, beignet{|s}, vol au vent{|s}, babka, rugelach
+    teacake{|s}, fruitcake, poundcake, spongecake, beignet{|s}, vol au vent{|s}, babka, rugelach, angel food, kit kat,
+    {buscuit|biscut|bisquit|biscit}{|s}
   beer: beer, beers, ale, lager, stout, porter, ales, lagers, stouts, pilsner, pilsener, guinness, hefeweizen, shandy
-  flour: flour, flours, wholemeal, whole meal
+  flour: >-
+    flour, flours, wholemeal, whole meal, self {raising|rising},
+    {enriched|plain|bleached|unbleached|all purpose|self raising|self rising} {flower|flr}
   cereal: >-
     cereal{|s}, bran, sourdough, sour dough, multigrain, mixed grains, whole grains, granola, muesli, tortilla{|s},
     crust, cone{|s}, wrapper{|s}, {whole|ancient|sprouted} grain blend, grain flakes, multi grain, sourdoughs, levain,
-    brans, crusts, grape nuts
+    brans, crusts, grape nuts, gravy {granules|mix|powder|browning}, crispies
   soySauce: >-
     soy{|a} sauce{|s}, soy{|a} bean sauce, shoyu, teriyaki, hoisin, soysauce, ponzu, {kecap|ketjap} manis, gochujang,
-    doubanjiang
+    doubanjiang, soy{|a} {sause|suace|souce|sace}
   starch: '*starch, *starches'
   glucoseSyrup: glucose syrup{|s}, glucose fructose syrup, fructose glucose syrup, liquid glucose
   dextrin: dextrin{|s|e}
@@ -67,10 +72,15 @@ terms:
   notForCoeliacs: >-
     {not suitable|unsuitable|not safe|not recommended} for {|people with |those with |persons with }{c|co}eliac{|s},
     {not suitable|unsuitable|not safe|not recommended|not intended} for {|people |persons |those |anyone |individuals |consumers |customers }{with|suffering from|who have} {c|co}eliac{|s},
-    not {c|co}eliac {safe|friendly}, {c|co}eliacs should {avoid|not}
+    not {c|co}eliac {safe|friendly}, {c|co}eliacs should {avoid|not},
+    {not suitable|unsuitable|not recommended|not intended} for {a|those on a|people on a|anyone on a|those following a|people following a|} gluten free diet{|s},
+    not for {|people with |those with }{c|co}eliac{|s}, {c|co}eliac{|s}
   veryLowGluten: very low gluten, low gluten, gluten reduced, reduced gluten, gluten removed, crafted to remove gluten
   glutenFree: >-
-    glutenless, non gluten, suitable for {|people with |those with |persons with }{|a }gluten {intoleran*|allerg*|sensitiv*}
+    glutenless, non gluten,
+    suitable for {|people with |those with |persons with }{|a }gluten {intoleran*|allerg*|sensitiv*},
+    {suitable|safe|ideal|approved|formulated|good|great} for {|people with |those with |persons with |vegetarians and |vegans and |vegetarians & |vegans & }{c|co}eliac{|s},
+    {c|co}eliac {friendly|safe}
 lookalikes: >-
   *buckwheat*, wheatear, cornflour, ginger {beer|ale}, root beer, birch beer, rice cake{|s}, corn cake{|s}, rice paper,
   {cake|cookie|biscuit|brownie|waffle|cookie dough|cake batter|beer|bread} flavo{|u}r{|s|ing|ings|ed}, st john's bread,
@@ -84,7 +94,9 @@ lookalikes: >-
   {st john's|saint john's|st johns|john's} wort, ginger {ales|beers}, root beers,
   {pie|cheesecake|cupcake|pancake|shortbread|gingerbread|donut|biscoff} {flavor|flavour|flavors|flavours|flavoring|flavouring|spice},
   {chocolate|toffee} eclair{|s}, tart {cherry|cherries|pitted|red|apple|apples}, red tart,
-  burger {seasoning|sauce|relish}
+  burger {seasoning|sauce|relish},
+  {c|co}eliac {uk|society|australia|association|foundation|support association|sprue association|disease foundation|new zealand},
+  beyond celiac
 staples: >-
   rice, corn, maize, *buckwheat, millet, quinoa, sorghum, teff, amaranth, tapioca, cassava, manioc, lentil{|s},
   chickpea{|s}, chick pea{|s}, garbanzo{|s}, gram, mung, mung bean{|s}, konjac, sago, arrowroot, polenta, masa, fonio,
@@ -114,12 +126,15 @@ cues:
   contains: contains, contain, allergens, allergy advice, allergen information, allergy information
   mayContain:
     before: >-
-      {may|might|can|could} {|also |still |occasionally }{contain|contains|include|have|present}, trace{|s} of, trace{|s},
-      trace amount{|s}, not suitable for, unsuitable for, cross contact, cross contamination, contact with, facility, facilities,
-      factory, premises, equipment, machinery, production line{|s}, {same|shared} {line|lines|plant|area|site|room},
-      {a|our} {plant|bakery|kitchen|site|building|line|mill} {that|which|where|handling|processing|using}, on lines, environment,
-      {also|that|which} {handle|handles|process|processes|use|uses|pack|packs|packages|manufactures|produces}, we handle,
-      cannot guarantee, can't guarantee, can not guarantee, for allergens including, possible presence, may be present, alongside
+      {may|might|can|could} {|also |still |occasionally }{contain|contains|include|have|present}, trace{|s} of,
+      trace{|s}, trace amount{|s}, not suitable for, unsuitable for, cross contact, cross contamination, contact with,
+      facility, facilities, factory, premises, equipment, machinery, production line{|s},
+      {same|shared} {line|lines|plant|area|site|room},
+      {a|our} {plant|bakery|kitchen|site|building|line|mill} {that|which|where|handling|processing|using}, on lines,
+      environment,
+      {also|that|which} {handle|handles|process|processes|use|uses|pack|packs|packages|manufactures|produces},
+      we handle, cannot guarantee, can't guarantee, can not guarantee, for allergens including, possible presence,
+      may be present, alongside, {line|lines|equipment|facility} shared with, shared with
     after: >-
       may {|also }be present, {may|can} {occur|be found}, trace{|s}, {are|is} {|also }{handled|processed|used} {in|on|at},
       cannot be {excluded|ruled out}, cross contact, cross contamination
@@ -287,4 +302,6 @@ prose: >-
   stir, storage, store{|d}, suitable, sunlight, taste, temperature, than, thank, that, their, then, there, these, they,
   this, through, time, to, today, top, trademark, two, under, until, up, us, usa, use{|d}, very, visit, warning, was,
   we, website, week{|s}, weight, well, were, what, when, where, which, while, will, within, www, year{|s}, you, your,
-  vegetarians, vegans, spent, burley, mated, saturated, unsaturated, regular, wheatear, notes, label{|s|led}
+  vegetarians, vegans, spent, burley, mated, saturated, unsaturated, regular, wheatear, notes, label{|s|led},
+  {c|co}eliac {uk|society|australia|association|foundation|support association|sprue association|disease foundation|new zealand},
+  beyond celiac

@@ -7,9 +7,9 @@ terms:
   barley: cebada{|s}, máchica
   rye: centeno{|s}, centeo
   hybridGrain: triticale, tritordeum
-  gluten: '*gluten*'
+  gluten: '*gluten*, tacc, t.a.c.c'
   oats: avena{|s}, avea
-  malt: malta{|s}, maltead{o|a|os|as}, extracto malteado, maltín
+  malt: malta{|s}, maltead{o|a|os|as}, extracto malteado, maltín, mosto {cervecero|de cerveza}
   semolina: sémola{|s}, semolina, semolín, semolinas
   wheatProduct: >-
     bulgur, cuscús, couscous, cous cous, seitán, gofio, graham, bulgor, alcuzcuz, cus cus, frangollo, matzá
@@ -22,23 +22,25 @@ terms:
     hojaldrad{o|a|os|as},
     {masa|pasta} {brick|filo|brisa|quebrada|de hojaldre|de empanada|de empanadilla|para empanadas|wonton},
     base de pizza, picos de pan, grisines, mollete{|s}, telera{|s}, marraqueta{|s}, brioche, pancito{|s},
-    rosquilleta{|s}, empanadilla{|s}, roux, focaccia, pita, empanad{os}
+    rosquilleta{|s}, empanadilla{|s}, roux, focaccia, pita, empanad{os}, masa para {pizza|empanadas|tarta},
+    tapas de empanada{|s}, sopaipilla{|s}, miga, hogaza{|s}
   pasta: >-
     pasta{|s} {alimenticia{|s}|cocida|fresca|seca|al huevo}, fideo{|s}, macarr{ón|ones}, espagueti{|s}, spaghetti,
     tallarines, lasaña, canelones, ravioli{|s}, tortellini{|s}, ñoquis, noodles, tortelloni, tallarín, espaguettis,
     espirales, tirabuzones, cintas al huevo, fideuá, canelón, ravioles, sorrentinos, capeletis, lasañas, ñoqui,
-    fettuccine, pasta{|s} {de sopa|para sopa|italiana|precocida|deshidratada|rellena|frescas|secas|cocidas}
+    fettuccine, pasta{|s} {de sopa|para sopa|italiana|precocida|deshidratada|rellena|frescas|secas|cocidas}, coditos,
+    pasta{|s} de {letras|estrellas|estrellitas|fideos|fideo|coditos|conchas|caracol|caracoles|huevo|lasaña|canelones|colores|espirales}
   bakery: >-
     galleta{|s}, galletita{|s}, barquillo{|s}, oblea{|s}, bizcocho{|s}, cookie{|s}, brownie, magdalena{|s}, gofre{|s},
     wafer, sobao{|s}, polvor{ón|ones}, mantecado{|s}, crackers, bizcochuelo{|s}, bizcochito{|s}, soletilla{|s},
     melindro{|s}, rosquilla{|s}, churro{|s}, buñuelo{|s}, cruasán, croissant{|s}, ensaimada{|s}, hojaldrina{|s},
     neula{|s}, alfajor{|es}, panqué, panqueque{|s}, crep{|e|es|s}, waffle{|s}, queque, galletón, brownies, hostia{|s},
-    bollería, pionono
-  beer: cerveza{|s}
-  flour: harina{|s}
+    bollería, pionono, pasta{|s} de té, cuchuflí, galletería
+  beer: cerveza{|s}, servesa, cervesa, serveza
+  flour: harina{|s}, arina{|s}
   cereal: >-
     cereal{|es}, salvado, masa madre, muesli, cucurucho, afrecho, pasta, cucuruchos, salvados, afrechillo,
-    multicereal{|es}, granola, bechamel, besamel
+    multicereal{|es}, granola, bechamel, besamel, harinilla
   soySauce: salsa {|de }so{j|y}a, shoyu, teriyaki, sillao, salsas de so{j|y}a, siyau, salsa hoisin
   starch: almid{ón|ones}, fécula{|s}
   glucoseSyrup: '{jarabe|jarabes|sirope} {|de }glucosa, jarabe de glucosa{-| y | y de }fructosa, jarabe de fructosa{-| y }glucosa, glucosa líquida'
@@ -46,16 +48,20 @@ terms:
   yeastExtract: extracto{|s} de levadura{|s}, levadura autolizada
   notForCoeliacs: >-
     no {|es }{apto|apta|recomendado|adecuado} para {|personas }cel{í|i}ac{os|as},
-    no {|es |son }{aptos|aptas|apto|apta|indicado|recomendable} para {|personas |enfermos |los }{celíaco|celíacos|celíacas|con celiaquía|con enfermedad celíaca}
+    no {|es |son }{aptos|aptas|apto|apta|indicado|recomendable} para {|personas |enfermos |los }{celíaco|celíacos|celíacas|con celiaquía|con enfermedad celíaca},
+    no {|es }{apto|apta|adecuado|recomendado} para {|una }dieta{|s} {sin|libre de|libres de} gluten, celíac{o|a|os|as},
+    celiaquía
   veryLowGluten: muy bajo en gluten
   glutenFree: >-
-    sin tacc, sin t.a.c.c, libre de tacc, apto para {|personas }intolerantes al gluten, {apto|adecuado} para personas con intolerancia al gluten
+    sin tacc, sin t.a.c.c, libre de tacc, apto para {|personas }intolerantes al gluten,
+    {apto|adecuado} para personas con intolerancia al gluten, {no contiene|libres de|exento de} tacc,
+    {apto|apta|aptos|aptas|adecuado|indicado|elaborado|ideal} {|para |para personas |específicamente para }celíac{os|as}
 lookalikes: >-
   trigo {sarraceno|serraceno|negro|morisco}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol,
   maltosa, isomalt*, ciclodextrina, tortitas de {arroz|maíz}, tratamiento de {|la }harina,
   {sabor|aroma} {|a |de }{galleta|cookie|brownie|bizcocho}, fideos de {chocolate|azúcar|colores}, cebad{o|os},
   marina{|s}, cereza{|s}, corteza{|s}, espelette, cerveza de jengibre, pan de {higo|higos}, pasta{|s} de, en pasta,
-  coca cola
+  coca cola, {asociación|asociaciones|federación} de celíacos
 staples: arroz, maíz, trigo sarraceno, sarraceno, alforfón, mijo, quin{o|u}a, sorgo, teff, amaranto, tapioca, mandioca, yuca, lenteja{|s}, garbanzo{|s}, konjac, maicena
 sources: >-
   patata{|s}, papa{|s}, boniato, batata, guisante{|s}, arveja{|s}, chícharo{|s}, haba{|s}, alubia{|s}, frijol{|es},
@@ -167,4 +173,5 @@ prose: >-
   frigorífico, hasta, hecho, lote, lugar, luz, manten*, más, meses, minutos, muy, neto, niños, no, nuestr*, parte,
   peso, porción, preferentemente, producto, protectora, protegido, que, ración, receta, recomienda, refriger*, se, ser,
   si, sobre, son, su, sus, tapa, temperatura, todo, un, una, usar, ver, vez, apenas, puede, pueden, caducidad,
-  escurrido, marca, registrada, información, cantidad, centro, arena, amena, trio, trago, certeza, esbelta, mata
+  escurrido, marca, registrada, información, cantidad, centro, arena, amena, trio, trago, certeza, esbelta, mata,
+  {asociación|asociaciones|federación} de celíacos

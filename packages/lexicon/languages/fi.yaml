@@ -25,7 +25,7 @@ terms:
     *jauho, *jauhot, *jauhoa, *jauhoja, *jauhoista, *jauhosta, *jauhojen, *jauhon, *jauhoilla, *jauholla, jauhoseo*
   cereal: >-
     vilja{|a|t|oja}, lese{|et}, vilj{an|asta|oista|ojen}, vilja{hiutale|tuote|tuotte|valmiste|muro}*, monivilja*,
-    lese{ttä|itä}, mysli*, hapanjuur*, raski
+    lese{ttä|itä}, mysli*, hapanjuur*, raski, tuutti, tötterö*
   soySauce: soijakastike*, soijakastikke*
   starch: '*tärkkelys, *tärkkelystä'
   glucoseSyrup: >-
@@ -33,8 +33,11 @@ terms:
     glukoosi-fruktoosi siirappi*, tärkkelys siirappi*
   dextrin: dekstriini
   yeastExtract: hiivauut{e|etta}
-  notForCoeliacs: ei {sovi|sovellu} {keliaakikoille|keliaakikolle|keliakiaa sairastaville|gluteenittomaan}
-  glutenFree: gluteenit{on|ta|onta|tom}*
+  notForCoeliacs: >-
+    ei {sovi|sovellu} {keliaakikoille|keliaakikolle|keliakiaa sairastaville|gluteenittomaan}, keliaak*, keliakia*,
+    ei gluteeniton*
+  glutenFree: >-
+    gluteenit{on|ta|onta|tom}*, {sopii|soveltuu} {|myös }{keliaakikoille|keliaakikolle|keliakiaa sairastaville}
 lookalikes: '*maltodekstriini*, johanneksenleipä*, ruisku*, jauhonparan*, piparkakkumaust*'
 staples: '*riisi*, *maissi*, *tattari*, hirssi*, kvinoa*, tapioka*, linssi*, kikherne*'
 sources: '*peruna*, herne*, *soija*, manteli*, kookos*, johanneksenleipä*, guar*, pellava*, seesami*, sinappi*, papu*'
@@ -52,7 +55,7 @@ cues:
     after: jäämiä
   freeFrom:
     before: ei sisällä, ilman
-  negation: ei ole
+  negation: ei ole, ei
   serving: tarjoile*, valmistusohje*
   nutrition: ravintosisältö, ravintoarvo*, energia{|a}, hiilihydraat*, josta {sokereita|tyydyttyn*}
 dishes: '*piirakka, lihapull*, pannukak*, lettu, kalakukko, pulla, korvapuusti, mämmi'

@@ -22,7 +22,8 @@ terms:
     fougasse, pita, kadaïf, tempura, fouace{|s}, panade, ciabatta, focaccia, bagel{|s}, bun{|s}, naan{|s}, blini{|s},
     muffin{|s}, brioché{|e|s|es}, grissini, longuet{|s}, pitas,
     pâte{|s} {feuilletées|brisées|sablées|sucrée|phyllo|à pain|à foncer|à brioche|à pâté|à nem|à raviolis|à gaufre|à cookie|à biscuit},
-    fond{|s} de tarte, beurre manié, feuille{|s} de {brik|filo}, kataifi, cheveux d'ange
+    fond{|s} de tarte, beurre manié, feuille{|s} de {brik|filo}, kataifi, cheveux d'ange, pâton{|s}, mouillette{|s},
+    pâte pur beurre
   pasta: >-
     pâtes {alimentaires|fraîches|cuites|sèches|aux oeufs|précuites|complètes}, nouille{|s}, spaghetti{|s},
     macaroni{|s}, coquillette{|s}, tagliatelle{|s}, penne, fusilli{|s}, torsades, farfalle{|s}, ravioli{|s},
@@ -37,12 +38,13 @@ terms:
     biscuité{|e|s|es}, génoises, brisures de crêpe{|s}, cake{|s}, quatre quarts, beignet{|s}, chouquette{|s},
     profiterole{|s}, pancake{|s}, tartelette{|s}, baba{|s}, savarin{|s}, cigarette{|s} russe{|s},
     galette{|s} {bretonne|bretonnes|pur beurre|au beurre}, petits beurre{|s}, nonnette{|s}, shortbread, streusel,
-    hostie{|s}, panettone, wafer{|s}, viennoiserie{|s}
-  beer: bière{|s}, cervoise, stout
+    hostie{|s}, panettone, wafer{|s}, viennoiserie{|s}, vol au vent, chou{|x} pâtissier{|s},
+    can{n|}elé{|s} de bordeaux, kouign amann
+  beer: bière{|s}, cervoise, stout, gueuze, lambic
   flour: farine{|s}
   cereal: >-
     céréale{|s}, levain, gruau, muesli, cornet{|s}, tortilla{|s}, pain azyme, levains, gruaux, remoulage{|s},
-    multicéréale{|s}, granola, béchamel, feuilleté
+    multicéréale{|s}, granola, béchamel, feuilleté, {gros|fin} son, son {et germe|complet|bio|biologique|micronisé}
   soySauce: sauce{|s} {|de |au |à base de }so{j|y}a, shoyu, teriyaki, sauce{|s} {hoisin|yakitori|ponzu}
   starch: amidon{|s}, fécule{|s}
   glucoseSyrup: sirop{|s} {de |}glucose, sirop{|s} {de |}glucose-fructose, sirop de fructose-glucose
@@ -50,9 +52,13 @@ terms:
   yeastExtract: extrait{|s} {de|naturel de} levure{|s}, {autolysat|hydrolysat} de levure{|s}, levure autolysée
   notForCoeliacs: >-
     {ne convient pas aux|déconseillé aux} {|personnes |malades }c{oe|é}liaques,
-    {non adapté|non adaptée|pas adapté|ne convient pas|déconseillé|déconseillée|interdit} {aux|pour les|en cas de} {|personnes |personnes atteintes de |personnes souffrant de }{|la }{|maladie }c{oe|é}liaque{|s}
+    {non adapté|non adaptée|pas adapté|ne convient pas|déconseillé|déconseillée|interdit} {aux|pour les|en cas de} {|personnes |personnes atteintes de |personnes souffrant de }{|la }{|maladie }c{oe|é}liaque{|s},
+    {ne convient pas|non adapté|pas adapté|déconseillé} {à un|au|aux|pour un|pour les|dans un} régime{|s} sans gluten,
+    c{oe|é}liaque{|s}, absence de gluten {n'est pas|non|ne peut être|ne peut pas être} garantie
   veryLowGluten: très faible teneur en gluten, déglutenisé*
-  glutenFree: convient aux {|personnes }intolérant{s|es} au gluten, adapté aux {|personnes }intolérant{s|es} au gluten
+  glutenFree: >-
+    convient aux {|personnes }intolérant{s|es} au gluten, adapté aux {|personnes }intolérant{s|es} au gluten,
+    {convient|adapté|adaptée} aux {|personnes |malades }c{oe|é}liaques
 lookalikes: >-
   blé{|s} noir{|s}, blé de sarrasin, sucre semoule, sucre en semoule, sucre {blanc|de canne} semoule,
   ail {|en }semoule, oignon{|s} {|en }semoule, pain de {sucre|singe}, galette{|s} de {riz|maïs},

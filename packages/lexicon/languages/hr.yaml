@@ -17,7 +17,7 @@ terms:
   bread: >-
     kruh{|a}, krušn{e|ih} mrvic*, prezl*, tijesto, peciv{o|a}, dvopek*, kruh{om|u|ovi}, krušn*, mrvice, tijest{a|om|u},
     peciv{om|ima}, panir*, pohan*, tost{|a}, kruton*, kore za {pitu|savijače}, jufk*, mlinci, zapršk*, štapići slani,
-    perec*, grisin*, lepinj*, hljeb*
+    perec*, grisin*, lepinj*, hljeb*, žemljic{a|e}
   pasta: tjestenin*, rezanc*, špaget*, njok*, makaron*, fuži, lazanj*, tortelin*, rezanac, krpice, fidelin*, noklic*
   bakery: >-
     keks*, vafel*, vafl*, oblatn*, biskvit*, napolitank*, piškot*, kreker*, obland*, medenjak*, palačink*, kroasan*,
@@ -31,8 +31,10 @@ terms:
   glucoseSyrup: glukozni sirup, glukozno-fruktozni sirup, glukozno-fruktoznog sirupa
   dextrin: dekstrin
   yeastExtract: ekstrakt kvasca, kvaščev ekstrakt
-  notForCoeliacs: nije {prikladno|pogodno|prikladan|pogodan} za {|osobe s |osobe oboljele od |oboljele od }celijakij*
-  glutenFree: bezglutensk*
+  notForCoeliacs: >-
+    nije {prikladno|pogodno|prikladan|pogodan} za {|osobe s |osobe oboljele od |oboljele od }celijakij*,
+    nije {prikladno|pogodno} za bezglutensku {dijetu|prehranu|ishranu}, celijakij*
+  glutenFree: bezglutensk*, {prikladno|pogodno} za {osobe s celijakijom|oboljele od celijakije}
 lookalikes: sladil*, sladol*, sladko, glutam*, pire
 staples: riž*, kukuruz*, heljd*, pros{o|a|eno}, kvinoj*, sirak, tapiok*, leć{a|e}, slanut*
 sources: krumpir*, graš{ak|ka}, soj*, badem*, kokos*, lan{|a|eno}, sezam*, rogač*, guar*, kesten*, bučin*, gorušic*

@@ -29,7 +29,7 @@ terms:
   flour: '*liszt, *lisztek, *liszttel, *lisztet, *lisztből, *lisztje, *lisztben, lisztkeverék*, *lisztes'
   cereal: >-
     gabon{a|át|ák|ákat|afélék|aféléket}, korpa, gabona{pehely|pelyh|keverék|golyó|szelet|őrlemény}*, korpá{t|val},
-    kovász{|t|szal}, müzli*
+    kovász{|t|szal}, müzli*, *tölcsér
   soySauce: szójaszósz*, szója szósz*, szójamártás*
   starch: '*keményítő, *keményítők'
   glucoseSyrup: gl{ü|u}kóz{szirup|szörp}, gl{ü|u}kóz-fruktóz{szirup|szörp}
@@ -37,7 +37,10 @@ terms:
   yeastExtract: élesztőkivonat*
   notForCoeliacs: >-
     lisztérzékenyek nem fogyaszthatják,
-    {lisztérzékenyek|cöliákiások|gluténérzékenyek} {számára nem|nem fogyaszthatják|részére nem}
+    {lisztérzékenyek|cöliákiások|gluténérzékenyek} {számára nem|nem fogyaszthatják|részére nem},
+    gluténmentes {diétába|étrendbe|diétához|étrendhez} nem, gluténmentes {diétában|étrendben} nem, lisztérzékeny*,
+    cöliáki*
+  glutenFree: lisztérzékenyek is fogyaszthatják
 lookalikes: >-
   rózsa*, *sárgarépa, szentjánoskenyér*, glutam*, {só|sajt}dara, {kakaó|kakaóbab}dara, sárgarépá*,
   {kukorica|rizs}ostya, mézeskalács fűszer*, kovászos uborka

@@ -16,13 +16,13 @@ terms:
     canai, paratha, capati, tepung {bumbu|tempura}, kruton
   pasta: >-
     mi, mie, mee, pasta gandum, makaroni, spageti, bakmi, misoa, bakmie, lomie, mienya, indomie, misua, mi sua,
-    pangsit, wantan, spagheti, fetucini, lasagna, udon, ramen
+    pangsit, wantan, spagheti, fetucini, lasagna, udon, ramen, makroni
   bakery: >-
     biskuit, biskut, wafer, kukis, kraker, bolu, kue {kering|bolu|lapis legit}, kek, pastri, krekers, kreker, malkist,
     donat, bakpia, brownis, wafel, nastar, kuih kering, biskuitnya, wafernya, astor
   beer: bir
   flour: tepung
-  cereal: sereal, serealia, bijirin, dedak, granola
+  cereal: sereal, serealia, bijirin, dedak, granola, cone
   soySauce: >-
     kecap{| manis| asin}, kicap, saus kedelai, {kecap|kicap}nya, {sos|saus|saos} {soya|kedelai|kedele|teriyaki|tiram},
     tauco, taucu, taoco
@@ -31,7 +31,9 @@ terms:
   dextrin: dekstrin
   yeastExtract: ekstrak {ragi|khamir|yis}
   notForCoeliacs: >-
-    tidak {cocok|sesuai|dianjurkan|disarankan} {untuk|bagi} {|penderita |pesakit |penyakit |penderita penyakit }{celiac|seliak}
+    tidak {cocok|sesuai|dianjurkan|disarankan} {untuk|bagi} {|penderita |pesakit |penyakit |penderita penyakit }{celiac|seliak},
+    seliak, tidak {cocok|sesuai} untuk diet {bebas|tanpa} gluten
+  glutenFree: '{cocok|aman|sesuai} {untuk|bagi} penderita {celiac|seliak}'
 lookalikes: gandum kuda, glutamat, kecap ikan
 staples: beras, ketan, jagung, maizena, tapioka, singkong, sagu, sorgum, ubi kayu, bihun, soun, padi, jewawut
 sources: kentang, kedelai, kacang, kelapa, ubi, aren, garut, almon, pisang, telur, susu, gula, bawang, ikan, konjak

@@ -6,11 +6,11 @@ terms:
     timilia, grani {italiani|siciliani|macinati}, russello, perciasacchi, gentil rosso, granotenero, granarso
   spelt: spelta
   ancientWheat: farro, farri, kamut, khorasan, monococco, dicocco, tumminia, enkir, triticum monococcum, turanico
-  barley: orzo, orzi, orzetto, orzotto
+  barley: orzo, orzi, orzetto, orzotto, d{l|t|i}orzo
   rye: segale, segala, segali, iermano
   hybridGrain: triticale, tritordeum
   gluten: '*glutine*'
-  oats: avena
+  oats: avena, d{l|t|i}avena
   malt: malto, malti, maltat{o|a|i|e}, trebbie
   semolina: semola, semole, semolino, rimacinata, semolini, semoletta
   wheatProduct: >-
@@ -25,7 +25,7 @@ terms:
     infarinat{o|a|i|e}, panino, panini, pan {carré|bauletto|brioche|pesto|gratté}, pangrattati, crostino, grissino,
     tarall{o|ini}, focacc{e|ina|ine}, piadine, fresell{a|e}, carasau,
     pasta {per pizza|kataifi|matta|brick|di pane|choux|lievitata}, base {|per }pizza, sfoglia, roux, tempura,
-    tigell{a|e}, canederli
+    tigell{a|e}, canederli, croston{e|i}, pan grattugiato, impasto per pizza
   pasta: >-
     pasta {all'uovo|alimentare|fresca|secca|cotta|precotta}, spaghetti, maccheroni, penne, fusilli, tagliatelle,
     lasagn{a|e}, ravioli, tortell{i|ini|oni}, cappelletti, gnocchi, orecchiette, ditalini, noodles, pastina, trofie,
@@ -33,18 +33,18 @@ terms:
     linguine, pappardelle, fettuccine, tortiglioni, vermicelli, capellini, anolini, casoncelli, pizzoccheri,
     strozzapreti, cavatelli, malloreddus, gnocchetti, garganelli, maltagliati, tubetti, ditali, pennette, sedanini,
     mezze maniche, bigoli, spaghettini, maccheroncini, raviolini, pasta {alimentari|ripiena|all uovo},
-    paste alimentari, spätzle, anellini, quadrucci
+    paste alimentari, spätzle, anellini, quadrucci, fettucce, tagliatelline, mafald{e|ine}, ziti, ravioloni
   bakery: >-
     biscott{o|i|ini}, wafer, ciald{a|e}, savoiard{o|i}, pan di spagna, frollin{o|i}, cracker{|s}, cookie{|s},
     panettone, pandoro, brioche, cantucci{|ni}, sfogliatin{a|e}, pavesini, biscottat{o|a|i|e}, biscottino,
     cialdin{a|e}, cialdon{e|i}, bignè, cannol{o|i}, babà, crostat{a|e|ina|ine}, frolla, pandispagna, croissant,
     cornett{o|i}, plumcake, brownie{|s}, crumble, cr{ê|e}pe{|s}, crespell{a|e}, krumiri, tozzetti, sbrisolona, waffel,
-    waffle, sfogliatell{a|e}
+    waffle, sfogliatell{a|e}, cannoncin{o|i}, bombolon{e|i}, ciambell{a|e|ine}
   beer: birra
   flour: farin{a|e}, sfarinat{o|i}
   cereal: >-
     cereal{e|i}, crusca, cruschello, lievito madre, pasta madre, pasta acida, muesli, ostia, ostie, pasta,
-    multicereal{e|i}, crusche, tritello, farinaccio, lievito naturale, besciamella, granola, biga
+    multicereal{e|i}, crusche, tritello, farinaccio, lievito naturale, besciamella, granola, biga, con{o|i}
   soySauce: salsa {|di }so{i|j}a, shoyu, teriyaki
   starch: amid{o|i}, fecol{a|e}
   glucoseSyrup: sciropp{o|i} {|di }glucosio, sciroppo di glucosio{-| e }fruttosio, sciroppo di fruttosio-glucosio
@@ -52,16 +52,21 @@ terms:
   yeastExtract: estratt{o|i} di lievito
   notForCoeliacs: >-
     non {|è }{adatto|adatta|idoneo|indicato} {ai|a|per|per i} celiaci,
-    {non adatto|non adatta|non adatti|non idoneo|sconsigliato|non indicato|controindicato} {a|ai|alle|per|per i|per le} {|soggetti |persone |persone affette da |soggetti affetti da }{celiaci|celiache|celiachia}
+    {non adatto|non adatta|non adatti|non idoneo|sconsigliato|non indicato|controindicato} {a|ai|alle|per|per i|per le} {|soggetti |persone |persone affette da |soggetti affetti da }{celiaci|celiache|celiachia},
+    non {|è }{adatto|adatta|idoneo|indicato} {a|ad|per|alla|per la} {|una }dieta {senza|priva di} glutine,
+    celiac{o|a|i|he|hia}
   veryLowGluten: contenuto di glutine molto basso
-  glutenFree: deglutinat{o|a|i|e}, aglutinat{o|a}, {adatto|formulato} {alle|per|per le} persone intolleranti al glutine
+  glutenFree: >-
+    deglutinat{o|a|i|e}, aglutinat{o|a}, {adatto|formulato} {alle|per|per le} persone intolleranti al glutine,
+    {adatto|adatta|adatti|idoneo|indicato|formulato|formulata} {a|ai|per|per i|anche ai|ai soggetti} celiaci
 lookalikes: >-
   grano {saraceno|sareceno|turco}, granoturco, granturco, melograno,
   {pepe|caffè|senape|sale} {|nero |verde |rosa |bianco }in grano, grana, ferro, glutam*, glutinoso, maltodestrin{a|e},
   malto destrin{a|e}, maltitolo, maltosio, isomalt*, zucchero semolato, gallette di {riso|mais},
   {aroma|gusto} {|di |al }{biscotto|panettone}, trattamento della farina, marin{a|e}, orto, fermento,
-  pasta {di|d|filata|dura|molle|pura|cotta pressata}, in pasta, pasta {al|alla|alle|per|extra|semidura}, sul biscotto,
-  cornetti verdi, sfoglia di {cioccolato|cacao|patate|mais}
+  pasta {di|d|filata|dura|molle|pura|cotta pressata}, in pasta, sul biscotto, cornetti verdi,
+  sfoglia di {cioccolato|cacao|patate|mais}, associazione italiana celiachia, pasta {extra|semidura},
+  pasta {al|alla|alle|per} {cacao|cioccolato|latte|caffè|pistacchio|nocciola|nocciole|mandorla|mandorle|vaniglia|frutta|gusto|limone|caramello|cocco|gelato|gelati|filare|aroma|tartufo|curry}
 staples: riso, mais, granoturco, granturco, grano saraceno, saraceno, miglio, quinoa, sorgo, teff, amaranto, tapioca, manioca, lenticchi{a|e}, ceci, konjac
 sources: >-
   patat{a|e}, pisell{o|i}, fav{a|e}, fagiol{o|i}, so{i|j}a, mandorl{a|e}, cocco, nocciol{a|e}, castagn{a|e},
@@ -162,4 +167,4 @@ prose: >-
   tenere, un, una, uno, uso, utilizz*, vedi, vedere, via, volta, frigorifero, possono, provocare, evidenziati, persone,
   reazioni, lato, fondo, tappo, bottiglia, scadenza, consiglia, modalità, solo, può, informazioni, molto, molti,
   segnale, legale, regale, faro, aumento, strumento, momento, arena, salto, smalto, carro, rispetto, fonte,
-  nutrizional{e|i}, energetico, saturi, insaturi
+  nutrizional{e|i}, energetico, saturi, insaturi, associazione italiana celiachia

@@ -3,7 +3,7 @@ sourceSide: before
 terms:
   wheat: '*kvieč*, *kviet{in|ys|rug}*, durum'
   spelt: spelt*
-  barley: miež*, perlinės kruopos, perlin{ių|ėmis} kruop*
+  barley: miež*, perlinės kruopos, perlin{ių|ėmis} kruop*, perlinės
   rye: rugi{ai|ų|us|ais}, rugin*, rug{ys|io|iuose|iams}, rug{į|iu|iai}, ruginė
   hybridGrain: kvietrug*
   gluten: glitim*, gliuten*
@@ -28,7 +28,9 @@ terms:
   glucoseSyrup: gliukozės sirupas, gliukozės{-| ir }fruktozės sirupas
   dextrin: dekstrinas
   yeastExtract: mielių ekstraktas
-  notForCoeliacs: netinka {sergantiems|sergantiesiems|žmonėms sergantiems} celiakija
+  notForCoeliacs: >-
+    netinka {sergantiems|sergantiesiems|žmonėms sergantiems} celiakija, celiakij*, nėra be {glitimo|gliuteno}
+  glutenFree: tinka {sergantiems|sergantiesiems} celiakija
 lookalikes: glutam*
 staples: ryži*, kukurūz*, griki*, sor{os|ų}, bolivin*, tapijok*, lęši*, avinžirn*
 sources: bulvi*, žirn*, soj*, migdol*, kokos*, sėmen*, sezam*, saldžiųjų ceratonijų, garstyč*

@@ -25,8 +25,8 @@ terms:
   glucoseSyrup: glikozes sīrups, glikozes-fruktozes sīrups
   dextrin: dekstrīns
   yeastExtract: rauga ekstrakts
-  notForCoeliacs: nav piemērots {celiakijas slimniekiem|cilvēkiem ar celiakiju}
-  glutenFree: bezglutēn*
+  notForCoeliacs: nav piemērots {celiakijas slimniekiem|cilvēkiem ar celiakiju}, celiakij*
+  glutenFree: bezglutēn*, piemērots {celiakijas slimniekiem|cilvēkiem ar celiakiju}
 lookalikes: glutam*, {griķu|prosas|kukurūzas|rīsu} putraim*, piparkūku garšviel*, jāņmaiz*
 staples: rīs{i|u}, kukurūz*, griķ*, pros{a|as}, kvinoj*, tapiok*, lēc{as|u}, aunazirņ*
 sources: kartupeļ*, zirņ*, soj*, mandeļ*, kokos*, linsēkl*, sezam*, sinepju

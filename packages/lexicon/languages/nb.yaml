@@ -20,24 +20,27 @@ terms:
   wheatProduct: bulgur*, couscous*, seitan*, graham*
   brewersYeast: ølgjær
   bread: >-
-    *brød, brødrasp, brødsmul*, griljermel, kavring*, panering, panert, butterdeig, *brødet,
-    brød{terning|krutong|bit}*, strøkavring, panerte, {mør|filo|pizza|pai|wiener|gjær|frityr}deig, deig, deigen,
-    frityrrøre, {pizza|pai}bunn*, krutong*, lefse*, meljevning, lomper, potetlompe{|r}
+    *brød, brødrasp, brødsmul*, griljermel, kavring*, panert, butterdeig, *brødet, brød{terning|krutong|bit}*,
+    strøkavring, panerte, {mør|filo|pizza|pai|wiener|gjær|frityr}deig, deig, deigen, frityrrøre, {pizza|pai}bunn*,
+    krutong*, lefse*, meljevning, lomper, potetlompe{|r}, *panering*
   pasta: >-
     *nudler, makaroni, spag{h|}etti, {kokt|fersk} pasta, nudel*, pastaskruer, lasagne*, {fullkorns|egg}pasta,
-    tortellini, ravioli
+    tortellini, ravioli, pastaskjell
   bakery: >-
     *kjeks*, vaffel*, vafler, kake, kaker, kake{bunn|smul|bit|deig}*, {panne|pepper|sukker|små|krum}kake{|r},
     sukkerbrød, oblat*
   beer: øl, ølet, {jule|lett|mørkt |lyst }øl, pils
   flour: mel, fullkornsmel, melet
-  cereal: korn, surdeig, kli, kornprodukt*, kornslag, kornblanding*, flerkorn*, müsli, surdeigs*
+  cereal: korn, surdeig, kli, kornprodukt*, kornslag, kornblanding*, flerkorn*, müsli, surdeigs*, kremmerhus
   soySauce: soyasaus, soya saus, sojasaus
   starch: '*stivelse'
   glucoseSyrup: '*glukosesirup, glukose{-|- og | - og }fruktosesirup'
   dextrin: dekstrin
   yeastExtract: gjærekstrakt
-  notForCoeliacs: ikke egnet {for|ved|til} {|personer med }cøliaki{|kere}, uegnet {for|ved} {|personer med }cøliaki
+  notForCoeliacs: >-
+    ikke egnet {for|ved|til} {|personer med }cøliaki{|kere}, uegnet {for|ved} {|personer med }cøliaki,
+    {ikke egnet|uegnet} {for|til|i} {|et |en }glutenfri{|tt} {kost|kosthold|diett}, cøliak*
+  glutenFree: egnet {for|ved} {cøliaki|personer med cøliaki|cøliakere}
 # "malt" is also "ground".
 lookalikes: >-
   *bokhvete*, johannesbrød*, *maltodekstrin, {pepper|mais|senneps}korn, frittgående, {sam|fin|grov}malt,

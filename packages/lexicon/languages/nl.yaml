@@ -21,22 +21,22 @@ terms:
     brood{meel|stuk|croutons|krokant|deeg|bodem|mix}*, panering, *deegvel*,
     {korst|zand|gist|brood|taart|koekjes|soezen|kruimel|loempia}deeg, deeg{bodem|laag|lapjes|stukjes},
     {pizza|taart}bodem, loempiavel*, soepstengel*, toastje*, ciabatta, bagel{|s}, brioche, pita, naan, roux, tempura*,
-    pistolet{|s}, krakeling*, pretzel*
+    pistolet{|s}, krakeling*, pretzel*, broodkorst*, {krokante|knapperige} korst
   pasta: >-
     *noedel*, noodles, *macaroni, spaghetti, penne, fusilli, tagliatelle, tortellini, ravioli, lasagne*, *vermicelli,
     mie, eiermie, deegwaren, gnocchi, {gekookte|verse} pasta, *spaghetti, deegwaar, eierdeegwaren, mienest*, bami,
-    tortelloni, cannelloni, farfalle, rigatoni, linguine, orzo, udon, elleboogjes
+    tortelloni, cannelloni, farfalle, rigatoni, linguine, orzo, udon, elleboogjes, {schelpjes|eier|volkoren|soep}pasta
   bakery: >-
     *koek, *koeken, *koekje*, koek{kruim|stuk}*, *biscuit*, *wafel*, speculaas, speculoos, cracker*, cake, cookie*,
     brownie*, *krokantjes, kruidnoten, pepernoten, lange vingers, koek{jes|bodem|deeg|brok|korrel}*, *cake,
     cake{kruim|stuk}*, *gebak, speculaas{stuk|kruim|brok|pasta}*, speculoos*, bastogne*, sprits*, kletskop*, oublie*,
     soes, soesjes, soezen, croissant*, muffin*, donut*, poffertjes, boudoirs, crumble, taaitaai, kapsel
   beer: '*bier, pils, *bieren, bier{azijn|extract|beslag|saus}*, pilsener, geuze, trappist'
-  flour: '*meel, bloem, patentbloem, volkorenbloem, {banket|bak|zelfrijzende }bloem'
+  flour: '*meel, bloem, patentbloem, volkorenbloem, {banket|bak|zelfrijzende }bloem, *bloem'
   cereal: >-
     granen, graan, *zemelen, *desem, muesli, meergranen, ouwel, pasta,
     graan{vlokken|producten|product|korrels|mix|mengsel|crisp}*, granen{mix|vlokken|mengsel}*, ontbijtgranen, cruesli,
-    granola, tortilla*, hoorntje{|s}
+    granola, tortilla*, hoorntje{|s}, wrap{|s}
   soySauce: '*sojasaus*, ketjap*, shoyu, teriyaki*, soja saus, kecap*, hoisin*'
   starch: '*zetmeel, *zetmelen'
   glucoseSyrup: '*glucose{stroop|siroop}, *glucose-fructose{stroop|siroop}, fructose-glucose{stroop|siroop}'
@@ -44,13 +44,16 @@ terms:
   yeastExtract: '*gistextract*'
   notForCoeliacs: >-
     niet geschikt {voor|bij} {|mensen met |personen met }coeliakie*,
-    {ongeschikt|niet aanbevolen|niet veilig} {voor|bij} {|mensen met |personen met }coeliakie*
+    {ongeschikt|niet aanbevolen|niet veilig} {voor|bij} {|mensen met |personen met }coeliakie*,
+    {niet geschikt|ongeschikt} {voor|bij|in} {|een }glutenvrij{|e} {dieet|voeding}, coeliakie*, geen glutenvrij{|e}
   veryLowGluten: zeer laag glutengehalte, glutenarm*
+  glutenFree: geschikt {voor|bij} {|mensen met |personen met }coeliakie{|patiënten}
 lookalikes: >-
   *boekweit*, johannesbrood*, sint jans brood*, *maltodextrine*, maltitol, glutam*, *glutamaat, {rijst|maïs}wafel*,
   glasnoedel*, gemberbier, {speculaas|koek}kruiden, {speculaas|koekjes}{aroma|smaak}, meelverbeter*, *karamel*,
   vrije uitloop, eerst*, kerst*, smelt*, tarte, {chocolade|cacao}vermicelli, *gerstof*, *magerst*, *raspelt*, gezouten,
-  ongezouten, *pitmeel, biscuiterie, pepernotenkruiden
+  ongezouten, *pitmeel, biscuiterie, pepernotenkruiden, *zonnebloem*,
+  {zonnen|zonn|koren|gouds|passie|vlier|linde|kamille|hibiscus|sleutel|paarden|paarde|lavendel|jasmijn|rozen|malve|oranje|saffloer|kaneel|foelie|teunis|lotus}bloem
 staples: '*rijst*, *maïs*, *boekweit*, *gierst*, quinoa*, sorghum*, teff*, amarant*, *tapioca*, cassave*, maniok*, *linzen*, *kikkererwt*, konjac*, mungbon*, sago*'
 sources: >-
   *aardappel*, *erwt*, *bonen*, *soja*, *amandel*, *kokos*, *noten*, hazelnoot*, kastanje*, *lupine*, johannesbrood*,

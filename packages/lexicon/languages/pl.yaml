@@ -1,11 +1,12 @@
 name: Polish
 sourceSide: either
 terms:
-  wheat: '*pszen*, durum, krupczatk*'
+  wheat: '*pszen*, durum, krupczatk*, psz'
   spelt: '*orkisz*'
   ancientWheat: kamut*, samopsz*, płaskur*, khorasan
   barley: >-
-    *jęczmi*, pęcza*, kasza {perłowa|mazurska|wiejska}, pęcak*, kasz{y|ą|ę} {perłowej|perłową|mazurskiej|wiejskiej}
+    *jęczmi*, pęcza*, kasza {perłowa|mazurska|wiejska}, pęcak*, kasz{y|ą|ę} {perłowej|perłową|mazurskiej|wiejskiej},
+    jęcz
   rye: żyt{o|a|em}, *żytni*, żytnio, żytu, żytn*, na życie, żur, żur{ek|ku|u|em}
   hybridGrain: pszenżyt*
   gluten: '*gluten*, zb{oża|óż|ożami} zawierając{e|ych|ymi} gluten'
@@ -19,14 +20,14 @@ terms:
     chleb{|a|em}, chlebow*, bułk{a|i|ą}, bułk{a|i} tart{a|ej}, pieczyw{o|a}, panier*, grzank*, suchar*, ciast{o|a},
     bułeczk*, bagietk*, tost{|y|owy}, chleb{y|ów|ie|ek|ki|ka}, bułk{ę|ami}, bułek, bułce, pieczyw{em|ie}, ciastem,
     cieście, tostów, pumpernik*, chałk*, paluszki {słone|chlebowe}, krutony, zasmażk*, panko, tempur*, spód do pizzy,
-    bajgl*, {mąka z|okruchy|kawałki} macy
+    bajgl*, {mąka z|okruchy|kawałki} macy, kajzerk*, obwarzan*, grosz{ek|ku} ptysiow*
   pasta: >-
     makaron*, klusk*, kluseczk*, spaghetti, łazank*, zacierk*, klusek, nudl*, penne, lasagne, lazani*, tortellini,
     ravioli, tagliatelle, pierog*, uszka, kopytka, gnocchi, świderki
   bakery: >-
     herbatnik*, ciastk*, ciastecz*, wafel*, wafl*, biszkopt*, krakers*, piernik{|i}, opłat{ek|ki}, precel*, ciastek,
     piernik{a|ów|iem}, pierniczk*, opłat{ka|kiem|ków}, andrut*, gofr*, naleśnik*, kruszonk*, rogalik*, sucharki,
-    precelk*, brownie, babeczk*, pącz{ek|ki}, markiz{y}
+    precelk*, brownie, babeczk*, pącz{ek|ki}, markiz{y}, rogal{|e|i}, ptysi*
   beer: piw{o|a}, piwem, piwie, piwn{y|a|e|ej|ego}
   flour: mąk{a|i|ę|ą}, mączk{a|i}, mące, mąkami, mączn*
   cereal: >-
@@ -39,9 +40,14 @@ terms:
   yeastExtract: ekstrakt{|y|u} drożdż{owy|owe|y|owego}, {ekstrakt|wyciąg} z drożdży
   notForCoeliacs: >-
     nieodpowiedni dla osób z celiakią,
-    {nieodpowiedni|nieodpowiednie|nieodpowiednia|niewskazany|nie nadaje się|nie jest odpowiedni|nie jest przeznaczony} dla {|osób }{z celiakią|chorych na celiakię|celiaków}
+    {nieodpowiedni|nieodpowiednie|nieodpowiednia|niewskazany|nie nadaje się|nie jest odpowiedni|nie jest przeznaczony} dla {|osób }{z celiakią|chorych na celiakię|celiaków},
+    nie dla osób z celiakią,
+    {nieodpowiedni|nieodpowiednie|nie nadaje się|nie jest odpowiedni} {dla osób na diecie|do diety|w diecie} bezglutenowej,
+    celiaki*
   veryLowGluten: bardzo niska zawartość glutenu, niskoglutenow*
-  glutenFree: bez glutenow*, bezglutenow*
+  glutenFree: >-
+    bez glutenow*, bezglutenow*,
+    {odpowiedni|odpowiednie|odpowiednia|przeznaczony} dla {osób z celiakią|chorych na celiakię|osób chorych na celiakię}
 lookalikes: >-
   {chleba|chleb} świętojański*, wafl{e|i} {ryżow|kukurydzian}*, słodk*, słodz*, glutam*, maltodekstryn*, maltitol,
   użyt*, zużyt*, spożyt*, miodow*, lodow*, sodow*, środk*, {aromat|smaku} {ciasteczkow|biszkoptow|herbatnikow}*, owoc*,
@@ -65,7 +71,7 @@ cues:
     after: mogą być obecne
   freeFrom:
     before: bez, nie zawiera{|ją}, woln{y|a|e} od, ani, brak
-  negation: nie jest
+  negation: nie jest, nie
   serving: podawać, podawaj, {idealn|doskonał|świetn}{y|a|e} {do|na|jako}, sposób {przygotowania|użycia|przyrządzenia}, propozycja podania, polecamy
   nutrition: wartość {odżywcza|energetyczna}, wartości odżywcze, węglowodany, w tym {cukry|kwasy tłuszczowe nasycone}, referencyjn*
   menu: przystawki, zupy, dania główne, desery, jadłospis

@@ -9,7 +9,7 @@ terms:
   hybridGrain: triticale, tritordeum
   gluten: '*glúten*'
   oats: aveia{|s}
-  malt: malte{|s}, maltad{o|a|os|as}
+  malt: malte{|s}, maltad{o|a|os|as}, mosto {cervejeiro|de cerveja}
   semolina: sêmola{|s}, semolina, semolinas
   wheatProduct: >-
     bulgur, cuscuz, couscous, seitan, farinheira{|s}, alheira{|s}, burgul, bulgor, cuscus, quibe, kibe, tabule, matzá
@@ -19,12 +19,13 @@ terms:
     massa {folhada|quebrada}, broa, panad{a|as}, empanad{a|as}, enfarinhad{o|a|os|as}, pãozinho, pãezinhos,
     torrad{inha|inhas}, crotons, baguete{|s}, brioche, gressinos,
     massa {filo|tenra|areada|de pizza|de pastel|para pastel|de pão|podre}, base de pizza, tempura, roux,
-    polme de {farinha|fritura}
+    polme de {farinha|fritura}, torrada{|s} {moída|moídas|triturada|trituradas}, folhado{|s}
   pasta: >-
     macarrão, massa{|s} {alimentícia{|s}|cozida|fresca|com ovos}, espaguete, esparguete, talharim, lasanha, ravioli,
     nhoque, aletria, noodles, penne, fusilli, cotovelinhos, capeletti, tortellini, canelone, macarrões, macarrãozinho,
     massinha{|s}, massas, talharins, raviólis, canelones, tagliatelle, fettuccine, lámen, miojo, yakissoba, nhoques,
-    cappelletti, lasanhas, massa{|s} {com ovo|de ovo|seca|secas|frescas|instantânea}
+    cappelletti, lasanhas, massa{|s} {com ovo|de ovo|seca|secas|frescas|instantânea},
+    massa{|s} de {cotovelo|cotovelos|letras|letrinhas|estrelinhas|pevide|conchas|lasanha|macarrão|esparguete|sêmola}
   bakery: >-
     bolacha{|s}, biscoito{|s}, wafer{|s}, waffer, bolo{|s}, pão de ló, cookie{|s}, brownie, obreia, hóstia,
     bolachinha{|s}, biscoitinho{|s}, bolinho{|s}, waffle{|s}, wafel, barquilho{|s}, crepe{|s}, panqueca{|s},
@@ -34,7 +35,7 @@ terms:
   flour: farinha{|s}
   cereal: >-
     cereal, cereais, farelo, massa {mãe|madre}, muesli, granola, pasta, massa, farelos, multicereais, sêmea{|s},
-    fermento natural, massa azeda, casquinha{|s}, bechamel
+    fermento natural, massa azeda, casquinha{|s}, bechamel, cone{|s}
   soySauce: molho {|de }soja, shoyu, teriyaki, molho{|s} {shoyo|de soya}, shoyo
   starch: amido{|s}, fécula{|s}
   glucoseSyrup: xarope{|s} {|de }gl{i|u}cose, xarope de gl{i|u}cose{-| e }frutose, xarope de frutose-glucose
@@ -42,8 +43,11 @@ terms:
   yeastExtract: extra{c|}to{|s} de levedura{|s}
   notForCoeliacs: >-
     não {|é }{adequado|indicado|recomendado} {para|a} celíacos,
-    {não adequado|não é adequado|não apto|impróprio|não recomendado|não indicado|contraindicado} {para|a} {|pessoas |doentes |pessoas com doença |portadores de doença }{celíacos|celíacas|celíaca}
+    {não adequado|não é adequado|não apto|impróprio|não recomendado|não indicado|contraindicado} {para|a} {|pessoas |doentes |pessoas com doença |portadores de doença }{celíacos|celíacas|celíaca},
+    {não adequado|não é adequado|não indicado|impróprio|não recomendado} {para|a} {|uma }dieta{|s} {sem|isenta de} glúten,
+    celíac{o|a|os|as}
   veryLowGluten: teor muito baixo de glúten
+  glutenFree: '{apto|adequado|indicado|próprio|formulado} {para|a} {|doentes }celíacos'
 lookalikes: >-
   trigo {sarraceno|mourisco|serraceno}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol, maltose,
   isomalt*, {bolacha|bolachas|biscoito|tortitas} de {arroz|polvilho}, pão de queijo,

@@ -17,7 +17,7 @@ terms:
   bread: >-
     pâine, pesmet, crutoane, aluat, foietaj, covrig*, pâin{i|ii|ea|ică}, pesmet{ul|ului|i}, aluat{ul|ului|uri},
     foi {de plăcintă|de foietaj}, chifl{ă|e}, lipi{e|i}, baghet{ă|e}, crutoanele, grisine, panat{|ă|e}, rântaș,
-    cozonac*, sticksuri
+    cozonac*, sticksuri, franzel*
   pasta: >-
     paste {făinoase|alimentare|fierte}, tăi{e|}ței, fidea, macaroane, spaghete, tăiței{i|lor}, tăieței{i|lor},
     paste{le}, paste {cu ou|proaspete|uscate}, găluș{te|ti}, lasagna, tortellini, fidea{ua}
@@ -26,15 +26,18 @@ terms:
     blat{uri|ul}, pandișpan*, turtă dulce, chec, clătit{ă|e}, foi de {napolitană|tort}, croissant
   beer: bere, ber{ea|ii}
   flour: făin{ă|uri}, făinii, făinoase, făinurile
-  cereal: cereale, tărâțe, maia, borș, cereal{ă|ele|elor}, tărâț{ă|ele|elor}, musli, multicereale
+  cereal: cereale, tărâțe, maia, borș, cereal{ă|ele|elor}, tărâț{ă|ele|elor}, musli, multicereale, paste
   soySauce: sos {|de }soia, sos{ul|ului} de soia
   starch: amidon{|uri}
   glucoseSyrup: sirop {|de }glucoză, sirop {|de }glucoză{-| și }fructoză
   dextrin: dextrină
   yeastExtract: extract {de|din} drojdie
   notForCoeliacs: >-
-    {nu este recomandat|nerecomandat|nu este potrivit|contraindicat|nu se recomandă} {persoanelor cu|pentru persoanele cu|în} {boală celiacă|boala celiacă|celiachie}
-lookalikes: orez*, glutam*, maltodextrin*, maltitol, grâu negru, tratare a făinii, mere, pere, miere
+    {nu este recomandat|nerecomandat|nu este potrivit|contraindicat|nu se recomandă} {persoanelor cu|pentru persoanele cu|în} {boală celiacă|boala celiacă|celiachie},
+    {nu este potrivit|nu este recomandat|nerecomandat} {pentru|în} {|o }diet{ă|e} fără gluten, celiac{ă|i|e},
+    celiachie
+  glutenFree: '{potrivit|recomandat} {persoanelor cu|pentru persoanele cu} {boală celiacă|celiachie}'
+lookalikes: orez*, glutam*, maltodextrin*, maltitol, grâu negru, tratare a făinii, mere, pere, miere, paste de
 staples: orez*, porumb*, mălai, hrișcă, mei, quinoa, sorg, tapioca, linte, năut
 sources: cartof*, mazăre, fasole, soia, migdal*, cocos, alune, castane, roșcove, carruba, guar, cânepă, in, susan, floarea soarelui, dovleac, muștar, lupin
 refined: dextroză, maltodextrin*, glucoză, alcool

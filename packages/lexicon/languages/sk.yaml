@@ -1,7 +1,7 @@
 name: Slovak
 sourceSide: either
 terms:
-  wheat: '*pšenic*, *pšenič*, durum'
+  wheat: '*pšenic*, *pšenič*, durum, pšeni*, pš {bielkovina|vláknina|múka|škrob|lepok|krupica|otruby|slad}'
   spelt: špald*
   ancientWheat: kamut*
   barley: jačme*, jačm*, krúpy, krúp{ami|ach}, geršľ*, krúpky, krúpok, krúpkami
@@ -27,14 +27,16 @@ terms:
     palacink*
   beer: piv{o|a}, pivom, pive, pivn{ý|á|é}
   flour: múk{a|y|u|ou}, múke, múčn*
-  cereal: obilnin*, otrub*, obil{ie|ia|nín|ný|ná|né}, kvás{ok|ku}, müsli, cereáli{e|í|ami}
+  cereal: obilnin*, otrub*, obil{ie|ia|nín|ný|ná|né}, kvás{ok|ku}, müsli, cereáli{e|í|ami}, kornút{ok|ky}
   soySauce: sójov{á|ej} omáčk*, sójov{ou|ú} omáčk*
   starch: škrob{|u|y|om}
   glucoseSyrup: glukózový sirup, glukózo{|vo}-fruktózový sirup
   dextrin: dextrín
   yeastExtract: kvasn{ičný|icový} extrakt, {extrakt|výťažok} z {kvasníc|droždia}
-  notForCoeliacs: '{nevhodné|nevhodný|nie je vhodné|nie je vhodný} pre {celiatikov|celiakov|osoby s celiakiou}'
-  glutenFree: bezlepkov*, bezgluténov*
+  notForCoeliacs: >-
+    {nevhodné|nevhodný|nie je vhodné|nie je vhodný} pre {celiatikov|celiakov|osoby s celiakiou},
+    {nevhodné|nie je vhodné} pre {bezlepkovú|bezgluténovú} diétu, celiak*, celiatik*
+  glutenFree: bezlepkov*, bezgluténov*, {vhodné|vhodný|vhodná} pre {celiatikov|celiakov|osoby s celiakiou}
 lookalikes: sladid*, sladk*, glutam*
 staples: ryž*, kukuri*, pohánk*, pšen{o|a|ová}, pros{o|a}, quino*, cirok*, tapiok*, šošovic*, cícer*
 sources: zemiak*, hrach*, sój*, mandľ*, kokos*, ľanov*, sezam*, karob*, guar*, gaštan*, tekvic*

@@ -1,7 +1,7 @@
 name: Slovenian
 sourceSide: either
 terms:
-  wheat: '*pšenic*, *pšenič*, durum'
+  wheat: '*pšenic*, *pšenič*, durum, pšeni*'
   spelt: >-
     pir{a|e|o}, pirin{|a|e|i|o|ega|ih}, {iz|zrna|zrnje|kosmiči|polnozrnate|ekspandirane} piri,
     piri {moka|zdrob|kosmiči|otrobi}, {v|na|pri|o} piri, pirov*, pirin{im|imi|em|ega}
@@ -35,8 +35,10 @@ terms:
   glucoseSyrup: glukozni sirup, glukozno-fruktozni sirup
   dextrin: dekstrin
   yeastExtract: kvasni {ekstrakt|izvleček}, {ekstrakt|izvleček} kvasa
-  notForCoeliacs: ni primer{en|no|na} za {|osebe s |bolnike s }celiakijo
-  glutenFree: brezglutensk*
+  notForCoeliacs: >-
+    ni primer{en|no|na} za {|osebe s |bolnike s }celiakijo, ni primer{en|no|na} za brezglutensko {dieto|prehrano},
+    celiakij*
+  glutenFree: brezglutensk*, primer{en|no|na} za {osebe|bolnike} s celiakijo
 lookalikes: >-
   {sadni|krompirjev|jabolčni|paradižnikov} pire, zemlj{a|e|o}, sladk*, sladil*, glutam*
 staples: riž*, koruz*, ajd*, pros{o|a|ena}, kvinoj*, sirek, tapiok*, leč{a|e}, čičerik*

@@ -37,8 +37,9 @@ terms:
   yeastExtract: 'ekstrakt kvasca, екстракт квасца'
   notForCoeliacs: >-
     nije {pogodno|pogodan} za {|osobe sa |obolele od }celijakij*,
-    није {погодно|погодан} за {|особе са |оболеле од }целијакиј*
-  glutenFree: 'bezglutensk*, безглутенск*'
+    није {погодно|погодан} за {|особе са |оболеле од }целијакиј*, није погодно за безглутенску {дијету|исхрану},
+    целијакиј*
+  glutenFree: bezglutensk*, безглутенск*, погодно за {особе са целијакијом|оболеле од целијакије}
 lookalikes: 'sladol*, glutam*, сладол*, глутам*'
 staples: >-
   pirin{ač|ča|čan*}, kukuruz*, heljd*, pros{o|a|eno}, kino{a|e}, tapiok*, sočiv*, leblebij*,

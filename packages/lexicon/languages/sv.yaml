@@ -21,16 +21,17 @@ terms:
   wheatProduct: bulgur*, couscous*, seitan*, graham*, kruskakli
   brewersYeast: öljäst, bryggerijäst
   bread: >-
-    *bröd, brödsmul*, skorp{or|mjöl}, panering, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg, deg, pizzabotten,
-    knäcke*, tortillabröd, *brödet, bröd{krutong|kub|bit|tärning|kross|deg|botten}*, skorpa, skorpsmul*, panad,
-    frityrsmet, tempura*, {filo|vårrulle|kak|wiener|vete}deg*, paj{skal|botten}, baguette*, kavring, redning
+    *bröd, brödsmul*, skorp{or|mjöl}, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg, deg, pizzabotten, knäcke*,
+    tortillabröd, *brödet, bröd{krutong|kub|bit|tärning|kross|deg|botten}*, skorpa, skorpsmul*, panad, frityrsmet,
+    tempura*, {filo|vårrulle|kak|wiener|vete}deg*, paj{skal|botten}, baguette*, kavring, redning,
+    {mör|smör|paj|pizza}degs*, *panering*
   pasta: >-
     *nudlar, makaroner, spag{h|}etti, penne, fusilli, tagliatelle, tortellini, lasagne*, {kokt|färsk} pasta, gnocchi,
     ravioli, nudel*, makaron*, pastaskruv*, äggpasta, fullkornspasta, tortelloni, farfalle, risoni, dumpling*
   bakery: >-
     *kex, kex*, *kakor, kaksmul*, kakbit*, rån, *våffl*, pepparkak*, sockerkaka, wafer, kak{kross|botten|crunch}*,
     {tårt|sockerkaks}botten, rån{bit|smul|flarn}*, våffel*, brownie*, cookie*, pannkak*, croissant*, muffin*, oblat*,
-    biskvi*, kaka, {mjuk|kladd|pann|drömm}kaka
+    biskvi*, kaka, {mjuk|kladd|pann|drömm}kaka, {kanel|vete|kardemumma}bull{e|ar}, {glass|våffel}strut*, rånrull*
   beer: '{lätt|stark|folk}öl, öl, {lager|mellan|jul|ljus|mörk}öl, ölet, porter, pilsner'
   flour: '*mjöl, mjölet'
   cereal: spannmål, kli, *surdeg, müsli, pasta, spannmåls*, sädesslag, flerkorn*, surdegs*, granola, tortilla*
@@ -40,8 +41,10 @@ terms:
   dextrin: '*dextrin'
   yeastExtract: jästextrakt
   notForCoeliacs: >-
-    {inte|ej} lämplig{|t} {för|vid} {|personer med }celiaki, olämplig{|t} {för|vid} {|personer med }celiaki
+    {inte|ej} lämplig{|t} {för|vid} {|personer med }celiaki, olämplig{|t} {för|vid} {|personer med }celiaki,
+    {inte lämplig|ej lämplig|olämplig|inte lämpligt|passar inte} {för|vid|i} {|en }glutenfri {kost|diet}, celiaki*
   veryLowGluten: mycket låg glutenhalt
+  glutenFree: '{lämplig|lämpligt|passar} {för|vid} {|personer med }celiaki'
 lookalikes: >-
   *bovete*, *maltodextrin*, maltitol, glutam*, *glutamat, *mjölk*, johannesbröd*, {ris|majs}kakor, glasnudlar,
   mjölbehandling*, {majs|peppar|senaps|ris}korn, frigående, vetenskap*, samvete*, medvet*

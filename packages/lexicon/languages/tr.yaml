@@ -16,7 +16,7 @@ terms:
   bread: >-
     ekme{k|ği}*, galeta*, yufka*, hamur{|u}, lavaş, kadayıf*, simit, hamur{dan|lu|un|unda|ları}, milföy*, lavaş{ı|lar},
     pide{|si}, bazlama, kruton*, pane{|li|lenmiş}, peksimet*, etimek, grisini, simi{di|tler}, güllaç, börek*, böreği,
-    poğaça*, kadayif*
+    poğaça*, kadayif*, kaplama harcı
   pasta: makarna*, şehriye*, erişte*, mantı, spagetti, noodle, lazanya, mantı{sı|lar}, eriştesi
   bakery: >-
     bisküvi*, gofret*, kraker*, kek, kurabiye*, unlu mamul*, kek{i|ler|li}, pandispanya*, kedidili, kedi dili,
@@ -25,14 +25,16 @@ terms:
   flour: >-
     un{|u|lar|ları}, un{dan|undan|la|uyla|unu|lar},
     unlu {karışım|kaplama|harç|sos|hamur|ürün|ürünler|gıda|gıdalar|çorba|tatlı}, un karışımı
-  cereal: tahıl{|lar|ları}, kepe{k|ği}, tahıl{lı|ı|lardan}, hububat*, kepekli, ekşi maya, müsli, granola
+  cereal: tahıl{|lar|ları}, kepe{k|ği}, tahıl{lı|ı|lardan}, hububat*, kepekli, ekşi maya, müsli, granola, külah{|ı}
   soySauce: soya sosu, soya sos{|ları|lu}
   starch: nişasta{|sı|lar}
   glucoseSyrup: gl{i|u}koz şurubu, gl{i|u}koz-fruktoz şurubu
   dextrin: dekstrin
   yeastExtract: maya {ekstraktı|özütü|ekstresi}
-  notForCoeliacs: çölyak {hastaları|hastalarına|hastalığı olanlar} {için |}{uygun değildir|tüketmemelidir|önerilmez}
-  glutenFree: gl{u|ü}tensiz*
+  notForCoeliacs: >-
+    çölyak {hastaları|hastalarına|hastalığı olanlar} {için |}{uygun değildir|tüketmemelidir|önerilmez},
+    gl{u|ü}tensiz {diyet|beslenme}{|e|ye} {için |}uygun değildir, çölyak*
+  glutenFree: gl{u|ü}tensiz*, çölyak hastaları için uygundur
 lookalikes: kara buğday*, karabuğday*, glutam*, arpacık, çörek otu, çörekotu
 staples: pirin{ç|ci}, mısır*, karabuğday*, darı, kinoa, tapyoka, mercime*, nohut*
 sources: patates*, bezelye*, soya, badem*, hindistan cevizi, keten tohumu, susam*, keçiboynuzu, kestane*, fındık*

@@ -17,16 +17,20 @@ terms:
   pasta: >-
     m{ì|ỳ} {sợi|ống|ý|trứng|ăn liền|tôm}, vắt m{ì|ỳ}, sợi m{ì|ỳ}, nui, hoành thánh, m{ì|ỳ}, sủi cảo, vằn thắn, há cảo,
     m{ì|ỳ} {gói|vàng|khô|tươi|udon|ramen|spaghetti}
-  bakery: bánh {quy|qui|xốp|bông lan}, bánh {kem|ngọt|bích quy|quế|trứng|pía|trung thu|su kem|cracker|cookie}, ốc quế
+  bakery: >-
+    bánh {quy|qui|xốp|bông lan}, bánh {kem|ngọt|bích quy|quế|trứng|pía|trung thu|su kem|cracker|cookie}, ốc quế,
+    bánh su
   beer: bia
   cereal: ngũ cốc
-  flour: bột bánh
+  flour: bột bánh, bột áo
   soySauce: nước tương, xì dầu, tàu vị yểu, tương {đen|hột|đậu nành}, dầu hào, {sốt|xốt} {đậu nành|tương|teriyaki}
   starch: tinh bột
   glucoseSyrup: '{siro|xi rô|si rô} gluco{se|za}'
   dextrin: dextrin
   yeastExtract: chiết xuất nấm men
-  notForCoeliacs: không {phù hợp|thích hợp|dùng|dành} {cho|với} người {|bị |mắc }{|bệnh }celiac
+  notForCoeliacs: >-
+    không {phù hợp|thích hợp|dùng|dành} {cho|với} người {|bị |mắc }{|bệnh }celiac,
+    không {phù hợp|thích hợp} {với|cho} chế độ ăn không {|chứa }gluten
 lookalikes: >-
   kiều mạch, tam giác mạch, khoai m{ì|ỳ}, mì chính, glutamat*, {củ|bột khoai|tinh bột khoai} m{ì|ỳ}, m{ì|ỳ} chính
 staples: gạo, nếp, ngô, bắp, sắn, khoai m{ì|ỳ}, kiều mạch, bột năng, đậu xanh, củ m{ì|ỳ}, kê
