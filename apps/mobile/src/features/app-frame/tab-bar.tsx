@@ -1,8 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { Icon, size, space, Text, Touchable, useKeyboardCover, useTheme } from '@/ui';
+import { Icon, SecondTapShield, size, space, Text, Touchable, useKeyboardCover, useTheme } from '@/ui';
 
 const TABS = [
   { route: 'index', label: 'scan', icon: 'scan' },
@@ -40,8 +41,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           );
         })}
       </View>
+      <ShieldOnReturn />
     </View>
   );
+}
+
+/** The tabs come back where "Scan next" was. */
+function ShieldOnReturn(): ReactElement | null {
+  const isFocused = useIsFocused();
+  const [hasLeft, setHasLeft] = useState(false);
+  if (!isFocused && !hasLeft) setHasLeft(true);
+  return isFocused && hasLeft ? <SecondTapShield /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -14,7 +14,7 @@ export function DiningScreen(): ReactElement {
   return (
     <Screen
       title={t('dining.title')}
-      footer={<Button label={t('dining.card.show')} icon="card" onPress={() => router.push('/dining-card')} />}
+      footer={<Button label={t('dining.card.show')} icon="card" onPress={() => router.navigate('/dining-card')} />}
       inTabs
     >
       <Section title={t('dining.card.title')} note={t('dining.card.intro')}>
@@ -32,7 +32,12 @@ export function DiningScreen(): ReactElement {
       <Section title={t('dining.menu.title')}>
         <View style={styles.body}>
           <Text tone="quiet">{t('dining.menu.intro')}</Text>
-          <Button label={t('dining.menu.open')} icon="list" variant="secondary" onPress={() => router.push('/menu')} />
+          <Button
+            label={t('dining.menu.open')}
+            icon="list"
+            variant="secondary"
+            onPress={() => router.navigate('/menu')}
+          />
         </View>
       </Section>
       <Questions />

@@ -48,7 +48,7 @@ export function MenuScreen(): ReactElement {
         label={t('dining.card.show')}
         icon="card"
         variant="secondary"
-        onPress={() => router.push('/dining-card')}
+        onPress={() => router.navigate('/dining-card')}
       />
       <Dialog
         visible={clearing}
@@ -89,7 +89,7 @@ function PhotoAction(): ReactElement {
           message={t(`review.photoProblems.${problem}.message`, limits)}
         />
       )}
-      <Button label={t('dining.menu.photograph')} icon="camera" onPress={() => router.push('/menu-photo')} />
+      <Button label={t('dining.menu.photograph')} icon="camera" onPress={() => router.navigate('/menu-photo')} />
     </>
   );
 }

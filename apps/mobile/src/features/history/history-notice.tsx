@@ -18,7 +18,7 @@ export function HistoryNotice({ onDismiss }: { onDismiss: () => void }): ReactEl
         title={t(`history.notices.${notice}.title`)}
         message={t(`history.notices.${notice}.message`, { limit: HISTORY_LIMIT })}
       >
-        <Button label={t('history.notices.backUp')} variant="secondary" onPress={() => router.push('/backup')} />
+        <Button label={t('history.notices.backUp')} variant="secondary" onPress={() => router.navigate('/backup')} />
         <Button label={t(`history.notices.${notice}.dismiss`)} variant="plain" onPress={onDismiss} />
       </Notice>
     </Column>

@@ -35,7 +35,7 @@ export const HistoryRow = memo(function HistoryRow({ scan, editing, onStar, onDe
       <View testID="history-row" style={styles.row}>
         <View style={[styles.hairline, { backgroundColor: theme.hairline }]} />
         <Touchable
-          onPress={() => router.push({ pathname: '/result/[id]', params: { id: scan.id } })}
+          onPress={() => router.navigate({ pathname: '/result/[id]', params: { id: scan.id } })}
           accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
           onAccessibilityAction={() => void remove()}
           style={[styles.main, largeText && styles.stacked]}

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import type { HistoryFilter, Scan } from '@/core';
 import { useTranslation } from '@/i18n';
 import { useHistory, useServices } from '@/services';
-import { Button, Column, EmptyState, Loading, Screen, size, Snackbar, space, Text } from '@/ui';
+import { Button, Column, EmptyState, Loading, Screen, SecondTapShield, size, Snackbar, space, Text } from '@/ui';
 import { HistoryFilters } from './history-filters';
 import { HistoryNotice } from './history-notice';
 import { HistoryRow } from './history-row';
@@ -14,7 +14,7 @@ const NO_FILTER: HistoryFilter = {};
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const { history, haptics } = useServices();
-  const { scans, total, status } = useHistory((state) => state);
+  const { scans, total, status, undoable } = useHistory((state) => state);
   const [filter, setFilter] = useState(NO_FILTER);
   const [editing, setEditing] = useState(false);
   const [failed, setFailed] = useState(false);
@@ -83,6 +83,8 @@ export function HistoryScreen(): ReactElement {
         }
         ListFooterComponent={<ListEnd count={shown.length} onShowAll={() => setFilter(NO_FILTER)} />}
       />
+      {/* The next row's delete button moves up under the finger. */}
+      {editing && undoable > 0 && <SecondTapShield key={undoable} />}
     </Screen>
   );
 }

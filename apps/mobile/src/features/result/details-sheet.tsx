@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, type Scan } from '@/core';
 import { useTranslation } from '@/i18n';
+import { useBrowserLeaveGuard } from '@/platform/web-shell';
 import { useServices } from '@/services';
 import { Button, Field, Notice, Sheet } from '@/ui';
 
@@ -13,6 +14,8 @@ export function DetailsSheet({ scan, onClose }: { scan: Scan; onClose: () => voi
   const [notes, setNotes] = useState(initial.notes);
   const [state, setState] = useState<'editing' | 'saving' | 'failed' | 'leaving'>('editing');
   const renamed = name !== initial.name;
+  const changed = renamed || notes !== initial.notes;
+  useBrowserLeaveGuard({ hasUnsavedWork: changed, isInFront: () => true, onBack: leave });
 
   async function save(): Promise<void> {
     setState('saving');
@@ -23,7 +26,7 @@ export function DetailsSheet({ scan, onClose }: { scan: Scan; onClose: () => voi
   }
 
   function leave(): void {
-    if (renamed || notes !== initial.notes) setState('leaving');
+    if (changed) setState('leaving');
     else onClose();
   }
 

@@ -11,5 +11,5 @@ export function photographLabel({ id }: Scan): void {
 }
 
 export function editText({ id }: Scan): void {
-  router.push({ pathname: '/review', params: { scanId: id } });
+  router.navigate({ pathname: '/review', params: { scanId: id } });
 }

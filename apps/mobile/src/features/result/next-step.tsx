@@ -4,14 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import type { Scan } from '@/core';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
-import { Button, space, Text } from '@/ui';
+import { Button, SecondTapShield, space, Text } from '@/ui';
 import { editText, photographLabel, scanNext } from './navigation';
 
 /** The photos so far are good, so they are kept and added to. */
 const NEEDS_ANOTHER_PHOTO: readonly string[] = ['wrapsRoundPack', 'photosDoNotJoin'];
 
-/** The buttons pinned under a result. */
+/** The buttons pinned under a result. They appear where Analyse was, and a second tap must not skip the verdict. */
 export function NextStep({ scan }: { scan: Scan }): ReactElement {
+  return (
+    <>
+      <Actions scan={scan} />
+      <SecondTapShield key={String(scan.needsShopCodeAnswer)} />
+    </>
+  );
+}
+
+function Actions({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation();
   const { verdict, reason } = scan.analysis;
 

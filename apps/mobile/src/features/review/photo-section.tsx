@@ -35,8 +35,8 @@ export function PhotoSection(): ReactElement {
     else run();
   }
 
-  const retake = (): void => changePhotos(() => router.push({ pathname: '/add-photo', params: { retake: '1' } }));
-  const addPhoto = (): void => router.push('/add-photo');
+  const retake = (): void => changePhotos(() => router.navigate({ pathname: '/add-photo', params: { retake: '1' } }));
+  const addPhoto = (): void => router.navigate('/add-photo');
 
   return (
     <View style={styles.section}>

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
-import { Button, Dialog, EmptyState, Loading, Notice, Screen, space, Text, useLargeText } from '@/ui';
+import { Button, Dialog, EmptyState, goBack, Loading, Notice, Screen, space, Text, useLargeText } from '@/ui';
 import { Alarm } from './alarm';
 import { IngredientSection } from './ingredient-section';
 import { PhotoSection } from './photo-section';
@@ -15,7 +15,6 @@ import { useOriginalsRelease } from './use-originals-release';
 /** Shows the present draft or, given `scanId`, starts one from that scan. */
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { draft } = useServices();
   const { scanId } = useLocalSearchParams<{ scanId?: string }>();
   const [status, setStatus] = useState<'loading' | 'ready' | 'gone'>(scanId ? 'loading' : 'ready');
@@ -25,10 +24,9 @@ export function ReviewScreen(): ReactElement {
     if (scanId) void draft.edit(scanId).then((found) => setStatus(found ? 'ready' : 'gone'));
   }, [draft, scanId]);
 
-  const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
-  if (status === 'ready') return <DraftEditor onBack={goBack} />;
+  if (status === 'ready') return <DraftEditor />;
   return (
-    <Screen title={t('review.title')} onBack={goBack}>
+    <Screen title={t('review.title')} onBack={() => goBack('/')}>
       {status === 'loading' ? (
         <Loading label={t('common.loading')} />
       ) : (
@@ -38,7 +36,7 @@ export function ReviewScreen(): ReactElement {
   );
 }
 
-function DraftEditor({ onBack }: { onBack: () => void }): ReactElement {
+function DraftEditor(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const targetName = useDraft(({ target }) => target?.productName || target?.barcode);
@@ -65,11 +63,11 @@ function DraftEditor({ onBack }: { onBack: () => void }): ReactElement {
   );
 
   return (
-    <Screen title={t('review.title')} onBack={onBack} footer={footer}>
+    <Screen title={t('review.title')} onBack={() => goBack('/')} footer={footer}>
       <View style={styles.source}>
         {!isAlarmPinned && <Alarm />}
         {targetName ? (
-          <Text variant="label" tone="quiet">
+          <Text variant="label" tone="quiet" numberOfLines={3}>
             {t('review.labelFor', { name: targetName })}
           </Text>
         ) : null}

@@ -1,22 +1,19 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
+import { goBack } from '@/ui';
 import { PhotoScreen } from './photo-screen';
 
 /** The camera, opened from Review text. With `retake`, the new photo replaces all that the draft holds. */
 export function AddPhotoScreen(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { draft } = useServices();
   const isRetake = useLocalSearchParams<{ retake?: string }>().retake !== undefined;
   const continuesList = useStore(draft.store, (state) => state.photos.length > 0) && !isRetake;
 
-  function backToReview(): void {
-    if (router.canGoBack()) router.back();
-    else router.replace('/review');
-  }
+  const backToReview = (): void => goBack('/review');
 
   function addPhoto(uri: string): void {
     if (isRetake) draft.start(draft.store.getState().target?.id);

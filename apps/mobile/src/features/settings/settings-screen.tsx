@@ -41,7 +41,7 @@ export function SettingsScreen(): ReactElement {
           icon="barcode"
           title={t('packs.title')}
           detail={t('packs.summary')}
-          onPress={() => router.push('/packs')}
+          onPress={() => router.navigate('/packs')}
         />
       </Section>
       <Section title={t('settings.data')}>
@@ -49,13 +49,13 @@ export function SettingsScreen(): ReactElement {
           icon="upload"
           title={t('backup.title')}
           detail={t('backup.summary')}
-          onPress={() => router.push('/backup')}
+          onPress={() => router.navigate('/backup')}
         />
         <ClearHistoryRow onOutcome={setMessage} />
       </Section>
       <Section title={t('settings.app')}>
         <DictionaryRow />
-        <Row icon="info" title={t('about.title')} onPress={() => router.push('/about')} />
+        <Row icon="info" title={t('about.title')} onPress={() => router.navigate('/about')} />
       </Section>
     </Screen>
   );
