@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useLargeText } from './text-scale';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
 import { Touchable } from './touchable';
@@ -22,7 +23,8 @@ interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'primary', icon, disabled = false, busy = false } = props;
+  const { label, onPress, variant = 'primary', disabled = false, busy = false } = props;
+  const icon = useLargeText() ? undefined : props.icon;
   const theme = useTheme();
   const looks = {
     primary: { color: theme.ground, box: { backgroundColor: theme.ink, minHeight: size.mainButton } },

@@ -13,6 +13,8 @@ interface DialogProps {
   onConfirm: () => void;
   onCancel: () => void;
   busy?: boolean;
+  /** There is nothing to confirm yet. */
+  disabled?: boolean;
   children?: ReactNode;
 }
 
@@ -21,7 +23,7 @@ export function Dialog(props: DialogProps): ReactElement {
   const { t } = useTranslation();
   const actions = (
     <>
-      <Button label={props.confirmLabel} onPress={props.onConfirm} busy={props.busy} />
+      <Button label={props.confirmLabel} onPress={props.onConfirm} busy={props.busy} disabled={props.disabled} />
       <Button label={props.cancelLabel ?? t('common.cancel')} onPress={props.onCancel} variant="plain" />
     </>
   );

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { space } from './tokens';
+
+/** On a shorter window the picture gives way, so that the button is in view. */
+const ROOMY_HEIGHT = 640;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -14,9 +17,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   return (
-    <View style={styles.state}>
-      <Icon name={icon} size={64} />
+    <View style={[styles.state, { paddingVertical: isRoomy ? space.xl : space.md }]}>
+      <Icon name={icon} size={isRoomy ? 64 : 32} />
       <Text variant="heading" level={2} style={[styles.words, styles.title]}>
         {title}
       </Text>
@@ -31,7 +35,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingVertical: space.xl },
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
   words: { textAlign: 'center', maxWidth: 400, width: '100%' },
   title: { marginTop: space.sm },
   actions: { alignSelf: 'stretch', gap: space.sm, marginTop: space.lg },

@@ -2,7 +2,7 @@ import { useId, useState, type ReactElement, type ReactNode, type Ref } from 're
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { typeStyle } from './text-scale';
+import { typeStyle, useLargeText } from './text-scale';
 import { useTheme } from './theme';
 import { size, space, typeScale } from './tokens';
 import { useAnnouncement } from './use-announcement';
@@ -21,6 +21,7 @@ interface FieldProps extends TextInputProps {
 
 export function Field({ label, hideLabel, icon, hint, error, trailing, style, ...input }: FieldProps): ReactElement {
   const theme = useTheme();
+  const largeText = useLargeText();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   useAnnouncement(error);
@@ -28,6 +29,7 @@ export function Field({ label, hideLabel, icon, hint, error, trailing, style, ..
   const activeColor = error ? theme.danger : theme.link;
   const border = focused || error ? { borderColor: activeColor, borderWidth: size.stroke, padding: 0 } : null;
   const note = error || hint;
+  const multiline = { minHeight: largeText ? 240 : 120, textAlignVertical: 'top' } as const;
 
   return (
     <View style={styles.field}>
@@ -37,7 +39,7 @@ export function Field({ label, hideLabel, icon, hint, error, trailing, style, ..
         </Text>
       )}
       <View style={[styles.box, { backgroundColor: theme.raised, borderColor: theme.outline }, border]}>
-        {icon && (
+        {icon && !largeText && (
           <View style={styles.icon}>
             <Icon name={icon} color={theme.quiet} size={20} />
           </View>
@@ -57,7 +59,7 @@ export function Field({ label, hideLabel, icon, hint, error, trailing, style, ..
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[typeStyle('body'), styles.input, input.multiline && styles.multiline, { color: theme.ink }, style]}
+          style={[typeStyle('body'), styles.input, input.multiline && multiline, { color: theme.ink }, style]}
         />
         {trailing}
       </View>
@@ -89,5 +91,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
 });

@@ -22,7 +22,7 @@ function RowContent({ title, detail, value, icon, leading, trailing, tone = 'ink
   const theme = useTheme();
   const stacked = useLargeText();
   const valueText = value !== undefined && (
-    <Text tone="quiet" style={!stacked && styles.value}>
+    <Text tone="quiet" style={stacked ? styles.left : styles.value}>
       {value}
     </Text>
   );
@@ -31,7 +31,9 @@ function RowContent({ title, detail, value, icon, leading, trailing, tone = 'ink
       {icon && !stacked && <Icon name={icon} color={theme[tone]} />}
       {leading && <View style={stacked && styles.besideFirstLine}>{leading}</View>}
       <View style={styles.words}>
-        <Text tone={tone}>{title}</Text>
+        <Text tone={tone} style={styles.left}>
+          {title}
+        </Text>
         {detail ? (
           <Text variant="detail" tone="quiet">
             {detail}
@@ -123,6 +125,8 @@ const styles = StyleSheet.create({
   },
   besideFirstLine: { alignSelf: 'flex-start', paddingTop: space.md },
   words: { flex: 1, gap: 2 },
+  // An Arabic or Hebrew word lines up with its neighbours.
+  left: { textAlign: 'left' },
   value: { maxWidth: '50%', textAlign: 'right' },
   mark: {
     width: size.icon,

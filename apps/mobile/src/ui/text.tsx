@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typeStyle } from './text-scale';
 import { useTheme } from './theme';
 import { typeScale, type TextVariant } from './tokens';
@@ -21,9 +21,12 @@ export function Text({ variant = 'body', tone = 'ink', level, style, ...rest }: 
     <NativeText
       maxFontSizeMultiplier={typeScale[variant].maxScale}
       accessibilityLanguage={rest.lang}
-      style={[typeStyle(variant), { color: theme[tone] }, style]}
+      style={[styles.text, typeStyle(variant), { color: theme[tone] }, style]}
       {...heading}
       {...rest}
     />
   );
 }
+
+// Without this, a browser lets a long word push the text out of its row.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HISTORY_LIMIT } from '@/core';
 import { useTranslation } from '@/i18n';
 import { useHistory } from '@/services';
@@ -18,11 +18,27 @@ export function HistoryNotice({ onDismiss }: { onDismiss: () => void }): ReactEl
         title={t(`history.notices.${notice}.title`)}
         message={t(`history.notices.${notice}.message`, { limit: HISTORY_LIMIT })}
       >
-        <Button label={t('history.notices.backUp')} variant="secondary" onPress={() => router.navigate('/backup')} />
-        <Button label={t(`history.notices.${notice}.dismiss`)} variant="plain" onPress={onDismiss} />
+        <View style={styles.actions}>
+          <Button
+            label={t('history.notices.backUp')}
+            variant="secondary"
+            style={styles.action}
+            onPress={() => router.navigate('/backup')}
+          />
+          <Button
+            label={t(`history.notices.${notice}.dismiss`)}
+            variant="plain"
+            style={styles.action}
+            onPress={onDismiss}
+          />
+        </View>
       </Notice>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingBottom: space.lg } });
+const styles = StyleSheet.create({
+  notice: { paddingBottom: space.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+});

@@ -3,7 +3,18 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { useCameraPermission } from '@/platform/camera';
 import { useServices, useSettings } from '@/services';
-import { Button, IconButton, ModePicker, Screen, size, space, Text, useAnnouncement, useTheme } from '@/ui';
+import {
+  Button,
+  IconButton,
+  ModePicker,
+  Screen,
+  size,
+  space,
+  Text,
+  useAnnouncement,
+  useLargeText,
+  useTheme,
+} from '@/ui';
 import { BarcodePicture, LabelPicture, VerdictLegend } from './pictures';
 
 const STEPS = ['barcode', 'label', 'limits', 'mode'] as const;
@@ -17,6 +28,8 @@ export function OnboardingScreen(): ReactElement {
   const [index, setIndex] = useState(0);
   const [asking, setAsking] = useState(false);
   const step = STEPS[index] ?? 'mode';
+  // In large text the picture would fill the screen, so the words come first.
+  const wordsFirst = useLargeText();
   useAnnouncement(t(`onboarding.${step}.title`));
 
   useEffect(() => {
@@ -41,15 +54,14 @@ export function OnboardingScreen(): ReactElement {
   const actions =
     step === 'mode' ? (
       <>
-        <Text variant="tab" tone="quiet" style={styles.note}>
-          {t('onboarding.cameraNote')}
-        </Text>
         <Button label={t('onboarding.allowCamera')} icon="camera" busy={asking} onPress={() => void askForCamera()} />
         <Button label={t('onboarding.notNow')} variant="plain" onPress={finish} />
       </>
     ) : (
       <Button label={t('onboarding.next')} onPress={() => setIndex(index + 1)} />
     );
+
+  const picture = step !== 'mode' && <View style={styles.picture}>{PICTURES[step]}</View>;
 
   return (
     <Screen footer={actions} page={step}>
@@ -63,14 +75,22 @@ export function OnboardingScreen(): ReactElement {
         )}
         <StepMarks index={index} />
       </View>
-      {step !== 'mode' && <View style={styles.picture}>{PICTURES[step]}</View>}
+      {!wordsFirst && picture}
       <View aria-live="polite" style={styles.words}>
         <Text variant="title" level={1}>
           {t(`onboarding.${step}.title`)}
         </Text>
         <Text tone="quiet">{t(`onboarding.${step}.message`)}</Text>
       </View>
-      {step === 'mode' && <ModePicker value={mode} onChange={(choice) => void settings.update({ mode: choice })} />}
+      {wordsFirst && picture}
+      {step === 'mode' && (
+        <>
+          <ModePicker value={mode} onChange={(choice) => void settings.update({ mode: choice })} />
+          <Text variant="detail" tone="quiet" style={styles.note}>
+            {t('onboarding.cameraNote')}
+          </Text>
+        </>
+      )}
     </Screen>
   );
 }
@@ -102,5 +122,5 @@ const styles = StyleSheet.create({
   mark: { width: space.margin, height: size.heavyRule },
   picture: { flexGrow: 1, justifyContent: 'center' },
   words: { gap: space.sm },
-  note: { textAlign: 'center', fontWeight: '400' },
+  note: { marginTop: 'auto', textAlign: 'center' },
 });

@@ -5,6 +5,10 @@ import { useTranslation } from '@/i18n';
 import { IconButton, space, Text } from '@/ui';
 import { DetailsSheet } from './details-sheet';
 
+// Warnings come under these, and must not be pushed out of sight. The sheet shows both in full.
+const NAME_LINES = 4;
+const NOTES_LINES = 4;
+
 export function ProductHeading({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation();
   const [editing, setEditing] = useState(false);
@@ -13,7 +17,7 @@ export function ProductHeading({ scan }: { scan: Scan }): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <Text variant="heading" level={2} tone={scan.productName ? 'ink' : 'quiet'}>
+        <Text variant="heading" level={2} numberOfLines={NAME_LINES} tone={scan.productName ? 'ink' : 'quiet'}>
           {scan.productName ?? t('common.unnamedProduct')}
         </Text>
         {identity !== '' && (
@@ -21,7 +25,11 @@ export function ProductHeading({ scan }: { scan: Scan }): ReactElement {
             {identity}
           </Text>
         )}
-        {scan.userNotes && <Text style={styles.notes}>{scan.userNotes}</Text>}
+        {scan.userNotes && (
+          <Text numberOfLines={NOTES_LINES} style={styles.notes}>
+            {scan.userNotes}
+          </Text>
+        )}
       </View>
       <IconButton icon="edit" label={t('result.editDetails')} onPress={() => setEditing(true)} style={styles.edit} />
       {editing && <DetailsSheet scan={scan} onClose={() => setEditing(false)} />}

@@ -33,7 +33,7 @@ export function BarcodeEntry({ onSubmit, busy }: BarcodeEntryProps): ReactElemen
     <Field
       label={t('scan.entry.label')}
       hideLabel
-      icon={isLargeText ? undefined : 'keypad'}
+      icon="keypad"
       placeholder={isLargeText ? t('scan.modes.barcode') : t('scan.entry.placeholder')}
       value={digits}
       onChangeText={(text) => {

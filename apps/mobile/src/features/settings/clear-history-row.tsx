@@ -29,7 +29,8 @@ export function ClearHistoryRow({ onOutcome }: { onOutcome: (message: string) =>
         visible={stage !== 'closed'}
         title={t('settings.clear.title')}
         message={count === 0 ? t('settings.clear.empty') : t('settings.clear.message', { count })}
-        confirmLabel={t('settings.clear.confirm')}
+        confirmLabel={t(count === 0 ? 'common.delete' : 'settings.clear.confirm')}
+        disabled={count === 0 && !savedProducts}
         busy={stage === 'clearing'}
         onConfirm={() => void clear()}
         onCancel={() => setStage('closed')}

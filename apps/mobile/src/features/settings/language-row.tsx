@@ -4,6 +4,8 @@ import { INTERFACE_LANGUAGES, useTranslation } from '@/i18n';
 import { useServices, useSettings } from '@/services';
 import { RadioRow, Row, Sheet } from '@/ui';
 
+const LANGUAGES = Object.entries(INTERFACE_LANGUAGES).sort(([, a], [, b]) => a.name.localeCompare(b.name));
+
 export function LanguageRow(): ReactElement {
   const { t, i18n } = useTranslation();
   const { settings } = useServices();
@@ -26,7 +28,7 @@ export function LanguageRow(): ReactElement {
       <Sheet visible={choosing} title={t('settings.language')} onClose={() => setChoosing(false)}>
         <View role="radiogroup" aria-label={t('settings.language')}>
           <RadioRow title={t('settings.deviceLanguage')} checked={chosen === null} onPress={() => choose(null)} />
-          {Object.entries(INTERFACE_LANGUAGES).map(([code, { name }]) => (
+          {LANGUAGES.map(([code, { name }]) => (
             <RadioRow key={code} title={name} checked={chosen === code} onPress={() => choose(code)} />
           ))}
         </View>

@@ -19,6 +19,8 @@ export function PackSection({ pack }: { pack: PackRow }): ReactElement {
   const { packs } = useServices();
   const [asking, setAsking] = useState(false);
   const { name, status } = pack;
+  // Its owner names a pack as one would a file.
+  const title = name.charAt(0).toUpperCase() + name.slice(1).replaceAll('-', ' ');
   const action = MAIN_ACTIONS[status];
   const partlyHere = status === 'downloading' || status === 'paused';
 
@@ -26,7 +28,7 @@ export function PackSection({ pack }: { pack: PackRow }): ReactElement {
     pack.country?.toUpperCase(),
     pack.language && format.languageName(pack.language),
     t('packs.products', { count: pack.productCount }),
-    format.fileSize(pack.bytes),
+    !partlyHere && format.fileSize(pack.bytes),
   ];
 
   function remove(): void {
@@ -36,7 +38,7 @@ export function PackSection({ pack }: { pack: PackRow }): ReactElement {
 
   return (
     <Section
-      title={name}
+      title={title}
       aside={
         <Text role="status" variant="label" tone={pack.installed ? 'ink' : 'quiet'}>
           {t(`packs.status.${status}`)}
@@ -50,7 +52,14 @@ export function PackSection({ pack }: { pack: PackRow }): ReactElement {
             {t('packs.built', { date: format.date(pack.builtAt) })}
           </Text>
         </View>
-        {partlyHere && <ProgressBar label={name} fraction={pack.progress} />}
+        {partlyHere && (
+          <View style={styles.progress}>
+            <ProgressBar label={title} fraction={pack.progress} />
+            <Text variant="detail" tone="quiet">
+              {format.fileSize(pack.progress * pack.bytes)} / {format.fileSize(pack.bytes)}
+            </Text>
+          </View>
+        )}
         {pack.problem && <Notice urgent message={t(`packs.problems.${pack.problem}`)} />}
         <View style={styles.actions}>
           {action && (
@@ -77,7 +86,7 @@ export function PackSection({ pack }: { pack: PackRow }): ReactElement {
       </View>
       <Dialog
         visible={asking}
-        title={t('packs.removeTitle', { name })}
+        title={t('packs.removeTitle', { name: title })}
         message={t('packs.removeMessage')}
         confirmLabel={t('common.delete')}
         onConfirm={remove}
@@ -89,6 +98,7 @@ export function PackSection({ pack }: { pack: PackRow }): ReactElement {
 
 const styles = StyleSheet.create({
   body: { gap: space.md },
+  progress: { gap: space.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -19,7 +19,10 @@ export const doubts: Translation<'doubts'> = {
     reason: 'Das ist die Nährwerttabelle',
     advice: 'Die Zutaten stehen meist daneben. Fotografiere diese.',
   },
-  cutOff: { reason: 'Die Liste scheint abgeschnitten', advice: 'Fotografiere sie vom ersten bis zum letzten Wort.' },
+  cutOff: {
+    reason: 'Die Liste scheint abgeschnitten',
+    advice: 'Fotografiere oder tippe sie vom ersten bis zum letzten Wort.',
+  },
   garbled: {
     reason: 'Zu viele Wörter waren nicht lesbar',
     advice: 'Mach ein näheres, schärferes Foto oder korrigiere den Text.',
@@ -56,7 +59,10 @@ export const doubts: Translation<'doubts'> = {
     reason: 'Produkt nicht gefunden',
     advice: 'Fotografiere die Zutaten. Die App merkt sie sich für diesen Barcode.',
   },
-  couldNotAsk: { reason: 'Produktdatenbank nicht erreichbar', advice: 'Fotografiere die Zutaten. Das geht ohne Netz.' },
+  couldNotAsk: {
+    reason: 'Produkt\u00ADdatenbank nicht erreichbar',
+    advice: 'Fotografiere die Zutaten. Das geht ohne Netz.',
+  },
   busy: { reason: 'Suche ausgelastet, versuche ein Etikettfoto', advice: 'Oder warte kurz und suche erneut.' },
   badReply: {
     reason: 'Die Produktdatenbank gab keine brauchbare Antwort',

@@ -96,7 +96,7 @@ export const rules: Translation<'rules'> = {
     name: 'Als glutenfrei gekennzeichnet',
     finding: 'Glutenfreier Hafer',
     why: 'Als glutenfrei gekennzeichneter Hafer wird von anderem Getreide getrennt. Einige Menschen reagieren trotzdem auf Hafer selbst.',
-    action: 'Die meisten Menschen mit Zöliakie vertragen ihn. Folge deiner Ernährungsberatung.',
+    action: 'Die meisten Menschen mit Zöliakie vertragen ihn. Folge deiner Ernährungs\u00ADberatung.',
   },
   exemptDerivative: {
     name: 'Stark verarbeitet',

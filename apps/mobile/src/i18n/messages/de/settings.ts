@@ -67,7 +67,7 @@ export const packs: Translation<'packs'> = {
   removeTitle: '„{{name}}“ löschen?',
   removeMessage: 'Seine Barcodes brauchen dann wieder Netz. Dein Verlauf bleibt, wie er ist.',
   problems: {
-    connection: 'Der Download wurde unterbrochen. Er geht an derselben Stelle weiter.',
+    connection: 'Der Download wurde unterbrochen. Setze ihn fort, um den Rest zu laden.',
     damaged: 'Ein Teil kam beschädigt an und wurde nicht verwendet. Versuche es erneut.',
     notSaved: 'Das Paket ließ sich nicht speichern. Schaffe Speicherplatz und versuche es erneut.',
     newerFormat: 'Dieses Paket braucht eine neuere App-Version.',
@@ -79,7 +79,7 @@ export const packs: Translation<'packs'> = {
     },
     offline: { title: 'Du bist offline', message: 'Geh online, um die verfügbaren Pakete zu sehen.' },
     unreachable: {
-      title: 'Produktdatenbank nicht erreichbar',
+      title: 'Produkt\u00ADdatenbank nicht erreichbar',
       message: 'Prüfe die Verbindung und versuche es erneut.',
     },
     noServer: {
@@ -116,7 +116,7 @@ export const backup: Translation<'backup'> = {
     },
   },
   csv: {
-    title: 'Für die Ernährungsberatung',
+    title: 'Für die Ernährungs\u00ADberatung',
     message: 'Eine Tabelle deiner Scans mit Ergebnissen, Zutaten und Notizen.',
     action: 'Als CSV exportieren',
     done: 'Die Tabelle ist fertig',
@@ -142,7 +142,7 @@ export const about: Translation<'about'> = {
     reading:
       'Die App liest Wörter. Sie kann kein Lebensmittel testen, und ein Foto oder ein Produkteintrag kann falsch oder veraltet sein. Lies immer die Packung.',
     medical:
-      'Sie gibt keinen medizinischen Rat. Frag in deiner Arztpraxis oder Ernährungsberatung, was du meiden solltest.',
+      'Sie gibt keinen medizinischen Rat. Frag in deiner Arztpraxis oder Ernährungs\u00ADberatung, was du meiden solltest.',
     languages:
       'Die Wortlisten und Übersetzungen stammen von einem KI-Modell. Sie wurden nicht muttersprachlich geprüft.',
   },
@@ -153,7 +153,7 @@ export const about: Translation<'about'> = {
     barcode:
       'Um ein Produkt zu suchen, sendet die App seinen Barcode an die Produktdatenbank. Vom selben Server lädt sie Offline-Pakete.',
     mlKit:
-      'Auf Smartphones liest Googles ML Kit die Etiketten. Es sendet Google Nutzungszahlen, Gerätedaten und eine Installationskennung, aber keine Fotos oder Texte.',
+      'Auf Smartphones liest Googles ML Kit die Etiketten. Es sendet Google Nutzungszahlen, Gerätedaten und eine Installations\u00ADkennung, aber keine Fotos oder Texte.',
   },
   credits: {
     title: 'Quellen',

@@ -15,7 +15,7 @@ export const doubts = {
     reason: 'This is the nutrition table',
     advice: 'The ingredients are usually next to it. Photograph those.',
   },
-  cutOff: { reason: 'The list seems to be cut off', advice: 'Photograph it from the first word to the last.' },
+  cutOff: { reason: 'The list seems to be cut off', advice: 'Photograph or type it, from the first word to the last.' },
   garbled: {
     reason: 'Too many words could not be read',
     advice: 'Take a closer, sharper photo, or correct the text.',

@@ -55,7 +55,7 @@ export const packs = {
   removeTitle: 'Delete “{{name}}”?',
   removeMessage: 'Its barcodes will need a signal again. Your history stays as it is.',
   problems: {
-    connection: 'The download was interrupted. It will carry on from where it stopped.',
+    connection: 'The download was interrupted. Resume it to get the rest.',
     damaged: 'A part arrived damaged, and was not used. Try again.',
     notSaved: 'The pack could not be stored. Free up some space, and try again.',
     newerFormat: 'This pack needs a newer version of the app.',

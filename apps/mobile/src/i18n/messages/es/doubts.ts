@@ -19,7 +19,7 @@ export const doubts: Translation<'doubts'> = {
     reason: 'Es la tabla nutricional',
     advice: 'Los ingredientes suelen estar al lado. Fotografíalos.',
   },
-  cutOff: { reason: 'La lista parece cortada', advice: 'Fotografíala de la primera a la última palabra.' },
+  cutOff: { reason: 'La lista parece cortada', advice: 'Fotografíala o escríbela de la primera a la última palabra.' },
   garbled: {
     reason: 'Hay demasiadas palabras ilegibles',
     advice: 'Haz una foto más cercana y nítida, o corrige el texto.',

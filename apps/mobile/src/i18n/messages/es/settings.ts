@@ -65,7 +65,7 @@ export const packs: Translation<'packs'> = {
   removeTitle: '¿Eliminar «{{name}}»?',
   removeMessage: 'Sus códigos volverán a necesitar cobertura. Tu historial no cambia.',
   problems: {
-    connection: 'La descarga se interrumpió. Seguirá donde se quedó.',
+    connection: 'La descarga se interrumpió. Reanúdala para obtener el resto.',
     damaged: 'Una parte llegó dañada y no se usó. Vuelve a intentarlo.',
     notSaved: 'No se pudo guardar el paquete. Libera espacio y vuelve a intentarlo.',
     newerFormat: 'Este paquete necesita una versión más reciente de la app.',

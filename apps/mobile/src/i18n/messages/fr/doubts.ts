@@ -19,7 +19,7 @@ export const doubts: Translation<'doubts'> = {
     reason: 'C’est le tableau nutritionnel',
     advice: 'Les ingrédients sont souvent à côté. Photographiez-les.',
   },
-  cutOff: { reason: 'La liste semble coupée', advice: 'Photographiez-la du premier au dernier mot.' },
+  cutOff: { reason: 'La liste semble coupée', advice: 'Photographiez-la ou saisissez-la du premier au dernier mot.' },
   garbled: {
     reason: 'Trop de mots sont illisibles',
     advice: 'Prenez une photo plus proche et plus nette, ou corrigez le texte.',

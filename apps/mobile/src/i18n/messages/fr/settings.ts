@@ -65,7 +65,7 @@ export const packs: Translation<'packs'> = {
   removeTitle: 'Supprimer « {{name}} » ?',
   removeMessage: 'Ses codes-barres auront de nouveau besoin du réseau. Votre historique ne change pas.',
   problems: {
-    connection: 'Le téléchargement a été interrompu. Il reprendra là où il s’est arrêté.',
+    connection: 'Le téléchargement a été interrompu. Reprenez-le pour obtenir la suite.',
     damaged: 'Une partie est arrivée abîmée et n’a pas été utilisée. Réessayez.',
     notSaved: 'Impossible d’enregistrer le pack. Libérez de l’espace et réessayez.',
     newerFormat: 'Ce pack demande une version plus récente de l’appli.',

@@ -19,7 +19,7 @@ export const doubts: Translation<'doubts'> = {
     reason: 'Questa è la tabella nutrizionale',
     advice: 'Gli ingredienti di solito sono accanto. Fotografa quelli.',
   },
-  cutOff: { reason: 'L’elenco sembra tagliato', advice: 'Fotografalo dalla prima all’ultima parola.' },
+  cutOff: { reason: 'L’elenco sembra tagliato', advice: 'Fotografalo o scrivilo dalla prima all’ultima parola.' },
   garbled: {
     reason: 'Troppe parole sono illeggibili',
     advice: 'Scatta una foto più vicina e nitida, o correggi il testo.',

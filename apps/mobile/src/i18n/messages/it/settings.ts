@@ -62,7 +62,7 @@ export const packs: Translation<'packs'> = {
   removeTitle: 'Eliminare «{{name}}»?',
   removeMessage: 'Per i suoi codici servirà di nuovo la rete. La cronologia non cambia.',
   problems: {
-    connection: 'Il download si è interrotto. Riprenderà da dove si è fermato.',
+    connection: 'Il download si è interrotto. Riprendilo per scaricare il resto.',
     damaged: 'Una parte è arrivata danneggiata e non è stata usata. Riprova.',
     notSaved: 'Impossibile salvare il pacchetto. Libera spazio e riprova.',
     newerFormat: 'Questo pacchetto richiede una versione più recente dell’app.',

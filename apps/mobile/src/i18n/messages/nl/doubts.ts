@@ -16,7 +16,10 @@ export const doubts: Translation<'doubts'> = {
     reason: 'Dit is de voedingswaardetabel',
     advice: 'De ingrediënten staan er meestal naast. Fotografeer die.',
   },
-  cutOff: { reason: 'De lijst lijkt afgebroken', advice: 'Fotografeer hem van het eerste tot het laatste woord.' },
+  cutOff: {
+    reason: 'De lijst lijkt afgebroken',
+    advice: 'Fotografeer of typ hem van het eerste tot het laatste woord.',
+  },
   garbled: {
     reason: 'Te veel woorden waren onleesbaar',
     advice: 'Maak een scherpere foto van dichterbij, of verbeter de tekst.',

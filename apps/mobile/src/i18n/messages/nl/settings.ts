@@ -68,7 +68,7 @@ export const packs: Translation<'packs'> = {
   removeTitle: '“{{name}}” verwijderen?',
   removeMessage: 'Voor deze barcodes heb je dan weer bereik nodig. Je geschiedenis blijft zoals ze is.',
   problems: {
-    connection: 'De download is onderbroken. Hij gaat verder waar hij was gebleven.',
+    connection: 'De download is onderbroken. Hervat hem om de rest op te halen.',
     damaged: 'Een deel kwam beschadigd aan en is niet gebruikt. Probeer het opnieuw.',
     notSaved: 'Het pakket kon niet worden opgeslagen. Maak ruimte vrij en probeer het opnieuw.',
     newerFormat: 'Dit pakket vraagt een nieuwere versie van de app.',

@@ -13,7 +13,10 @@ export const doubts: Translation<'doubts'> = {
     advice: 'Menu nie podaje wszystkich składników. Użyj sprawdzania menu w zakładce „W lokalu”.',
   },
   nutritionTable: { reason: 'To tabela wartości odżywczych', advice: 'Składniki są zwykle obok. Sfotografuj je.' },
-  cutOff: { reason: 'Lista wygląda na uciętą', advice: 'Sfotografuj ją od pierwszego do ostatniego słowa.' },
+  cutOff: {
+    reason: 'Lista wygląda na uciętą',
+    advice: 'Sfotografuj ją lub przepisz od pierwszego do ostatniego słowa.',
+  },
   garbled: {
     reason: 'Zbyt wielu słów nie udało się odczytać',
     advice: 'Zrób ostrzejsze zdjęcie z bliska albo popraw tekst.',

@@ -67,7 +67,7 @@ export const packs: Translation<'packs'> = {
   removeTitle: 'Usunąć „{{name}}”?',
   removeMessage: 'Jego kody znów będą wymagać zasięgu. Historia się nie zmieni.',
   problems: {
-    connection: 'Pobieranie zostało przerwane. Ruszy od tego samego miejsca.',
+    connection: 'Pobieranie zostało przerwane. Wznów je, aby pobrać resztę.',
     damaged: 'Jedna część dotarła uszkodzona i nie została użyta. Spróbuj ponownie.',
     notSaved: 'Nie udało się zapisać pakietu. Zwolnij miejsce i spróbuj ponownie.',
     newerFormat: 'Ten pakiet wymaga nowszej wersji aplikacji.',

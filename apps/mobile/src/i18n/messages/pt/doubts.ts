@@ -16,7 +16,7 @@ export const doubts: Translation<'doubts'> = {
     reason: 'Esta é a tabela nutricional',
     advice: 'Os ingredientes costumam estar ao lado. Fotografe-os.',
   },
-  cutOff: { reason: 'A lista parece cortada', advice: 'Fotografe-a da primeira à última palavra.' },
+  cutOff: { reason: 'A lista parece cortada', advice: 'Fotografe-a ou escreva-a da primeira à última palavra.' },
   garbled: {
     reason: 'Há demasiadas palavras ilegíveis',
     advice: 'Tire uma foto mais próxima e nítida, ou corrija o texto.',

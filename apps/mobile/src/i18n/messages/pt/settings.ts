@@ -68,7 +68,7 @@ export const packs: Translation<'packs'> = {
   removeTitle: 'Eliminar «{{name}}»?',
   removeMessage: 'Os seus códigos voltam a precisar de rede. O histórico não muda.',
   problems: {
-    connection: 'A transferência foi interrompida. Continua onde parou.',
+    connection: 'A transferência foi interrompida. Retome-a para obter o resto.',
     damaged: 'Uma parte chegou danificada e não foi usada. Tente de novo.',
     notSaved: 'Não foi possível guardar o pacote. Liberte espaço e tente de novo.',
     newerFormat: 'Este pacote precisa de uma versão mais recente da app.',

@@ -16,7 +16,10 @@ export const doubts: Translation<'doubts'> = {
     reason: 'Det här är näringstabellen',
     advice: 'Ingredienserna står oftast bredvid. Fotografera dem.',
   },
-  cutOff: { reason: 'Listan verkar vara avklippt', advice: 'Fotografera den från första till sista ordet.' },
+  cutOff: {
+    reason: 'Listan verkar vara avklippt',
+    advice: 'Fotografera eller skriv in den från första till sista ordet.',
+  },
   garbled: {
     reason: 'För många ord gick inte att läsa',
     advice: 'Ta ett närmare och skarpare foto, eller rätta texten.',

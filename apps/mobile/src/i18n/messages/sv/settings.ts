@@ -60,7 +60,7 @@ export const packs: Translation<'packs'> = {
   removeTitle: 'Radera ”{{name}}”?',
   removeMessage: 'Dess streckkoder kräver då täckning igen. Historiken påverkas inte.',
   problems: {
-    connection: 'Hämtningen avbröts. Den fortsätter där den slutade.',
+    connection: 'Hämtningen avbröts. Fortsätt den för att få resten.',
     damaged: 'En del kom fram skadad och användes inte. Försök igen.',
     notSaved: 'Paketet kunde inte sparas. Frigör utrymme och försök igen.',
     newerFormat: 'Paketet kräver en nyare version av appen.',
