@@ -3,3 +3,4 @@ export { useFormat } from './format';
 export { setInterfaceLanguage } from './instance';
 export { INTERFACE_LANGUAGES } from './languages';
 export { useWording } from './wording';
+export { asPrinted, quoted } from './label-text';

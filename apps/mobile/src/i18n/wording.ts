@@ -2,6 +2,7 @@ import { CONCEPT_KINDS, type Analysis, type Match, type Warning } from '@gluten/
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { quoted } from './label-text';
 import { doubts } from './messages/en/doubts';
 
 /** Passing an analysis whose doubt has no message is a type error. */
@@ -47,7 +48,8 @@ export function createWording(t: TFunction): Wording {
   }
 
   function finding(match: Match | Warning): string {
-    const { concept, rule, term } = match;
+    const { concept, rule } = match;
+    const term = quoted(match.term);
     const name = meaning(match);
     if (originOf(match) === 'surroundingText') return t('findings.elsewhereOnPack', { term });
     if (originOf(match) === 'allergens') return t('findings.declaredAllergen', { meaning: name });
@@ -55,7 +57,7 @@ export function createWording(t: TFunction): Wording {
 
     const summary = t(`rules.${rule}.finding`, { meaning: name });
     const termAddsNothing = rule === 'precaution' || summary.toLowerCase().startsWith(term.toLowerCase());
-    return termAddsNothing ? summary : t('findings.withTerm', { finding: summary, term: term.replace(/\s+/g, ' ') });
+    return termAddsNothing ? summary : t('findings.withTerm', { finding: summary, term });
   }
 
   function reason(analysis: Analysis<Doubt>): string {

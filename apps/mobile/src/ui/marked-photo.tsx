@@ -2,12 +2,8 @@ import type { Box, Point, Quad, Size } from '@gluten/ocr';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Polygon } from 'react-native-svg';
+import { joinMarks, type PhotoMarking } from './join-marks';
 import { lightPalette } from './palettes';
-
-export interface PhotoMarking {
-  quad: Quad;
-  severity: 'gluten' | 'caution';
-}
 
 /** `width` and `height` are those of the coordinates that the marks use. */
 export interface Photo extends Size {
@@ -69,7 +65,7 @@ export function MarkedPhoto({ photo, shown, zoom = 1 }: MarkedPhotoProps): React
             fill={lightPalette.scrim}
           />
         )}
-        {photo.marks.map(({ quad, severity }, index) => {
+        {joinMarks(photo.marks).map(({ quad, severity }, index) => {
           const points = widen(quad).map(toShown).join(' ');
           const { line, rim } = MARK_COLORS[severity];
           return (

@@ -50,7 +50,10 @@ export const HistoryRow = memo(function HistoryRow({ scan, editing, onStar, onDe
                 {hint}
               </Text>
             )}
-            <Text variant="detail">{wording.title(scan.analysis)}</Text>
+            <Text variant="detail" numberOfLines={largeText ? undefined : 2}>
+              <Text variant="label">{wording.title(scan.analysis)}</Text>
+              {scan.analysis.verdict !== 'noGluten' && ` · ${wording.reason(scan.analysis)}`}
+            </Text>
             <Text variant="detail" tone="quiet">
               {format.moment(scan.scannedAt)} · {t(`sources.${scan.textSource ?? 'none'}`)}
             </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Scan } from '@/core';
-import { useFormat, useTranslation } from '@/i18n';
+import { asPrinted, useFormat, useTranslation } from '@/i18n';
 import { HighlightedText, Section, space, Text, ZoomablePhoto } from '@/ui';
 import { printedArea } from './printed-area';
 import { useMarkedPhotos } from './use-marked-photos';
@@ -16,6 +16,7 @@ export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
   const { matches, language } = scan.analysis;
   if (!scan.ingredientText && scan.photoCount === 0) return null;
 
+  const { text, spans } = asPrinted(scan.ingredientText, matches);
   const languageName = language && (
     <Text variant="detail" tone="quiet">
       {format.languageName(language)}
@@ -25,7 +26,7 @@ export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
   return (
     <Section title={t('result.ingredients')} aside={languageName}>
       <View style={styles.evidence}>
-        <HighlightedText text={scan.ingredientText} highlights={matches} language={language} testID="ingredients" />
+        <HighlightedText text={text} highlights={spans} language={language} testID="ingredients" />
         {/* Room is kept for the photos, so that nothing moves under a thumb when they arrive. */}
         {photos.length === 0 &&
           Array.from({ length: scan.photoCount }, (_, index) => <View key={index} style={{ height: PHOTO_HEIGHT }} />)}

@@ -2,16 +2,12 @@ import type { Match, Warning } from '@gluten/engine';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Scan } from '@/core';
-import { useTranslation, useWording } from '@/i18n';
+import { quoted, useTranslation, useWording } from '@/i18n';
 import { Icon, Notice, Row, Section, Sheet, size, space, Text, useTheme, VerdictShape } from '@/ui';
 import { catchForMatch } from './local-catches';
 import { groupMatches } from './match-groups';
 
 const VERDICT_OF_SEVERITY = { gluten: 'contains', caution: 'caution' } as const;
-
-function onOneLine(term: string): string {
-  return term.replace(/\s+/g, ' ');
-}
 
 /** Each match with its meaning and the rule applied. A row opens the explanation. */
 export function MatchList({ analysis }: Pick<Scan, 'analysis'>): ReactElement {
@@ -32,7 +28,7 @@ export function MatchList({ analysis }: Pick<Scan, 'analysis'>): ReactElement {
             <Row
               key={index}
               testID="match"
-              title={onOneLine(match.term)}
+              title={quoted(match.term)}
               detail={describe(match)}
               leading={<SeverityMark match={match} />}
               onPress={() => setExplained(match)}
@@ -63,7 +59,7 @@ function Explanation({ match, onClose }: { match: Match; onClose: () => void }):
       <View style={styles.term}>
         <SeverityMark match={match} />
         <Text variant="strong" style={styles.words}>
-          {onOneLine(match.term)}
+          {quoted(match.term)}
         </Text>
       </View>
       <Text>

@@ -5,10 +5,8 @@ import type { Scan } from '@/core';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
 import { Button, SecondTapShield, space, Text } from '@/ui';
-import { editText, photographLabel, scanNext } from './navigation';
-
-/** The photos so far are good, so they are kept and added to. */
-const NEEDS_ANOTHER_PHOTO: readonly string[] = ['wrapsRoundPack', 'photosDoNotJoin'];
+import { scanNext } from './navigation';
+import { PhotoButton } from './photo-button';
 
 /** The buttons pinned under a result. They appear where Analyse was, and a second tap must not skip the verdict. */
 export function NextStep({ scan }: { scan: Scan }): ReactElement {
@@ -30,11 +28,7 @@ function Actions({ scan }: { scan: Scan }): ReactElement {
   }
   return (
     <>
-      {NEEDS_ANOTHER_PHOTO.includes(reason) ? (
-        <Button label={t('result.addPhoto')} icon="plus" onPress={() => editText(scan)} />
-      ) : (
-        <Button label={t('result.photograph')} icon="camera" onPress={() => photographLabel(scan)} />
-      )}
+      <PhotoButton scan={scan} doubt={reason} variant="primary" />
       <Button label={t('result.scanNext')} variant="plain" onPress={scanNext} />
     </>
   );

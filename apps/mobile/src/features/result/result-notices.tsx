@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Scan } from '@/core';
-import { useFormat, useTranslation } from '@/i18n';
+import { asPrinted, useFormat, useTranslation } from '@/i18n';
 import { useServices } from '@/services';
 import { Button, Notice, Sheet, space, Text } from '@/ui';
 import { catchForScan } from './local-catches';
+import { PhotoButton } from './photo-button';
 
 interface ResultNoticesProps {
   scan: Scan;
@@ -40,7 +41,9 @@ export function ResultNotices({ scan, report }: ResultNoticesProps): ReactElemen
         icon="alert"
         title={t(`doubts.${cautionDoubt}.reason`)}
         message={t(`doubts.${cautionDoubt}.advice`)}
-      />
+      >
+        <PhotoButton scan={scan} doubt={cautionDoubt} variant="secondary" />
+      </Notice>
     ),
     claimConflict && (
       <Notice
@@ -72,7 +75,7 @@ function RecipeChange({ previousText, noticedAt }: NonNullable<Scan['recipeChang
     >
       <Button label={t('result.recipeChanged.show')} variant="secondary" onPress={() => setShowing(true)} />
       <Sheet visible={showing} title={t('result.recipeChanged.earlier')} onClose={() => setShowing(false)}>
-        <Text>{previousText}</Text>
+        <Text>{asPrinted(previousText, []).text}</Text>
       </Sheet>
     </Notice>
   );
