@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -8,41 +8,22 @@ import { Touchable } from './touchable';
 
 interface ChipProps {
   label: string;
+  spokenLabel: string;
+  icon: IconName;
   onPress: () => void;
-  icon?: IconName;
-  leading?: ReactNode;
-  /** Set for a filter. */
-  checked?: boolean;
-  /** `radio` for one filter of several, `checkbox` for one that stands alone. */
-  role?: 'button' | 'radio' | 'checkbox';
-  /** Adds a chevron, for a chip that opens a list. */
-  opensList?: boolean;
-  spokenLabel?: string;
-  /** Shares the width of its line with its neighbours. */
-  grow?: boolean;
 }
 
-export function Chip(props: ChipProps): ReactElement {
-  const { label, onPress, icon, leading, checked, role, opensList, spokenLabel, grow } = props;
+/** Shows a choice, and opens the list that it is made from. */
+export function Chip({ label, spokenLabel, icon, onPress }: ChipProps): ReactElement {
   const theme = useTheme();
-  const color = checked ? theme.ground : theme.ink;
-  const fill = checked ? { backgroundColor: theme.ink, borderColor: theme.ink } : { borderColor: theme.outline };
   return (
-    <Touchable
-      role={role}
-      aria-checked={checked}
-      aria-label={spokenLabel}
-      onPress={onPress}
-      feedback="fade"
-      style={[styles.target, grow && styles.grow]}
-    >
-      <View style={[styles.chip, fill, grow && styles.snug]}>
-        {icon && <Icon name={icon} color={color} size={18} filled={checked} />}
-        {leading}
-        <Text variant="label" style={[styles.label, { color }]}>
+    <Touchable aria-label={spokenLabel} onPress={onPress} feedback="fade" style={styles.target}>
+      <View style={[styles.chip, { borderColor: theme.outline }]}>
+        <Icon name={icon} size={18} />
+        <Text variant="label" style={styles.label}>
           {label}
         </Text>
-        {opensList && <Icon name="chevronDown" color={color} size={18} />}
+        <Icon name="chevronDown" size={18} />
       </View>
     </Touchable>
   );
@@ -69,7 +50,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  grow: { flexGrow: 1 },
-  snug: { paddingHorizontal: space.xs, gap: space.xs },
   label: { flexShrink: 1 },
 });

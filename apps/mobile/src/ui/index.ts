@@ -4,6 +4,7 @@ export { Column } from './column';
 export { Dialog } from './dialog';
 export { EmptyState } from './empty-state';
 export { Field } from './field';
+export { FilterChips } from './filter-chips';
 export { goBack } from './go-back';
 export { HighlightedText } from './highlighted-text';
 export { Icon, type IconName } from './icon';

@@ -1,9 +1,9 @@
 import { VERDICTS } from '@gluten/engine';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { HistoryFilter, Scan } from '@/core';
 import { useTranslation } from '@/i18n';
-import { Chip, Column, Field, IconButton, space, Text, VerdictShape } from '@/ui';
+import { Column, Field, FilterChips, Icon, IconButton, space, useTheme, VerdictShape } from '@/ui';
 
 interface HistoryFiltersProps {
   scans: readonly Scan[];
@@ -13,12 +13,23 @@ interface HistoryFiltersProps {
 
 export function HistoryFilters({ scans, filter, onChange }: HistoryFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const theme = useTheme();
   const { query = '', verdict: chosen = null, starredOnly = false } = filter;
   const change = (changes: HistoryFilter): void => onChange({ ...filter, ...changes });
-  // The chips show only shapes and counts, so that all five fit a line in any language.
-  const chosenWords = [chosen && t(`verdicts.${chosen}`), starredOnly && t('history.filter.starred')]
-    .filter(Boolean)
-    .join(' · ');
+  const byVerdict = VERDICTS.map((verdict) => ({
+    name: t(`verdicts.${verdict}`),
+    shape: <VerdictShape verdict={verdict} size={20} />,
+    count: scans.filter((scan) => scan.analysis.verdict === verdict).length,
+    checked: verdict === chosen,
+    onPress: () => change({ verdict: verdict === chosen ? null : verdict }),
+  }));
+  const byStar = {
+    name: t('history.filter.starred'),
+    shape: <Icon name="star" size={20} color={starredOnly ? theme.ground : theme.ink} filled={starredOnly} />,
+    count: scans.filter((scan) => scan.starred).length,
+    checked: starredOnly,
+    onPress: () => change({ starredOnly: !starredOnly }),
+  };
 
   return (
     <Column style={styles.filters}>
@@ -38,35 +49,9 @@ export function HistoryFilters({ scans, filter, onChange }: HistoryFiltersProps)
           )
         }
       />
-      <View role="group" aria-label={t('history.filter.label')} style={styles.chips}>
-        {VERDICTS.map((verdict) => (
-          <Chip
-            key={verdict}
-            role="checkbox"
-            label={String(scans.filter((scan) => scan.analysis.verdict === verdict).length)}
-            spokenLabel={t(`verdicts.${verdict}`)}
-            leading={<VerdictShape verdict={verdict} size={20} />}
-            checked={verdict === chosen}
-            onPress={() => change({ verdict: verdict === chosen ? null : verdict })}
-            grow
-          />
-        ))}
-        <Chip
-          role="checkbox"
-          icon="star"
-          label={String(scans.filter((scan) => scan.starred).length)}
-          spokenLabel={t('history.filter.starred')}
-          checked={starredOnly}
-          onPress={() => change({ starredOnly: !starredOnly })}
-          grow
-        />
-      </View>
-      {chosenWords !== '' && <Text variant="label">{chosenWords}</Text>}
+      <FilterChips label={t('history.filter.label')} filters={[...byVerdict, byStar]} />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  filters: { gap: space.xs, paddingBottom: space.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});
+const styles = StyleSheet.create({ filters: { gap: space.sm, paddingBottom: space.md } });

@@ -28,7 +28,7 @@ export function LanguageChip(): ReactElement {
 
   return (
     <View>
-      <Chip icon="globe" label={name} spokenLabel={t('review.language.chip', { name })} opensList onPress={open} />
+      <Chip icon="globe" label={name} spokenLabel={t('review.language.chip', { name })} onPress={open} />
       <Sheet visible={languages !== null} title={t('review.language.title')} onClose={() => setLanguages(null)}>
         <Text variant="detail" tone="quiet">
           {t('review.language.note')}
