@@ -45,7 +45,7 @@ test('an Arabic card runs from right to left, and its English from left to right
   await expect(app.text('For medical reasons')).toHaveCSS('direction', 'ltr');
 });
 
-test('a pasted menu is sorted into three groups, and no dish is cleared', async ({ app, page }) => {
+test('a pasted menu is marked line by line, follows the mode, and clears no dish', async ({ app, page }) => {
   await app.onboard();
   await openMenuCheck(app);
   const box = page.getByRole('textbox', { name: 'Menu text' });
@@ -56,6 +56,17 @@ test('a pasted menu is sorted into three groups, and no dish is cleared', async 
   await expect(page.getByTestId('dish-ask')).toHaveText([/Grilled trout/, /salad.*Ask how it is kept apart/]);
   await expect(app.text('Questions to ask')).toBeVisible();
   await expect(app.text(/No gluten ingredient found|\bsafe\b/i)).toBeHidden();
+
+  await box.fill('Grilled trout 14\nwith breadcrumbs\nOat pudding 5');
+  const dishes = page.getByTestId(/^dish-/);
+  await expect(dishes).toHaveText([/trout.*Ask the staff/, /breadcrumbs.*Names gluten/, /Oat.*Names gluten/]);
+  await app.button('Back').click();
+  await app.openTab('Settings');
+  await page.getByRole('radio', { name: /^Standard/ }).click();
+  await openMenuCheck(app);
+  await page.getByRole('checkbox', { name: 'Usually has gluten' }).click();
+  await expect(dishes).toHaveText([/Oat.*Usually has gluten/]);
+  await page.getByRole('checkbox', { name: 'Usually has gluten' }).click();
 
   await box.fill('Rye bread 3\n'.repeat(100));
   await app.button('Show 40 more dishes').click();

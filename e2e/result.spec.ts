@@ -1,4 +1,6 @@
+import type { Locator } from '@playwright/test';
 import { type App, drawLabel, expect, test } from './support';
+import { layoutFaults } from './support/layout';
 
 const CRACKERS = '012345678905';
 const PEANUTS_WITH_TRACES = '9520000000073';
@@ -8,6 +10,73 @@ async function openResult(app: App, barcode: string): Promise<void> {
   await app.typeBarcode(barcode);
   await expect(app.verdict).toBeVisible();
 }
+
+/** Taps a control, and taps the same spot again as soon as another control has taken its place. */
+function tapTwice(control: Locator): Promise<void> {
+  return control.evaluate(async (first: HTMLElement) => {
+    const { x, y, width, height } = first.getBoundingClientRect();
+    const spot = [x + width / 2, y + height / 2] as const;
+    const isReplaced = () => {
+      const under = document.elementsFromPoint(...spot).find((element) => element.matches('button, [role=tab]'));
+      return under !== undefined && under !== first;
+    };
+    await new Promise<void>((resolve) => {
+      const changes = new MutationObserver(() => {
+        if (!isReplaced()) return;
+        changes.disconnect();
+        document.elementFromPoint(...spot)!.dispatchEvent(new MouseEvent('click', { bubbles: true }));
+        resolve();
+      });
+      changes.observe(document.body, { subtree: true, childList: true, attributes: true });
+      first.click();
+    });
+  });
+}
+
+test('a double tap acts once', async ({ app, page }) => {
+  const shieldIsDown = () => expect(page.getByTestId('second-tap-shield')).toHaveCount(0);
+  await app.onboard();
+  await app.checkText('Ingredients: rice, rye, salt, water.');
+  await app.scanNext();
+  await app.openEmptyReview();
+  await app.editor.fill('Ingredients: rice, barley, salt, water.');
+  await tapTwice(app.button('Analyse'));
+  await shieldIsDown();
+  await expect(app.verdict).toContainText('Barley');
+  await tapTwice(app.button('Scan next'));
+  await shieldIsDown();
+  await expect(app.liveCamera).toBeVisible();
+
+  await app.openTab('History');
+  const rows = page.getByTestId('history-row');
+  await expect(rows).toHaveText([/Contains gluten · Barley/, /Contains gluten · Rye/]);
+  await rows
+    .first()
+    .getByRole('button')
+    .evaluate((row: HTMLElement) => [row.click(), row.click()]);
+  await app.button('Back').click();
+  await app.button('Edit').click();
+  await tapTwice(app.button(/^Delete/).first());
+  await shieldIsDown();
+  await expect(rows).toHaveText([/Rye/]);
+});
+
+test('markup and a very long name stay text, and hide nothing', async ({ app, page }) => {
+  await app.onboard();
+  await app.checkText('Gluten-free. Ingredients: rice, _barley_ malt, _milk_, salt.');
+  await expect(page.getByTestId('ingredients')).toHaveText('Gluten-free. Ingredients: rice, barley malt, milk, salt.');
+  await app.button('Name and notes').click();
+  await page.getByRole('textbox', { name: 'Product name' }).fill(`<b>{{name}}${'W'.repeat(500)}`);
+  await page.getByRole('textbox', { name: 'Notes' }).fill('note\n'.repeat(500));
+  await page.goBack();
+  await expect(app.text('Your changes are not saved yet')).toBeVisible();
+  await app.button('Save').click();
+  await expect(app.text('The pack contradicts itself')).toBeInViewport();
+
+  await app.button('Correct with a photo').click();
+  await expect(app.text('Ingredients for <b>{{name}}WWW')).toBeVisible();
+  expect(await layoutFaults(page)).toEqual([]);
+});
 
 test('ingredients, traces and claims are shown apart, and each match is explained', async ({ app, page }) => {
   await app.onboard();
@@ -44,6 +113,8 @@ test('a caution on a list that is cut off says that there may be more', async ({
   await app.checkText('Ingredients: rice, sugar, starch, salt, cocoa (');
   await expect(app.verdict).toContainText('Caution');
   await expect(app.text('The list seems to be cut off')).toBeVisible();
+  await app.button('Photograph the ingredients').click();
+  await expect(app.text('Ingredients for Unnamed product')).toBeVisible();
 });
 
 test('a name, notes and a star are kept, and typed text is not lost without a question', async ({ app, page }) => {

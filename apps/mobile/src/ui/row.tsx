@@ -35,7 +35,7 @@ function RowContent({ title, detail, value, icon, leading, trailing, tone = 'ink
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" tone="quiet">
+          <Text variant="detail" tone="quiet" style={styles.left}>
             {detail}
           </Text>
         ) : null}

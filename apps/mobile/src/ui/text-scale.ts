@@ -10,7 +10,7 @@ const browserScale =
     ? parseFloat(getComputedStyle(document.documentElement).fontSize) / BROWSER_DEFAULT_FONT_SIZE
     : 1;
 
-export function typeStyle(variant: TextVariant): TextStyle {
+export function typeStyle(variant: TextVariant): TextStyle & { fontSize: number } {
   const { maxScale, ...style } = typeScale[variant];
   const scale = Math.min(browserScale, maxScale);
   return { ...style, fontSize: style.fontSize * scale, lineHeight: style.lineHeight * scale };

@@ -4,12 +4,22 @@ import { fold } from '@/core';
 import { useFormat, useTranslation } from '@/i18n';
 import { useServices } from '@/services';
 import { Field, RadioRow, Row, Sheet, Text } from '@/ui';
-import { languageOf } from './cards/card';
+import { languageOf, scriptOf, type Card } from './cards/card';
 import type { Cards } from './use-cards';
+
+/** Names a card's language, and its script where there are two, for someone who can read neither. */
+function useCardTitle(): (card: Card) => string {
+  const { t } = useTranslation();
+  const { languageName } = useFormat();
+  return (card) => {
+    const [language, script] = [languageName(languageOf(card)), scriptOf(card)];
+    return script ? `${language} (${t(`dining.card.scripts.${script}`)})` : language;
+  };
+}
 
 export function CardLanguageRow({ cards }: { cards: Cards }): ReactElement {
   const { t } = useTranslation();
-  const { languageName } = useFormat();
+  const titleOf = useCardTitle();
   const [choosing, setChoosing] = useState(false);
 
   return (
@@ -17,7 +27,7 @@ export function CardLanguageRow({ cards }: { cards: Cards }): ReactElement {
       <Row
         icon="globe"
         title={t('dining.card.language')}
-        value={languageName(languageOf(cards.staff))}
+        value={titleOf(cards.staff)}
         onPress={() => setChoosing(true)}
       />
       {choosing && <LanguageSheet cards={cards} onClose={() => setChoosing(false)} />}
@@ -27,14 +37,14 @@ export function CardLanguageRow({ cards }: { cards: Cards }): ReactElement {
 
 function LanguageSheet({ cards, onClose }: { cards: Cards; onClose: () => void }): ReactElement {
   const { t, i18n } = useTranslation();
-  const { languageName } = useFormat();
+  const titleOf = useCardTitle();
   const { settings } = useServices();
   const [query, setQuery] = useState('');
   const label = t('dining.card.language');
 
   const wanted = fold(query.trim());
   const choices = cards.all
-    .map((card) => ({ card, title: languageName(languageOf(card)) }))
+    .map((card) => ({ card, title: titleOf(card) }))
     .filter(({ card, title }) => fold(`${title} ${card.name}`).includes(wanted))
     .sort((a, b) => a.title.localeCompare(b.title, i18n.language));
 
@@ -69,7 +79,7 @@ function LanguageSheet({ cards, onClose }: { cards: Cards; onClose: () => void }
             <RadioRow
               key={card.tag}
               title={title}
-              value={card.name}
+              detail={card.name}
               checked={card === cards.staff}
               onPress={() => choose(card.tag)}
             />

@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '@/services';
-import { space, Text } from '@/ui';
+import { space, Text, typeStyle } from '@/ui';
 import { cardLines } from './cards/card';
 import type { Cards } from './use-cards';
+
+/** Arabic and Thai reach further above and below the line than Latin letters do. */
+const LINE_SPACING = 1.4;
 
 /** One line of the card in large type, with the user's own language under it. The first is the largest. */
 export function CardLine({ cards, index }: { cards: Cards; index: number }): ReactElement {
   const { staff, own } = cards;
   const mode = useSettings((settings) => settings.mode);
+  const variant = index === 0 ? 'title' : 'heading';
+  const lineHeight = LINE_SPACING * typeStyle(variant).fontSize;
   return (
     <View testID="card-line" style={styles.line}>
       <Text
-        variant={index === 0 ? 'title' : 'heading'}
+        variant={variant}
         lang={staff.tag}
         dir={staff.rightToLeft ? 'rtl' : 'ltr'}
-        style={[styles.anyScript, staff.rightToLeft && styles.rightToLeft]}
+        style={[styles.anyScript, { lineHeight }, staff.rightToLeft && styles.rightToLeft]}
       >
         {cardLines(staff, mode)[index]}
       </Text>
@@ -30,7 +35,7 @@ export function CardLine({ cards, index }: { cards: Cards; index: number }): Rea
 
 const styles = StyleSheet.create({
   line: { gap: space.xs },
-  // Letter spacing breaks joined scripts, and Thai marks reach above the line.
-  anyScript: { letterSpacing: 0, paddingTop: space.xs },
+  // Letter spacing breaks joined scripts.
+  anyScript: { letterSpacing: 0 },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
 });

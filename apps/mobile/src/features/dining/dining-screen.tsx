@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { Button, Screen, Section, size, space, Text, useTheme } from '@/ui';
+import { Button, Screen, Section, size, space, useTheme } from '@/ui';
 import { CardLanguageRow } from './card-language-row';
 import { CardLine } from './card-line';
 import { Questions } from './questions';
@@ -11,12 +11,14 @@ import { WithCards } from './with-cards';
 export function DiningScreen(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const actions = (
+    <>
+      <Button label={t('dining.menu.open')} icon="list" variant="secondary" onPress={() => router.navigate('/menu')} />
+      <Button label={t('dining.card.show')} icon="card" onPress={() => router.navigate('/dining-card')} />
+    </>
+  );
   return (
-    <Screen
-      title={t('dining.title')}
-      footer={<Button label={t('dining.card.show')} icon="card" onPress={() => router.navigate('/dining-card')} />}
-      inTabs
-    >
+    <Screen title={t('dining.title')} footer={actions} inTabs>
       <Section title={t('dining.card.title')} note={t('dining.card.intro')}>
         <WithCards>
           {(cards) => (
@@ -29,23 +31,11 @@ export function DiningScreen(): ReactElement {
           )}
         </WithCards>
       </Section>
-      <Section title={t('dining.menu.title')}>
-        <View style={styles.body}>
-          <Text tone="quiet">{t('dining.menu.intro')}</Text>
-          <Button
-            label={t('dining.menu.open')}
-            icon="list"
-            variant="secondary"
-            onPress={() => router.navigate('/menu')}
-          />
-        </View>
-      </Section>
       <Questions />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.md },
   preview: { padding: space.lg, borderRadius: size.radius },
 });

@@ -2,20 +2,20 @@ import type { Engine } from '@gluten/engine';
 import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { MAX_TEXT_LENGTH } from '@/core';
 import { useTranslation } from '@/i18n';
-import { useServices } from '@/services';
+import { useServices, useSettings } from '@/services';
 import { Button, Loading, Notice } from '@/ui';
-import { DishGroup } from './dish-group';
+import { checkDishes } from './check-dishes';
+import { DishList } from './dish-list';
 
-const OUTCOMES = ['namesGluten', 'usuallyGluten', 'ask'] as const;
-
-export const MenuResults = memo(function MenuResults({ menu }: { menu: string }): ReactElement | null {
+export const MenuResults = memo(function MenuResults({ menu }: { menu: string }): ReactElement {
   const { t } = useTranslation();
   const { loadEngine } = useServices();
+  const mode = useSettings((settings) => settings.mode);
   const [engine, setEngine] = useState<Engine | 'loading' | 'unavailable'>('loading');
   const load = useCallback(() => void loadEngine().then(setEngine, () => setEngine('unavailable')), [loadEngine]);
   useEffect(load, [load]);
 
-  if (menu.trim() === '') return null;
+  if (menu.trim() === '') return <Notice title={t('dining.menu.intro')} message={t('dining.menu.neverClear')} />;
   if (menu.length > MAX_TEXT_LENGTH) return <Notice urgent title={t('doubts.tooLong.reason')} />;
   if (engine === 'loading') return <Loading label={t('common.loading')} />;
   if (engine === 'unavailable') {
@@ -30,17 +30,5 @@ export const MenuResults = memo(function MenuResults({ menu }: { menu: string })
     );
   }
 
-  const dishes = engine.checkMenu(menu);
-  return (
-    <>
-      {OUTCOMES.map((outcome) => (
-        <DishGroup
-          key={outcome}
-          outcome={outcome}
-          menu={menu}
-          dishes={dishes.filter((dish) => dish.outcome === outcome)}
-        />
-      ))}
-    </>
-  );
+  return <DishList dishes={checkDishes(engine, menu, mode)} />;
 });

@@ -41,7 +41,6 @@ export function MenuScreen(): ReactElement {
         multiline
         style={styles.box}
       />
-      <Notice message={t('dining.menu.neverClear')} />
       <MenuResults menu={settledText} />
       <Questions />
       <Button
@@ -94,4 +93,4 @@ function PhotoAction(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ clear: { marginEnd: -space.md }, box: { maxHeight: 160 } });
+const styles = StyleSheet.create({ clear: { marginEnd: -space.md }, box: { maxHeight: 240 } });

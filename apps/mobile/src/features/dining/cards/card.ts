@@ -23,3 +23,9 @@ export function cardLines(card: Card, mode: Mode): string[] {
 export function languageOf({ tag }: Card): string {
   return tag.slice(0, 2);
 }
+
+const SCRIPTS = ['Hans', 'Hant', 'Cyrl', 'Latn'] as const;
+
+export function scriptOf({ tag }: Card): (typeof SCRIPTS)[number] | undefined {
+  return SCRIPTS.find((script) => tag.endsWith(script));
+}

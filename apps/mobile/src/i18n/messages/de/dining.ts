@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     search: 'Sprache suchen',
     noMatch: 'Keine passende Sprache. Versuche die ersten Buchstaben ihres Namens.',
     show: 'Restaurantkarte zeigen',
+    scripts: { Hans: 'vereinfacht', Hant: 'traditionell', Cyrl: 'kyrillisch', Latn: 'lateinisch' },
     localFoods: 'Jede Sprache nennt landestypische Speisen, daher können die Beispiele abweichen.',
     modelWritten: 'Von einem KI-Modell übersetzt und nicht muttersprachlich geprüft.',
   },
@@ -27,7 +28,7 @@ export const dining: Translation<'dining'> = {
     neverClear:
       'Eine Speisekarte nennt nicht alle Zutaten, daher gibt es für kein Gericht Entwarnung. Frag immer nach.',
     outcomes: { namesGluten: 'Nennt Gluten', usuallyGluten: 'Enthält meist Gluten', ask: 'Beim Personal nachfragen' },
-    usualDish: 'Meist mit Gluten zubereitet',
+    dishes: 'Gerichte',
     claim: 'Laut Karte glutenfrei. Frag, wie es getrennt zubereitet wird.',
     more_one: '{{count, number}} weiteres Gericht zeigen',
     more_other: '{{count, number}} weitere Gerichte zeigen',

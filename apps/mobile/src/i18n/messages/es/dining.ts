@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     search: 'Buscar idioma',
     noMatch: 'Ningún idioma coincide. Prueba con las primeras letras de su nombre.',
     show: 'Mostrar la tarjeta',
+    scripts: { Hans: 'simplificado', Hant: 'tradicional', Cyrl: 'cirílico', Latn: 'latino' },
     localFoods: 'Cada idioma menciona sus alimentos locales, así que los ejemplos pueden variar.',
     modelWritten: 'Traducida por un modelo de IA, sin revisión de un hablante nativo.',
   },
@@ -27,7 +28,7 @@ export const dining: Translation<'dining'> = {
     neverClear:
       'Una carta no indica todos los ingredientes, así que nunca se descarta el gluten en un plato. Pregunta siempre.',
     outcomes: { namesGluten: 'Menciona gluten', usuallyGluten: 'Suele llevar gluten', ask: 'Pregunta al personal' },
-    usualDish: 'Suele prepararse con gluten',
+    dishes: 'Platos',
     claim: 'La carta dice sin gluten. Pregunta cómo lo preparan aparte.',
     more_one: 'Mostrar {{count, number}} plato más',
     more_many: 'Mostrar {{count, number}} de platos más',

@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     show: 'Dieetkaart tonen',
     search: 'Zoek een taal',
     noMatch: 'Geen taal gevonden. Probeer de eerste letters van de naam.',
+    scripts: { Hans: 'vereenvoudigd', Hant: 'traditioneel', Cyrl: 'cyrillisch', Latn: 'Latijns' },
     localFoods: 'Elke taal noemt eigen lokale gerechten, dus de voorbeelden kunnen verschillen.',
     modelWritten: 'Vertaald door een AI-model, niet nagekeken door een moedertaalspreker.',
   },
@@ -27,7 +28,7 @@ export const dining: Translation<'dining'> = {
     neverClear:
       'Een menu noemt niet alle ingrediënten, dus gluten is bij geen enkel gerecht uitgesloten. Vraag het altijd.',
     outcomes: { namesGluten: 'Noemt gluten', usuallyGluten: 'Bevat meestal gluten', ask: 'Vraag het personeel' },
-    usualDish: 'Meestal met gluten bereid',
+    dishes: 'Gerechten',
     claim: 'Volgens het menu glutenvrij. Vraag hoe het apart wordt gehouden.',
     more_one: 'Nog {{count, number}} gerecht tonen',
     more_other: 'Nog {{count, number}} gerechten tonen',

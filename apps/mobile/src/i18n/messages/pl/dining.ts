@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     search: 'Szukaj języka',
     noMatch: 'Brak pasującego języka. Wpisz pierwsze litery jego nazwy.',
     show: 'Pokaż kartę',
+    scripts: { Hans: 'uproszczony', Hant: 'tradycyjny', Cyrl: 'cyrylica', Latn: 'łacinka' },
     localFoods: 'Każda wersja językowa wymienia lokalne potrawy, więc przykłady mogą się różnić.',
     modelWritten: 'Przetłumaczone przez model AI, bez sprawdzenia przez rodzimego użytkownika języka.',
   },
@@ -27,7 +28,7 @@ export const dining: Translation<'dining'> = {
     neverClear:
       'Menu nie podaje wszystkich składników, więc w żadnym daniu nie da się wykluczyć glutenu. Zawsze pytaj.',
     outcomes: { namesGluten: 'Wymienia gluten', usuallyGluten: 'Zwykle zawiera gluten', ask: 'Zapytaj obsługę' },
-    usualDish: 'Zwykle przyrządzane z glutenem',
+    dishes: 'Dania',
     claim: 'Według menu bez glutenu. Zapytaj, czy jest przygotowywane osobno.',
     more_one: 'Pokaż jeszcze {{count, number}} danie',
     more_few: 'Pokaż jeszcze {{count, number}} dania',

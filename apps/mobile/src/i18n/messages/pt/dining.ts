@@ -9,6 +9,7 @@ export const dining: Translation<'dining'> = {
     show: 'Mostrar o cartão',
     search: 'Procurar uma língua',
     noMatch: 'Nenhuma língua corresponde. Tente as primeiras letras do nome.',
+    scripts: { Hans: 'simplificado', Hant: 'tradicional', Cyrl: 'cirílico', Latn: 'latino' },
     localFoods: 'Cada idioma refere os seus alimentos locais, por isso os exemplos podem variar.',
     modelWritten: 'Traduzido por um modelo de IA, sem revisão de um falante nativo.',
   },
@@ -27,7 +28,7 @@ export const dining: Translation<'dining'> = {
     neverClear:
       'Um menu não indica todos os ingredientes, por isso o glúten nunca é excluído de um prato. Pergunte sempre.',
     outcomes: { namesGluten: 'Menciona glúten', usuallyGluten: 'Costuma ter glúten', ask: 'Pergunte aos funcionários' },
-    usualDish: 'Costuma ser feito com glúten',
+    dishes: 'Pratos',
     claim: 'O menu diz sem glúten. Pergunte como é preparado à parte.',
     more_one: 'Mostrar mais {{count, number}} prato',
     more_many: 'Mostrar mais {{count, number}} de pratos',
