@@ -1,10 +1,10 @@
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
 
 import type { Device } from '@/core/ports';
 
 import { readCatalogueUrl } from './catalogue-url';
 import { files } from './files';
+import { watchForeground } from './foreground';
 import { playHaptic } from './haptics';
 import { watchNetwork } from './network';
 import { reducePhoto } from './reduce-photo';
@@ -25,10 +25,4 @@ export function createDevice(): Device {
     playHaptic,
     requestPersistentStorage,
   };
-}
-
-function watchForeground(listener: () => void): void {
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active') listener();
-  });
 }

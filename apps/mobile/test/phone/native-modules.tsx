@@ -72,8 +72,13 @@ jest.mock('expo-sqlite', () => ({
       Object.fromEntries(Object.entries(row).map(([name, value]) => [name, toCell(value)]));
     return {
       execAsync: async (sql: string) => void database.exec(sql),
-      runAsync: async (sql: string, values: unknown[]) => database.prepare(sql).run(bind(values)),
-      getAllAsync: async (sql: string, values: unknown[]) => database.prepare(sql).all(bind(values)).map(toRow),
+      prepareAsync: async (sql: string) => ({
+        async executeAsync(values: unknown[]) {
+          const rows = database.prepare(sql).all(bind(values)).map(toRow);
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => undefined,
+      }),
     };
   },
 }));

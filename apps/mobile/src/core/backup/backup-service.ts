@@ -23,7 +23,7 @@ export function createBackupService(context: AppContext, keeper: ScanKeeper): Ba
       const file = await context.device.files.pick();
       if (!file) return { status: 'cancelled' };
       try {
-        return await (await loadTransfer()).restoreBackup(context, keeper, file, onProgress);
+        return await (await loadTransfer()).restoreBackup(context, keeper, file, inPercents(onProgress));
       } finally {
         file.close();
       }
@@ -33,8 +33,19 @@ export function createBackupService(context: AppContext, keeper: ScanKeeper): Ba
   }
 
   return {
-    create: (onProgress) => send(({ sendBackup }) => sendBackup(context, keeper, onProgress)),
+    create: (onProgress) => send(({ sendBackup }) => sendBackup(context, keeper, inPercents(onProgress))),
     exportCsv: (wording) => send(({ sendCsv }) => sendCsv(context, keeper, wording)),
     restore,
+  };
+}
+
+/** Each report redraws the screen, which takes longer than a scan does. */
+function inPercents(onProgress: OnProgress | undefined): OnProgress {
+  let reported = 0;
+  return (fraction) => {
+    const percent = Math.floor(100 * fraction);
+    if (percent === reported) return;
+    reported = percent;
+    onProgress?.(percent / 100);
   };
 }

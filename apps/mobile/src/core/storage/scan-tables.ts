@@ -22,16 +22,11 @@ export async function readHistory(sql: Sql): Promise<SavedHistory> {
 }
 
 export async function readPhotos(sql: Sql, scanId: string): Promise<StoredPhoto[]> {
-  const photos: StoredPhoto[] = [];
-  // One row a query: on the web, expo-sqlite gives blobs as views of memory that the next row reuses.
-  for (let position = 0; ; position++) {
-    const [row] = await sql.all<{ page: string; jpeg: Uint8Array }>(
-      'SELECT page, jpeg FROM photos WHERE scan_id = ? AND position = ?',
-      [scanId, position],
-    );
-    if (!row) return photos;
-    photos.push({ page: JSON.parse(row.page) as LabelPage, jpeg: row.jpeg });
-  }
+  const rows = await sql.all<{ page: string; jpeg: Uint8Array }>(
+    'SELECT page, jpeg FROM photos WHERE scan_id = ? ORDER BY position',
+    [scanId],
+  );
+  return rows.map(({ page, jpeg }) => ({ page: JSON.parse(page) as LabelPage, jpeg }));
 }
 
 /** With `photos`, they replace the scan's. Without, it keeps those that it has. */

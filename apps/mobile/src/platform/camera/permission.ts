@@ -1,5 +1,6 @@
 import { Camera, type PermissionResponse } from 'expo-camera';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
+import { watchForeground } from '../foreground';
 import type { CameraPermissionStatus } from './types';
 
 function toStatus({ granted, status, canAskAgain }: PermissionResponse): CameraPermissionStatus {
@@ -11,9 +12,7 @@ function toStatus({ granted, status, canAskAgain }: PermissionResponse): CameraP
 /** Reports the permission now, and again whenever the user returns, perhaps from Settings. */
 export function watchPermission(listener: (status: CameraPermissionStatus) => void): void {
   const report = async (): Promise<void> => listener(toStatus(await Camera.getCameraPermissionsAsync()));
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active') void report();
-  });
+  watchForeground(() => void report());
   void report();
 }
 
