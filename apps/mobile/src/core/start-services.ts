@@ -18,9 +18,7 @@ import type { AppSettings } from './settings/settings';
 import { absentDatabase, NewerDatabaseError, openDatabase, type Database } from './storage/database';
 import { packStorage } from './storage/pack-table';
 import { readHistory, type SavedHistory } from './storage/scan-tables';
-
-/** Long enough for the first screen to be drawn, and shorter than it takes to aim the camera. */
-const WARM_UP_AFTER_MILLISECONDS = 800;
+import { warmUpSoon } from './warm-up';
 
 export interface Wiring {
   device: Device;
@@ -52,7 +50,7 @@ function createServices(wiring: Wiring, database: Database, history: SavedHistor
     const { createPackLibrary } = await import('@gluten/products/packs');
     return createPackLibrary({ apiBase: device.catalogueUrl, storage: packStorage(database), sha256: device.sha256 });
   });
-  setTimeout(() => void Promise.allSettled([loadEngine(), loadPacks()]), WARM_UP_AFTER_MILLISECONDS);
+  warmUpSoon(loadEngine, loadPacks);
 
   const context: AppContext = {
     device,

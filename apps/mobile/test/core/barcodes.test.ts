@@ -28,7 +28,7 @@ it('answers from the cache when the catalogue cannot be asked', async () => {
   expect(await phone.scanBarcode(CODE)).toMatchObject({ textSource: 'remote', analysis: { verdict: 'noGluten' } });
   catalogueFails();
   expect(await phone.scanBarcode(`0${CODE}`)).toMatchObject({ textSource: 'cache', analysis: { verdict: 'noGluten' } });
-  expect([phone.count('products'), phone.count('scans')]).toEqual([1, 1]);
+  await expect.poll(() => [phone.count('products'), phone.count('scans')]).toEqual([1, 1]);
 });
 
 it.each([

@@ -94,7 +94,10 @@ export class TestPhone {
         if (this.isDiskFull && statements === 'COMMIT') throw new Error('database or disk is full');
         this.sqlite.exec(statements);
       },
-      run: async (statement, values) => void this.sqlite.prepare(statement).run(bind(values)),
+      run: async (statement, values) => {
+        if (this.isDiskFull && !this.sqlite.inTransaction) throw new Error('database or disk is full');
+        this.sqlite.prepare(statement).run(bind(values));
+      },
       all: async <Row>(query: string, values?: SqlValue[]) =>
         (this.sqlite.prepare(query).all(bind(values)) as object[]).map(asBytes) as Row[],
     };

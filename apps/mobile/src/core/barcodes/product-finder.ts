@@ -82,12 +82,17 @@ export function createProductFinder(context: AppContext, loadPacks: () => Promis
 
     const fetched: KnownRecord = { product: lookup.record, source: 'remote', fetchedAt: device.now().toISOString() };
     const joined = joinRecords([known, fetched]) ?? fetched;
+    // Behind the scan's own write, which the verdict waits for.
+    setTimeout(() => remember(joined), 0);
+    return finding(joined, 'notFound');
+  }
+
+  function remember(record: KnownRecord): void {
     database
-      .write((sql) => writeSavedProduct(sql, joined))
+      .writeOne((sql) => writeSavedProduct(sql, record))
       .catch(() => {
         // The scan holds the record too, and its own write tells the user that storage is failing.
       });
-    return finding(joined, 'notFound');
   }
 
   async function find(gtin: Gtin, scan: StoredScan | undefined): Promise<FirstFinding> {

@@ -173,10 +173,14 @@ export class ScanKeeper {
     );
     const erasedIds = [...pruned, ...replaced.map((removed) => removed.scan)].map(({ id }) => id);
 
-    const saved = await this.tryWrite(async (sql) => {
-      if (erasedIds.length > 0) await tables.eraseScans(sql, erasedIds);
-      await tables.writeScan(sql, scan, photos);
-    });
+    const isOneStatement = erasedIds.length === 0 && !photos;
+    const saved = await this.tryWrite(
+      async (sql) => {
+        if (erasedIds.length > 0) await tables.eraseScans(sql, erasedIds);
+        await tables.writeScan(sql, scan, photos);
+      },
+      isOneStatement ? 'writeOne' : 'write',
+    );
     this.undoable = this.undoable.filter((removed) => !replaced.includes(removed));
     if (saved) {
       for (const id of erasedIds) this.forget(id);
@@ -226,8 +230,8 @@ export class ScanKeeper {
     this.unsavedPhotos.delete(id);
   }
 
-  private tryWrite(task: (sql: Sql) => Promise<void>): Promise<boolean> {
-    return this.context.database.write(task).then(
+  private tryWrite(task: (sql: Sql) => Promise<void>, how: 'write' | 'writeOne' = 'write'): Promise<boolean> {
+    return this.context.database[how](task).then(
       () => true,
       () => false,
     );

@@ -32,6 +32,8 @@ export class ScanList {
   }));
   readonly store: Store<HistoryState> = this.state;
   private readonly rows = new Map<string, Row>();
+  /** Null once a row has been added, replaced or deleted. */
+  private sorted: Row[] | null = null;
   private checkNumber = 0;
 
   constructor(private readonly context: AppContext) {}
@@ -49,24 +51,25 @@ export class ScanList {
   }
 
   latestWith(gtin: Gtin): StoredScan | undefined {
-    return this.newestFirst().find((scan) => scan.code?.gtin === gtin);
+    return this.sortedRows().find((row) => row.stored.code?.gtin === gtin)?.stored;
   }
 
   /** Adds or replaces a scan, to be judged by the next `check`. */
-  set(stored: StoredScan, saved: boolean): void {
-    this.rows.set(stored.id, { stored, saved, shown: null, judgedAt: null });
+  set(stored: StoredScan, saved: boolean): Row {
+    const row = { stored, saved, shown: null, judgedAt: null };
+    this.rows.set(stored.id, row);
+    this.sorted = null;
+    return row;
   }
 
   /** Adds or replaces a scan, and judges it at once. */
   show(stored: StoredScan, saved: boolean, conditions: Conditions): Scan {
-    const shown = { ...present(stored, conditions), saved };
-    searchText(shown);
-    this.rows.set(stored.id, { stored, saved, shown, judgedAt: conditions.now });
-    return shown;
+    return judgeRow(this.set(stored, saved), conditions);
   }
 
   delete(id: string): void {
     this.rows.delete(id);
+    this.sorted = null;
   }
 
   publish(changes: Partial<HistoryState> = {}): void {
@@ -91,7 +94,7 @@ export class ScanList {
     for (const [index, row] of pending.entries()) {
       await pause();
       if (checkNumber !== this.checkNumber) return;
-      if (this.rows.get(row.stored.id) === row) this.show(row.stored, row.saved, this.context.conditions(engine));
+      if (this.rows.get(row.stored.id) === row) judgeRow(row, this.context.conditions(engine));
       if (index === FIRST_SCREENFUL || performance.now() - publishedAt > PUBLISH_EVERY_MILLISECONDS) {
         this.publish();
         publishedAt = performance.now();
@@ -120,13 +123,21 @@ export class ScanList {
     return pending;
   }
 
-  private sortedRows(): Row[] {
+  private sortedRows(): readonly Row[] {
     // Reversed first, so that of two scans made in one millisecond the later comes first.
-    return [...this.rows.values()].reverse().sort(({ stored: a }, { stored: b }) => {
+    this.sorted ??= [...this.rows.values()].reverse().sort(({ stored: a }, { stored: b }) => {
       if (a.scannedAt === b.scannedAt) return 0;
       return a.scannedAt > b.scannedAt ? -1 : 1;
     });
+    return this.sorted;
   }
+}
+
+function judgeRow(row: Row, conditions: Conditions): Scan {
+  row.shown = { ...present(row.stored, conditions), saved: row.saved };
+  row.judgedAt = conditions.now;
+  searchText(row.shown);
+  return row.shown;
 }
 
 function hasAged({ shown, judgedAt }: Row, now: Date): boolean {

@@ -176,7 +176,9 @@ export function createDraftService(context: AppContext, keeper: ScanKeeper): Dra
     });
   }
 
-  context.settings.store.subscribe(() => publish(draft));
+  context.settings.store.subscribe((now, before) => {
+    if (now.mode !== before.mode) publish(draft);
+  });
 
   return {
     store,

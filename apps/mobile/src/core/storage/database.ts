@@ -6,6 +6,8 @@ export interface Database {
   read<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One transaction: all of it is stored when this resolves, and none when it rejects. */
   write<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** The same for a task of one statement, which needs no transaction and so spares two trips to the database. */
+  writeOne(task: (sql: Sql) => Promise<void>): Promise<void>;
 }
 
 export class NewerDatabaseError extends Error {
@@ -27,6 +29,7 @@ export async function openDatabase(sql: Sql, migrations = MIGRATIONS): Promise<D
   const database: Database = {
     read: (task) => queue(() => task(sql)),
     write: (task) => queue(() => inTransaction(sql, task)),
+    writeOne: (task) => queue(() => task(sql)),
   };
 
   if (version < migrations.length) {
@@ -41,7 +44,7 @@ export async function openDatabase(sql: Sql, migrations = MIGRATIONS): Promise<D
 /** Stands in when the file cannot be used: it holds nothing, and refuses every write. */
 export function absentDatabase(cause: unknown): Database {
   const refuse = (): Promise<never> => Promise.reject(new Error('There is no database.', { cause }));
-  return { read: (task) => task({ exec: refuse, run: refuse, all: async () => [] }), write: refuse };
+  return { read: (task) => task({ exec: refuse, run: refuse, all: async () => [] }), write: refuse, writeOne: refuse };
 }
 
 async function inTransaction<Result>(sql: Sql, task: (sql: Sql) => Promise<Result>): Promise<Result> {

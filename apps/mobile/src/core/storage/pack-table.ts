@@ -15,7 +15,7 @@ export function packStorage(database: Database): PackStorage {
       return row?.bytes ?? null;
     },
     write: (key, bytes) =>
-      database.write((sql) => sql.run('INSERT OR REPLACE INTO pack_files (key, bytes) VALUES (?, ?)', [key, bytes])),
-    remove: (key) => database.write((sql) => sql.run('DELETE FROM pack_files WHERE key = ?', [key])),
+      database.writeOne((sql) => sql.run('INSERT OR REPLACE INTO pack_files (key, bytes) VALUES (?, ?)', [key, bytes])),
+    remove: (key) => database.writeOne((sql) => sql.run('DELETE FROM pack_files WHERE key = ?', [key])),
   };
 }
