@@ -1,5 +1,5 @@
 import type { Match } from '@gluten/engine';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { Text as NativeText, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { MAX_TEXT_LENGTH } from '@/core';
 import { size, space, Text, typeStyle, useTheme } from '@/ui';
@@ -18,20 +18,26 @@ interface HighlightingEditorProps {
   autoFocus: boolean;
 }
 
-function useMarkedText(text: string, matches: readonly Match[]): ReactNode[] {
-  const theme = useTheme();
+/** A keystroke changes at most one mark, and a long text has hundreds. */
+const Mark = memo(function Mark({ severity, words }: { severity: 'gluten' | 'caution'; words: string }): ReactElement {
+  const { text: color, ground } = useTheme().highlight[severity];
+  // The weight never changes, or the copy would wrap differently from the text above it.
+  const look = { backgroundColor: ground, textDecorationColor: color, ...(MARKS_LIE_UNDER ? null : { color }) };
+  return (
+    <NativeText testID={`editor-highlight-${severity}`} style={[styles[severity], look]}>
+      {words}
+    </NativeText>
+  );
+});
+
+function markText(text: string, matches: readonly Match[]): ReactNode[] {
   const pieces: ReactNode[] = [];
   let position = 0;
   for (const { start, end, severity } of matches) {
     if (severity === 'safe') continue;
-    const { text: color, ground } = theme.highlight[severity];
-    // The weight never changes, or the copy would wrap differently from the text above it.
-    const look = { backgroundColor: ground, textDecorationColor: color, ...(MARKS_LIE_UNDER ? null : { color }) };
     pieces.push(
       text.slice(position, start),
-      <NativeText key={pieces.length} testID={`editor-highlight-${severity}`} style={[styles[severity], look]}>
-        {text.slice(start, end)}
-      </NativeText>,
+      <Mark key={pieces.length} severity={severity} words={text.slice(start, end)} />,
     );
     position = end;
   }
@@ -42,7 +48,7 @@ function useMarkedText(text: string, matches: readonly Match[]): ReactNode[] {
 export function HighlightingEditor({ label, hint, text, matches, ...input }: HighlightingEditorProps): ReactElement {
   const theme = useTheme();
   const [isFocused, setFocused] = useState(false);
-  const markedText = useMarkedText(text, matches);
+  const markedText = markText(text, matches);
   const border = isFocused ? { borderColor: theme.link, borderWidth: size.stroke, padding: 0 } : null;
 
   return (
