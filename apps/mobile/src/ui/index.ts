@@ -26,6 +26,7 @@ export { typeStyle, useLargeText } from './text-scale';
 export { OnDark, ThemeProvider, useTheme } from './theme';
 export { size, space } from './tokens';
 export { Touchable } from './touchable';
+export { useAfterPaint } from './use-after-paint';
 export { useAnnouncement } from './use-announcement';
 export { useKeyboardCover } from './use-keyboard-cover';
 export { VerdictBanner, VerdictStrip } from './verdict-banner';

@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import type { Scan } from '@/core';
 import { useTranslation, useWording } from '@/i18n';
 import { useServices } from '@/services';
-import { Button, goBack, IconButton, Screen, Snackbar, useTheme, VerdictBanner } from '@/ui';
+import { Button, goBack, IconButton, Screen, Snackbar, useAfterPaint, useTheme, VerdictBanner } from '@/ui';
 import { Corrections } from './corrections';
 import { Evidence } from './evidence';
 import { MatchList } from './match-list';
@@ -16,7 +16,12 @@ import { ResultNotices } from './result-notices';
 /** The catalogue said nothing about the product, so asking again may help. */
 const FAILED_LOOKUPS: readonly string[] = ['couldNotAsk', 'busy', 'badReply'];
 
-export function ResultView({ scan }: { scan: Scan }): ReactElement {
+/** The verdict is painted first, and what stands around it a moment later. */
+function AfterVerdict({ children }: { children: ReactNode }): ReactNode {
+  return useAfterPaint(true, false) && children;
+}
+
+export const ResultView = memo(function ResultView({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const wording = useWording();
@@ -24,8 +29,6 @@ export function ResultView({ scan }: { scan: Scan }): ReactElement {
   const { history, barcodes } = useServices();
   const [message, setMessage] = useState<string | null>(null);
   const [lookingUp, setLookingUp] = useState(false);
-  // The verdict is painted first, and the evidence under it a moment later.
-  const showsDetails = useDeferredValue(true, false);
   const { analysis } = scan;
   const colors = theme.verdict[analysis.verdict];
   const onDarkGround = theme.scheme === 'dark' ? analysis.verdict !== 'caution' : analysis.verdict === 'contains';
@@ -49,7 +52,7 @@ export function ResultView({ scan }: { scan: Scan }): ReactElement {
   }
 
   const toolbar = (
-    <>
+    <AfterVerdict>
       <IconButton icon="back" label={t('common.back')} color={colors.text} onPress={() => goBack('/history')} />
       <IconButton
         icon="star"
@@ -58,7 +61,7 @@ export function ResultView({ scan }: { scan: Scan }): ReactElement {
         checked={scan.starred}
         onPress={() => void report(history.update(scan.id, { starred: !scan.starred }))}
       />
-    </>
+    </AfterVerdict>
   );
   const banner = (
     <VerdictBanner
@@ -74,30 +77,32 @@ export function ResultView({ scan }: { scan: Scan }): ReactElement {
     <Screen
       banner={banner}
       topColor={colors.ground}
-      footer={<NextStep scan={scan} />}
+      footer={
+        <AfterVerdict>
+          <NextStep scan={scan} />
+        </AfterVerdict>
+      }
       overlay={<Snackbar message={message} onExpire={() => setMessage(null)} />}
     >
       {focused && <StatusBar style={onDarkGround ? 'light' : 'dark'} />}
-      <ProductHeading scan={scan} />
-      <ResultNotices scan={scan} report={report} />
-      {FAILED_LOOKUPS.includes(analysis.reason) && (
-        <Button
-          label={t('result.lookUpAgain')}
-          icon="refresh"
-          variant="secondary"
-          busy={lookingUp}
-          onPress={() => void lookUpAgain()}
-        />
-      )}
-      {showsDetails && (
-        <>
-          <Evidence scan={scan} />
-          <MatchList analysis={analysis} />
-          <Provenance scan={scan} />
-          <Corrections scan={scan} report={report} />
-          <Button label={t('common.delete')} icon="trash" variant="danger" onPress={() => void remove()} />
-        </>
-      )}
+      <AfterVerdict>
+        <ProductHeading scan={scan} />
+        <ResultNotices scan={scan} report={report} />
+        {FAILED_LOOKUPS.includes(analysis.reason) && (
+          <Button
+            label={t('result.lookUpAgain')}
+            icon="refresh"
+            variant="secondary"
+            busy={lookingUp}
+            onPress={() => void lookUpAgain()}
+          />
+        )}
+        <Evidence scan={scan} />
+        <MatchList analysis={analysis} />
+        <Provenance scan={scan} />
+        <Corrections scan={scan} report={report} />
+        <Button label={t('common.delete')} icon="trash" variant="danger" onPress={() => void remove()} />
+      </AfterVerdict>
     </Screen>
   );
-}
+});

@@ -15,10 +15,9 @@ interface CameraScreenProps {
 
 /** A dark screen with the picture above, and the controls below and clear of the keyboard. */
 export function CameraScreen({ title, onBack, inTabs, controls, children }: CameraScreenProps): ReactElement {
-  const isFocused = useIsFocused();
   return (
     <OnDark>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <Screen scroll={false} inTabs={inTabs} title={onBack && title} onBack={onBack} footer={controls}>
         {!onBack && (
           <Text level={1} style={styles.unseen}>
@@ -29,6 +28,10 @@ export function CameraScreen({ title, onBack, inTabs, controls, children }: Came
       </Screen>
     </OnDark>
   );
+}
+
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
@@ -11,17 +11,21 @@ import { LabelTargetBanner } from './label-target-banner';
 import { LookupProgress } from './lookup-progress';
 import { PhotoControls, SHUTTER_SIZE } from './photo-controls';
 import { useBarcodeLookup } from './use-barcode-lookup';
-import { useLabelTarget } from './use-label-target';
+import { type LabelTarget, useLabelTarget } from './use-label-target';
 import { usePhotoCapture } from './use-photo-capture';
 import { Viewfinder } from './viewfinder';
 
 type ScanMode = 'barcode' | 'photo';
 
 export function ScanScreen(): ReactElement {
+  return <Scanner target={useLabelTarget()} />;
+}
+
+/** Apart from `useLabelTarget`, which follows the focus, so that opening a result does not draw all this again. */
+const Scanner = memo(function Scanner({ target }: { target: LabelTarget }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { draft, haptics, loadEngine, textRecogniser } = useServices();
-  const target = useLabelTarget();
   const lookup = useBarcodeLookup();
   const [chosenMode, setChosenMode] = useState<ScanMode>('barcode');
   const mode = target.scan ? 'photo' : chosenMode;
@@ -58,7 +62,7 @@ export function ScanScreen(): ReactElement {
       <SegmentedControl label={t('scan.modes.label')} options={modes} value={mode} onChange={changeMode} />
       <View style={styles.modeControls}>
         {mode === 'photo' && <PhotoControls capture={capture} onType={() => openReview()} />}
-        {mode === 'barcode' && <BarcodeEntry onSubmit={lookup.checkTyped} busy={lookup.state === 'busy'} />}
+        {mode === 'barcode' && <BarcodeEntry onSubmit={lookup.checkTyped} busy={lookup.state === 'slow'} />}
       </View>
     </>
   );
@@ -70,14 +74,14 @@ export function ScanScreen(): ReactElement {
         shape={mode}
         hint={t(`scan.hints.${mode}`)}
         problem={mode === 'photo' ? capture.problem : dictionaryProblem}
-        onRead={mode === 'barcode' && lookup.state !== 'busy' ? lookup.checkRead : undefined}
+        onRead={mode === 'barcode' && lookup.state !== 'slow' ? lookup.checkRead : undefined}
         onLiveChange={capture.setCameraLive}
         banners={target.scan ? <LabelTargetBanner scan={target.scan} onClear={target.clear} /> : <ConnectionBanner />}
       />
-      {lookup.state === 'busy' && <LookupProgress onCancel={lookup.cancel} />}
+      {lookup.state === 'slow' && <LookupProgress onCancel={lookup.cancel} />}
     </CameraScreen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // As tall in both modes, so that the picture does not jump when the user switches.

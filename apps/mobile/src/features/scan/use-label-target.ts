@@ -1,9 +1,9 @@
 import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { Scan } from '@/core';
 import { useHistory } from '@/services';
 
-interface LabelTarget {
+export interface LabelTarget {
   /** The scan that the next label belongs to. */
   scan: Scan | undefined;
   clear: () => void;
@@ -29,9 +29,9 @@ export function useLabelTarget(): LabelTarget {
     else if (version && version !== versionInReview.current) clear();
   }, [isFocused, version, clear]);
 
-  function keepDuringReview(): void {
+  const keepDuringReview = useCallback(() => {
     versionInReview.current = version ?? null;
-  }
+  }, [version]);
 
-  return { scan, clear, keepDuringReview };
+  return useMemo(() => ({ scan, clear, keepDuringReview }), [scan, clear, keepDuringReview]);
 }

@@ -1,18 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useDeferredValue,
-  useEffect,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState, ScrollView, StyleSheet, View } from 'react-native';
 import type { CameraRead } from '@/core';
 import { useTranslation } from '@/i18n';
 import { Camera, type CameraHandle, useCameraPermission } from '@/platform/camera';
-import { Column, IconButton, Notice, size, space, Text, useLargeText, useTheme } from '@/ui';
+import { Column, IconButton, Notice, size, space, Text, useAfterPaint, useLargeText, useTheme } from '@/ui';
 import { AimingFrame, type FrameShape } from './aiming-frame';
 import { CameraUnavailable } from './camera-unavailable';
 
@@ -35,11 +27,6 @@ function watchAppState(onChange: () => void): () => void {
 /** The live picture, or the reason that there is none. The camera is held only while the user can see it. */
 export function Viewfinder({ banners, problem, ...picture }: ViewfinderProps): ReactElement {
   const permission = useCameraPermission();
-  // Closing the camera takes a moment, so it waits until the next screen has been drawn.
-  const isFocused = useIsFocused();
-  const wasFocused = useDeferredValue(isFocused);
-  // iOS is also "inactive" under a permission question or Control Centre, which should not restart the camera.
-  const isAppVisible = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
   const notices = (
     <Column style={styles.notices}>
       {banners}
@@ -55,7 +42,20 @@ export function Viewfinder({ banners, problem, ...picture }: ViewfinderProps): R
       </Explanation>
     );
   }
-  return (isFocused || wasFocused) && isAppVisible ? <LivePicture {...picture} notices={notices} /> : notices;
+  return (
+    <WhileSeen otherwise={notices}>
+      <LivePicture {...picture} notices={notices} />
+    </WhileSeen>
+  );
+}
+
+function WhileSeen({ otherwise, children }: { otherwise: ReactNode; children: ReactNode }): ReactNode {
+  // Closing the camera takes a moment, so it waits until the next screen has been drawn.
+  const isFocused = useIsFocused();
+  const wasFocused = useAfterPaint(isFocused);
+  // iOS is also "inactive" under a permission question or Control Centre, which should not restart the camera.
+  const isAppVisible = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  return (isFocused || wasFocused) && isAppVisible ? children : otherwise;
 }
 
 function Explanation({ notices, children }: { notices: ReactNode; children: ReactNode }): ReactElement {
