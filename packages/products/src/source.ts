@@ -16,7 +16,7 @@ export interface Found {
   record: ProductRecord;
   /** ISO 8601. Set by a cache: an owner's undated record counts its age from here. */
   fetchedAt?: string;
-  /** The typed code is also another known product's, so the user must confirm the name. */
+  /** The typed code may also be another product's, so the user must confirm the name. */
   ambiguous?: boolean;
 }
 
@@ -27,7 +27,10 @@ export interface ProductSource {
   lookup(gtin: Gtin): Promise<Lookup>;
 }
 
-/** Asks about each reading of a code. A record beats a failure, and a failure beats "not found". */
+/**
+ * Asks about each reading of a code. A record beats a failure, and a failure beats "not found". A record is ambiguous
+ * unless the other reading is known to be no product's, which a failed look-up does not show.
+ */
 export async function lookupCandidates<Outcome extends Lookup>(
   gtins: GtinCandidates,
   lookup: (gtin: Gtin) => Promise<Outcome>,
@@ -35,6 +38,6 @@ export async function lookupCandidates<Outcome extends Lookup>(
   if (gtins.length === 1) return lookup(gtins[0]);
 
   const [first, second] = await Promise.all([lookup(gtins[0]), lookup(gtins[1])]);
-  if (first.status === 'found') return second.status === 'found' ? { ...first, ambiguous: true } : first;
-  return second.status === 'notFound' ? first : second;
+  const [best, other] = first.status === 'found' || second.status === 'notFound' ? [first, second] : [second, first];
+  return best.status === 'found' && other.status !== 'notFound' ? { ...best, ambiguous: true } : best;
 }

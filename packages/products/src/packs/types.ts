@@ -2,7 +2,7 @@ import type { Fetch } from '../bounded-get';
 import type { LookupFailure, ProductSource } from '../source';
 import type { PackSummary } from './manifest';
 
-/** A flat store of small files: a folder on a phone, IndexedDB in a browser. Keys are safe as file names. */
+/** A flat store of small files: in the app, a table of its SQLite database. */
 export interface PackStorage {
   keys(): Promise<string[]>;
   /** Null when there is no such key. */
