@@ -1,5 +1,5 @@
+import type { DecodedCode } from '@gluten/products/decoder';
 import { transfer, wrap } from 'comlink';
-import type { DecodedCode } from './decode-frame';
 import type { Decode, Frame } from './decoder-worker';
 
 /** A rest after a frame with no code, to spare the battery. A frame with one is followed up at once. */

@@ -1,8 +1,8 @@
+import { createDecoder, type DecodedCode, LONGEST_FRAME_SIDE } from '@gluten/products/decoder';
 import { expose } from 'comlink';
 import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
-import { createFrameDecoder, type DecodedCode, LONGEST_FRAME_SIDE } from './decode-frame';
 
-const decodeFrame = createFrameDecoder(decoderUrl);
+const decoder = createDecoder(decoderUrl);
 const canvas = new OffscreenCanvas(1, 1);
 const context = canvas.getContext('2d', { willReadFrequently: true });
 
@@ -27,7 +27,7 @@ function decode({ picture, size, visible }: Frame): Promise<DecodedCode | null> 
     height,
   );
   picture.close();
-  return decodeFrame(context.getImageData(0, 0, canvas.width, canvas.height));
+  return decoder.aimedCode(context.getImageData(0, 0, canvas.width, canvas.height));
 }
 
 export type Decode = typeof decode;

@@ -1,17 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { checkDigit, gtinFromScan } from '@gluten/products';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { prepareZXingModule, writeBarcode, type WriterOptions } from 'zxing-wasm/writer';
-import { createFrameDecoder } from './decode-frame';
+import { createDecoder } from '.';
+import { checkDigit, gtinFromScan } from '../gtin';
 
 const { resolve } = createRequire(import.meta.url);
 const loadWasm = (name: string) =>
   new Uint8Array(readFileSync(resolve(`zxing-wasm/${name}/zxing_${name}.wasm`))).buffer;
 prepareZXingModule({ overrides: { wasmBinary: loadWasm('writer') } });
-const decodeFrame = createFrameDecoder(loadWasm('reader'));
+const decoder = createDecoder(loadWasm('reader'));
 
 const RUNS = 40;
 const MARGIN = 60;
@@ -47,14 +47,14 @@ async function photograph(print: Buffer, { module = 3, blur = 0.1, angle = 0, co
 }
 
 async function readGtin(frame: ImageData) {
-  const code = await decodeFrame(frame);
+  const code = await decoder.aimedCode(frame);
   return code && gtinFromScan(code.data, code.type);
 }
 
 const between = (low: number, high: number) => fc.integer({ min: 100 * low, max: 100 * high }).map((n) => n / 100);
 const ean13 = fc.stringMatching(/^[3-8]\d{11}$/).map((payload) => payload + checkDigit(payload));
 
-describe('decodeFrame', () => {
+describe('the decoder', () => {
   it.each([
     ['9520000000011', { format: 'EAN13' }, '09520000000011'],
     ['95200002', { format: 'EAN8' }, '00000095200002'],
@@ -82,6 +82,19 @@ describe('decodeFrame', () => {
     );
   });
 
+  it('names the product in a photo only when all its codes agree', async () => {
+    const productIn = async (upper: Buffer, lower: Buffer) => {
+      const { height } = await sharp(upper).metadata();
+      const shelf = sharp(upper)
+        .extend({ bottom: MARGIN + height, background: 'white' })
+        .composite([{ input: lower, gravity: 'south' }]);
+      return decoder.onlyProduct(await photograph(await shelf.png().toBuffer()));
+    };
+    const [one, another] = await Promise.all([draw('9520000000011'), draw('9520000000028')]);
+    expect(await productIn(one, one)).toBe('09520000000011');
+    expect(await productIn(one, another)).toBeNull();
+  });
+
   it('gives the right number or none, however bad the picture or however little of the code shows', async () => {
     const conditions = fc.record({
       module: between(0.75, 3),
@@ -91,7 +104,9 @@ describe('decodeFrame', () => {
     });
     await fc.assert(
       fc.asyncProperty(ean13, conditions, async (value, shot) => {
-        expect([null, `0${value}`]).toContain(await readGtin(await photograph(await draw(value), shot)));
+        const photo = await photograph(await draw(value), shot);
+        expect([null, `0${value}`]).toContain(await readGtin(photo));
+        expect([null, `0${value}`]).toContain(await decoder.onlyProduct(photo));
       }),
       { seed: 2, numRuns: RUNS, endOnFailure: true },
     );

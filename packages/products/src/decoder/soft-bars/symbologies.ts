@@ -1,5 +1,5 @@
 // The layout of EAN and UPC symbols, from ISO/IEC 15420. A module is the width of the thinnest bar.
-import { gtinFromScan } from '@gluten/products';
+import { gtinFromScan } from '../../gtin';
 
 /** A guard or a digit: alternating runs of bar and space, in one of several patterns. */
 export interface Part {
