@@ -38,6 +38,7 @@ export async function lookupCandidates<Outcome extends Lookup>(
   if (gtins.length === 1) return lookup(gtins[0]);
 
   const [first, second] = await Promise.all([lookup(gtins[0]), lookup(gtins[1])]);
-  const [best, other] = first.status === 'found' || second.status === 'notFound' ? [first, second] : [second, first];
+  const [best, other]: [Outcome, Outcome] =
+    first.status === 'found' || second.status === 'notFound' ? [first, second] : [second, first];
   return best.status === 'found' && other.status !== 'notFound' ? { ...best, ambiguous: true } : best;
 }
