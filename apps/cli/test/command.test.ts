@@ -1,6 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -65,6 +65,16 @@ it.each([
   const { status, stderr } = run(args);
   expect(status).not.toBe(0);
   expect(stderr.trimEnd().split('\n')).toEqual([expect.stringMatching(message)]);
+});
+
+it('leaves no catalogue behind when the first import fails, and one file when it succeeds', () => {
+  const filesAfter = (content) => {
+    writeFileSync(join(folder, 'rows.csv'), content);
+    run(['import', 'rows.csv', '--db', 'first.db']);
+    return readdirSync(folder).filter((name) => name.startsWith('first.db'));
+  };
+  expect(filesAfter('<html>Sign in</html>')).toEqual([]);
+  expect(filesAfter('barcode,productName\n012345678905,Crackers\n')).toEqual(['first.db']);
 });
 
 it('lets an undated public row clear a product only with a recent --as-of', () => {

@@ -2,6 +2,7 @@ import type { Gtin } from '@gluten/products';
 import type Database from 'libsql';
 import type { Connection } from './database';
 import { COLUMN_COUNT, entryOf, mergeEntries, rowOf, type CatalogueEntry, type ProductRow } from './product-row';
+import type { RowFinder } from './row-finder';
 
 /** A call into SQLite costs more than a row does, so rows travel in batches. */
 const BATCH_SIZE = 250;
@@ -10,13 +11,12 @@ const ROW_PLACEHOLDERS = `(${Array(COLUMN_COUNT).fill('?').join()})`;
 /** Merges entries into the products table. The caller holds the transaction. */
 export class BatchWriter {
   private readonly batch = new Map<Gtin, CatalogueEntry>();
-  private readonly selectKnown: Database.Statement;
   private readonly replaceFullBatch: Database.Statement;
 
-  constructor(private readonly connection: Connection) {
-    this.selectKnown = connection
-      .prepare('SELECT * FROM products WHERE gtin IN (SELECT value FROM json_each(?))')
-      .raw();
+  constructor(
+    private readonly connection: Connection,
+    private readonly findRows: RowFinder,
+  ) {
     this.replaceFullBatch = this.prepareReplace(BATCH_SIZE);
   }
 
@@ -29,9 +29,7 @@ export class BatchWriter {
   flush(): void {
     if (this.batch.size === 0) return;
 
-    const gtins = JSON.stringify(Array.from(this.batch.keys(), Number));
-    for (const row of this.selectKnown.all([gtins])) {
-      const known = entryOf(row as ProductRow);
+    for (const known of this.findRows(this.batch.keys()).map(entryOf)) {
       const incoming = this.batch.get(known.record.barcode);
       if (incoming) this.batch.set(known.record.barcode, mergeEntries(known, incoming));
     }

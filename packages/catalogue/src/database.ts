@@ -6,6 +6,7 @@ import { CatalogueError } from './catalogue-error';
 /** "GLUT" in the SQLite header, which tells a catalogue from any other database. */
 const APPLICATION_ID = 0x474c5554;
 const FORMAT_VERSION = 1;
+const PAGE_BYTES = 8_192;
 const BUSY_TIMEOUT_MS = 2_000;
 
 const SCHEMA = `
@@ -26,11 +27,26 @@ const SCHEMA = `
 
 export type Connection = Database.Database;
 
-export function sqliteCode(error: unknown): unknown {
-  return error instanceof Error && 'code' in error ? error.code : undefined;
+/** Says what a failure of SQLite means for this file. */
+export function databaseFailure(file: string, error: unknown): CatalogueError {
+  if (error instanceof CatalogueError) return error;
+
+  const cause = error instanceof Error ? error.message : String(error);
+  if (cause.includes('not a database')) return notACatalogue(file);
+  if (cause.includes('locked'))
+    return new CatalogueError(`An import is writing to ${file}. Try again when it has finished.`);
+  return new CatalogueError(`Cannot use ${file}: ${cause}`);
 }
 
-function readNumber(connection: Connection, sql: string): number {
+function noCatalogue(file: string): CatalogueError {
+  return new CatalogueError(`There is no catalogue at ${file}. Make one with "gluten-scanner import".`);
+}
+
+function notACatalogue(file: string): CatalogueError {
+  return new CatalogueError(`${file} is not a gluten-scanner catalogue.`);
+}
+
+export function readNumber(connection: Connection, sql: string): number {
   const [value] = connection.prepare(sql).raw().get() as [number];
   return value;
 }
@@ -40,18 +56,17 @@ function checkPath(file: string, create: boolean): void {
   if (stats && !stats.isFile()) throw new CatalogueError(`${file} is not a file. Give --db a file's path.`);
   if (stats) return;
 
-  if (!create) throw new CatalogueError(`There is no catalogue at ${file}. Make one with "gluten-scanner import".`);
+  if (!create) throw noCatalogue(file);
   if (!existsSync(dirname(file))) throw new CatalogueError(`The folder ${dirname(file)} does not exist.`);
 }
 
 function prepareFormat(connection: Connection, file: string, create: boolean): void {
-  if (create && readNumber(connection, 'SELECT count(*) FROM sqlite_schema') === 0) {
-    // With a write-ahead log, readers keep the last whole catalogue while an import runs.
-    connection.exec(`PRAGMA journal_mode = WAL; BEGIN IMMEDIATE; ${SCHEMA} COMMIT;`);
+  if (readNumber(connection, 'SELECT count(*) FROM sqlite_schema') === 0) {
+    if (!create) throw noCatalogue(file);
+    // The first update commits this, so a first import that fails or is killed leaves no empty catalogue to serve.
+    connection.exec(`PRAGMA page_size = ${PAGE_BYTES}; BEGIN IMMEDIATE; ${SCHEMA}`);
   }
-  if (readNumber(connection, 'PRAGMA application_id') !== APPLICATION_ID) {
-    throw new CatalogueError(`${file} is not a gluten-scanner catalogue.`);
-  }
+  if (readNumber(connection, 'PRAGMA application_id') !== APPLICATION_ID) throw notACatalogue(file);
   if (readNumber(connection, 'PRAGMA user_version') > FORMAT_VERSION) {
     throw new CatalogueError(`${file} was written by a later gluten-scanner. Update this one to open it.`);
   }
@@ -69,10 +84,6 @@ export function openDatabase(file: string, { create }: { create: boolean }): Con
     return connection;
   } catch (error) {
     connection?.close();
-    if (error instanceof CatalogueError) throw error;
-
-    const cause = error instanceof Error ? error.message : String(error);
-    if (cause.includes('not a database')) throw new CatalogueError(`${file} is not a gluten-scanner catalogue.`);
-    throw new CatalogueError(`Cannot open ${file}: ${cause}`);
+    throw databaseFailure(file, error);
   }
 }

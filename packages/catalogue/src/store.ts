@@ -1,33 +1,41 @@
+import { rm, stat } from 'node:fs/promises';
 import type { Gtin, Lookup, ProductRecord, ProductSource } from '@gluten/products';
-import type Database from 'libsql';
 import { BatchWriter } from './batch-writer';
-import { CatalogueError } from './catalogue-error';
-import { openDatabase, sqliteCode, type Connection } from './database';
+import { databaseFailure, openDatabase, readNumber, type Connection } from './database';
 import { recordOf, type CatalogueEntry, type ProductRow } from './product-row';
+import { createRowFinder, type RowFinder } from './row-finder';
 
 export interface ProductFilter {
   country?: string;
   language?: string;
 }
 
-const WRITE_CACHE_KIB = 64 * 1024;
+const CACHE_KIB = 64 * 1024;
+
+/** With a write-ahead log, readers keep the last whole catalogue while an import runs. */
+const USE_LOG = 'PRAGMA journal_mode = WAL';
 
 /** The catalogue: one SQLite file. */
 export class ProductStore implements ProductSource {
   private readonly connection: Connection;
-  private readonly selectOne: Database.Statement;
+  private readonly findRows: RowFinder;
 
   constructor(
     readonly file: string,
     options = { create: false },
   ) {
     this.connection = openDatabase(file, options);
-    this.selectOne = this.connection.prepare('SELECT * FROM products WHERE gtin = ?').raw();
+    this.connection.exec(`PRAGMA cache_size = -${CACHE_KIB}`);
+    this.findRows = createRowFinder(this.connection);
+  }
+
+  /** The records of those GTINs that have one. Many at once cost much less than each in turn. */
+  findAll(gtins: Iterable<Gtin>): ProductRecord[] {
+    return this.findRows(gtins).map(recordOf);
   }
 
   find(gtin: Gtin): ProductRecord | null {
-    const row = this.selectOne.get([Number(gtin)]);
-    return row ? recordOf(row as ProductRow) : null;
+    return this.findAll([gtin])[0] ?? null;
   }
 
   async lookup(gtin: Gtin): Promise<Lookup> {
@@ -36,8 +44,7 @@ export class ProductStore implements ProductSource {
   }
 
   count(): number {
-    const [count] = this.connection.prepare('SELECT count(*) FROM products').raw().get() as [number];
-    return count;
+    return readNumber(this.connection, 'SELECT count(*) FROM products');
   }
 
   /** In GTIN order, from one snapshot. */
@@ -56,14 +63,14 @@ export class ProductStore implements ProductSource {
   async update(fill: (add: (entry: CatalogueEntry) => void) => Promise<void> | void): Promise<void> {
     this.beginWrite();
     try {
-      const writer = new BatchWriter(this.connection);
+      const writer = new BatchWriter(this.connection, this.findRows);
       await fill((entry) => writer.add(entry));
       writer.flush();
-      this.connection.exec('COMMIT');
-    } finally {
-      if (this.connection.inTransaction) this.connection.exec('ROLLBACK');
       // Empties the log, so that the one file is the whole catalogue and can be copied.
-      this.connection.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+      this.connection.exec(`COMMIT; ${USE_LOG}; PRAGMA wal_checkpoint(TRUNCATE)`);
+    } catch (error) {
+      await this.abandonWrite();
+      throw error;
     }
   }
 
@@ -72,11 +79,19 @@ export class ProductStore implements ProductSource {
   }
 
   private beginWrite(): void {
+    // A new catalogue is in its first transaction already. Nobody reads it yet, so it is written once, with no log.
+    if (this.connection.inTransaction) return;
     try {
-      this.connection.exec(`PRAGMA cache_size = -${WRITE_CACHE_KIB}; BEGIN IMMEDIATE`);
+      this.connection.exec(`${USE_LOG}; BEGIN IMMEDIATE`);
     } catch (error) {
-      if (sqliteCode(error) !== 'SQLITE_BUSY') throw error;
-      throw new CatalogueError(`Another import is writing to ${this.file}. Try again when it has finished.`);
+      throw databaseFailure(this.file, error);
     }
+  }
+
+  private async abandonWrite(): Promise<void> {
+    if (this.connection.inTransaction) this.connection.exec('ROLLBACK');
+    this.connection.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+    // Windows cannot remove a file that is open. An empty one counts as no catalogue, so it may stay.
+    if ((await stat(this.file)).size === 0) await rm(this.file).catch(() => undefined);
   }
 }

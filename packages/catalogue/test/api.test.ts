@@ -1,4 +1,6 @@
-import { expect, it } from 'vitest';
+import { connect } from 'node:net';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { startServer } from '../src';
 import { gtinNumber, scratchCatalogue } from './scratch';
 
 const CSV = 'barcode,productName,ingredientText\n012345678905,Crackers,wheat flour\n';
@@ -27,6 +29,10 @@ it.each([
   ['GET', '/products/9521234567899', 404],
   ['GET', '/products/1234567890123', 400],
   ['GET', "/products/1' OR 1=1", 400],
+  ['GET', '/products/%E0%A4%A', 400],
+  ['GET', '/products/0 12345-67890 5?from=app', 200],
+  ['HEAD', '/products/012345678905', 200],
+  ['GET', '/products/012345678905/more', 404],
   ['PUT', '/products/012345678905', 405],
   ['OPTIONS', '/products/012345678905', 204],
   ['GET', '/health', 200],
@@ -34,6 +40,44 @@ it.each([
 ])('answers %s %s with %i', async (method, path, status) => {
   const { url } = await servedCatalogue();
   expect((await fetch(url + path, { method })).status).toBe(status);
+});
+
+it('gives each of the look-ups that arrive together its own answer', async () => {
+  const { url, load } = await servedCatalogue();
+  const nameOf = (index) => `"Crème"\\\t\u0001 麦🌾 ${index}`;
+  const rows = [0, 1, 2].map((index) => ({ barcode: gtinNumber(index), productName: nameOf(index) }));
+  await load(JSON.stringify(rows));
+
+  const socket = connect(Number(new URL(url).port), '127.0.0.1');
+  const ask = (index, connection = 'keep-alive') =>
+    `GET /products/${gtinNumber(index)} HTTP/1.1\r\nhost: a\r\nconnection: ${connection}\r\n\r\n`;
+  socket.write(ask(2) + ask(7) + ask(0) + ask(2) + ask(1, 'close'));
+  const bodies = Buffer.concat(await socket.toArray())
+    .toString()
+    .match(/\{.*?\}/g);
+  expect(bodies.map((body) => JSON.parse(body).productName)).toEqual([
+    nameOf(2),
+    undefined,
+    nameOf(0),
+    nameOf(2),
+    nameOf(1),
+  ]);
+});
+
+it('answers 500, which no cache keeps, while the database cannot be read', async () => {
+  const { folder } = scratchCatalogue();
+  const findAll = () => {
+    throw new Error('disk I/O error');
+  };
+  const onError = vi.fn();
+  const options = { host: '127.0.0.1', port: 0, packsFolder: folder, webFolder: folder };
+  const server = await startServer({ ...options, products: { findAll }, onError });
+  onTestFinished(() => server.close());
+  for (const path of ['/products/012345678905', '/health']) {
+    const reply = await fetch(server.url + path);
+    expect([reply.status, reply.headers.get('cache-control')]).toEqual([500, 'no-store']);
+  }
+  expect(onError).toHaveBeenCalledTimes(2);
 });
 
 it('keeps answering from the old catalogue during an import, and from the new one after it', async () => {

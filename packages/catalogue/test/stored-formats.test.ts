@@ -1,10 +1,10 @@
 // Each fixture is what a format version really wrote. Add one for a new version, and never change an old one.
-import { copyFileSync, readFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { findInShard } from '@gluten/products/packs';
 import { expect, it } from 'vitest';
-import { ProductStore } from '../src';
-import { scratchCatalogue } from './scratch';
+import { importSources, ProductStore } from '../src';
+import { gtinNumber, NOW, scratchCatalogue } from './scratch';
 
 const fixture = (name) => new URL(`fixtures/${name}`, import.meta.url);
 const RECORD = {
@@ -16,10 +16,15 @@ const RECORD = {
   updatedAt: expect.stringContaining('2026-11-25'),
 };
 
-it('opens a version 1 catalogue', () => {
+it('opens a version 1 catalogue, and adds to it', async () => {
   const copy = join(scratchCatalogue().folder, 'old.db');
   copyFileSync(fixture('catalogue-1.db'), copy);
   const store = new ProductStore(copy);
+  const countBefore = store.count();
+  const source = `${copy}.csv`;
+  writeFileSync(source, `barcode,productName\n${gtinNumber(1)},Puffs\n`);
+  await importSources(store, [source], { now: NOW });
+  expect(store.count()).toBe(countBefore + 1);
   expect(store.find(RECORD.barcode)).toMatchObject(RECORD);
   store.close();
 });

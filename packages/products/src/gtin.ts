@@ -12,6 +12,8 @@ export type ParsedBarcode = { valid: true; gtins: GtinCandidates } | { valid: fa
 export type CodeKind = 'product' | 'shop' | 'weight' | 'book' | 'periodical';
 
 export const GTIN_LENGTH = 14;
+const ZERO = '0'.charCodeAt(0);
+const DIGITS = /^\d+$/;
 const SHORT_LENGTH = 8;
 const PRINTED_LENGTHS = [SHORT_LENGTH, 12, 13, GTIN_LENGTH];
 
@@ -29,7 +31,7 @@ const DIGITAL_LINK = /^https?:\/\/[^?#]+?\/(?:01|gtin)\/(\d{12,14}|\d{8})(?:[/?#
 export function checkDigit(payload: string): number {
   let sum = 0;
   for (let fromRight = 1; fromRight <= payload.length; fromRight++) {
-    const digit = Number(payload[payload.length - fromRight]);
+    const digit = payload.charCodeAt(payload.length - fromRight) - ZERO;
     sum += fromRight % 2 === 1 ? digit * 3 : digit;
   }
   return (10 - (sum % 10)) % 10;
@@ -56,16 +58,17 @@ function gtinInGs1Data(data: string): Gtin | null {
 
 /** Removes what people and keypads put between digits. */
 export function tidyDigits(input: string): string {
+  if (DIGITS.test(input)) return input;
   return input.replace(SEPARATORS, '').replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
 /** Reads a code whose symbology is not known: typed, pasted or taken from a file. It never repairs one. */
 export function parseBarcode(input: string): ParsedBarcode {
   const digits = tidyDigits(input);
-  const embedded = gtinInGs1Data(digits);
+  const embedded = digits.length > GTIN_LENGTH && gtinInGs1Data(digits);
   if (embedded) return { valid: true, gtins: [embedded] };
 
-  if (!/^\d+$/.test(digits)) return { valid: false, problem: 'notDigits' };
+  if (!DIGITS.test(digits)) return { valid: false, problem: 'notDigits' };
   if (!PRINTED_LENGTHS.includes(digits.length)) return { valid: false, problem: 'wrongLength' };
 
   const asPrinted = toGtin(digits);
@@ -82,7 +85,7 @@ export function parseBarcode(input: string): ParsedBarcode {
  */
 export function gtinFromScan(data: string, symbology: string): Gtin | null {
   if (!/ean|upc/i.test(symbology)) return gtinInGs1Data(data);
-  if (!/^\d+$/.test(data) || !PRINTED_LENGTHS.includes(data.length)) return null;
+  if (!DIGITS.test(data) || !PRINTED_LENGTHS.includes(data.length)) return null;
 
   // Browsers expand UPC-E themselves; phones hand over its eight digits.
   const isShortUpcE = data.length === SHORT_LENGTH && /upc.?e/i.test(symbology);

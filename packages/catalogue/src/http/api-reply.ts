@@ -4,11 +4,12 @@ export const PUBLIC_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-export const JSON_HEADERS = { ...PUBLIC_HEADERS, 'content-type': 'application/json; charset=utf-8' };
+export const SERVER_FAILED = { error: 'The server failed.' };
+
+export function jsonHeaders(caching = 'no-store'): Record<string, string> {
+  return { ...PUBLIC_HEADERS, 'content-type': 'application/json; charset=utf-8', 'cache-control': caching };
+}
 
 export function jsonReply(status: number, body: object, headers: Record<string, string> = {}): Response {
-  return new Response(JSON.stringify(body), {
-    status,
-    headers: { ...JSON_HEADERS, 'cache-control': 'no-store', ...headers },
-  });
+  return new Response(JSON.stringify(body), { status, headers: { ...jsonHeaders(), ...headers } });
 }

@@ -1,17 +1,14 @@
 import { extname } from 'node:path';
 import { PACK_FORMAT, PACK_PATHS, type PackIndex } from '@gluten/products/packs';
 import { Hono } from 'hono';
-import { jsonReply, PUBLIC_HEADERS } from './api-reply';
-import { answerProduct, type ProductFinder } from './product-route';
+import { jsonReply, PUBLIC_HEADERS, SERVER_FAILED } from './api-reply';
+import type { ProductRouteOptions } from './product-route';
 import { staticFiles } from './static-files';
 
-export interface AppOptions {
-  products: ProductFinder;
+export interface AppOptions extends ProductRouteOptions {
   packsFolder: string;
   /** The exported web app. */
   webFolder: string;
-  /** Told of a fault in the server. It is given nothing of the request, so no barcode reaches a log. */
-  onError(error: Error): void;
 }
 
 const ALLOWED_METHODS = 'GET, HEAD, OPTIONS';
@@ -40,7 +37,7 @@ function notFound(): Response {
   return jsonReply(404, { error: 'Not found.' });
 }
 
-/** The whole server, as a function from request to response. */
+/** All of the server but its look-ups, as a function from request to response. */
 export function createApp({ products, packsFolder, webFolder, onError }: AppOptions): Hono {
   const app = new Hono();
   const packFiles = staticFiles({
@@ -57,11 +54,10 @@ export function createApp({ products, packsFolder, webFolder, onError }: AppOpti
     headers: WEB_HEADERS,
   });
 
-  app.get('/products/:barcode', (context) => answerProduct(context, products));
   app.get('/products/*', notFound);
   app.get('/health', () => {
     // Throws, and so answers 500, when the database cannot be read.
-    products.find(ANY_GTIN);
+    products.findAll([ANY_GTIN]);
     return jsonReply(200, { status: 'ok' });
   });
   app.get('/packs/*', packFiles);
@@ -75,7 +71,7 @@ export function createApp({ products, packsFolder, webFolder, onError }: AppOpti
   });
   app.onError((error) => {
     onError(error);
-    return jsonReply(500, { error: 'The server failed.' });
+    return jsonReply(500, SERVER_FAILED);
   });
   return app;
 }

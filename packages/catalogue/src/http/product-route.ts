@@ -1,32 +1,85 @@
+// Nearly every request is a look-up, so this route uses Node's own request and response, with no framework between.
 import { hash } from 'node:crypto';
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import { unescape } from 'node:querystring';
 import { parseBarcode, printedCode, type Gtin, type GtinCandidates, type ProductRecord } from '@gluten/products';
-import type { Context } from 'hono';
 import { BARCODE_PROBLEMS } from '../barcode-problems';
-import { JSON_HEADERS, jsonReply } from './api-reply';
+import { jsonHeaders, SERVER_FAILED } from './api-reply';
 import { isUnchanged } from './entity-tag';
 
-export interface ProductFinder {
-  find(gtin: Gtin): ProductRecord | null;
+export interface ProductRouteOptions {
+  products: { findAll(gtins: Iterable<Gtin>): ProductRecord[] };
+  /** Told of a fault in the server. It is given nothing of the request, so no barcode reaches a log. */
+  onError(error: Error): void;
 }
 
-/** Short, so that a corrected recipe or a new product soon gets past every cache. */
-const FOUND_CACHING = 'public, max-age=300';
-const NOT_FOUND_CACHING = 'public, max-age=60';
+/** Gives false, and does nothing, for a request that is not a look-up. */
+export type ProductRoute = (request: IncomingMessage, response: ServerResponse) => boolean;
 
-function findFirst(products: ProductFinder, [likelier, other]: GtinCandidates): ProductRecord | null {
-  return products.find(likelier) ?? (other ? products.find(other) : null);
+interface Question {
+  gtins: GtinCandidates;
+  response: ServerResponse;
 }
 
-/** `GET /products/:barcode` */
-export function answerProduct(context: Context, products: ProductFinder): Response {
-  const barcode = parseBarcode(context.req.param('barcode') ?? '');
-  if (!barcode.valid) return jsonReply(400, { error: `Invalid barcode: ${BARCODE_PROBLEMS[barcode.problem]}.` });
+/** A proxy may put the scheme and host before the path. */
+const PRODUCT_PATH = /^(?:https?:\/\/[^/]+)?\/products\/([^/?]+)(?:\?|$)/;
 
-  const record = findFirst(products, barcode.gtins);
-  if (!record) return jsonReply(404, { error: 'Product not found.' }, { 'cache-control': NOT_FOUND_CACHING });
+// Names and values in turn, which Node writes quickest. The ages are short, so that a corrected recipe or a new
+// product soon gets past every cache.
+const flat = (headers: Record<string, string>): string[] => Object.entries(headers).flat();
+const FOUND_HEADERS = flat({ ...jsonHeaders('public, max-age=300'), 'access-control-expose-headers': 'etag' });
+const NOT_FOUND_HEADERS = flat(jsonHeaders('public, max-age=60'));
+const ERROR_HEADERS = flat(jsonHeaders());
 
+function send(response: ServerResponse, status: number, headers: string[], body: string): void {
+  response.writeHead(status, [...headers, 'content-length', String(Buffer.byteLength(body))]).end(body);
+}
+
+function sendRecord(response: ServerResponse, record: ProductRecord): void {
   const body = JSON.stringify({ ...record, barcode: printedCode(record.barcode) });
   const etag = `"${hash('sha1', body, 'base64url')}"`;
-  const headers = { ...JSON_HEADERS, 'cache-control': FOUND_CACHING, 'access-control-expose-headers': 'etag', etag };
-  return isUnchanged(context, etag) ? new Response(null, { status: 304, headers }) : new Response(body, { headers });
+  const headers = [...FOUND_HEADERS, 'etag', etag];
+  if (isUnchanged(response.req.headers['if-none-match'], etag)) response.writeHead(304, headers).end();
+  else send(response, 200, headers, body);
+}
+
+function answer({ gtins: [likelier, other], response }: Question, records: Map<Gtin, ProductRecord>): void {
+  const record = records.get(likelier) ?? (other && records.get(other));
+  if (record) sendRecord(response, record);
+  else send(response, 404, NOT_FOUND_HEADERS, JSON.stringify({ error: 'Product not found.' }));
+}
+
+/** `GET /products/<barcode>`. The requests that arrive in one turn of the event loop share one query. */
+export function createProductRoute({ products, onError }: ProductRouteOptions): ProductRoute {
+  const waiting: Question[] = [];
+
+  function answerWaiting(): void {
+    const questions = waiting.splice(0);
+    const gtins: Gtin[] = [];
+    for (const question of questions) gtins.push(...question.gtins);
+    try {
+      const records = new Map(products.findAll(gtins).map((record) => [record.barcode, record]));
+      for (const question of questions) answer(question, records);
+    } catch (error) {
+      onError(error as Error);
+      for (const { response } of questions) {
+        if (!response.headersSent) send(response, 500, ERROR_HEADERS, JSON.stringify(SERVER_FAILED));
+      }
+    }
+  }
+
+  return ({ method, url = '' }, response) => {
+    const code = (method === 'GET' || method === 'HEAD') && PRODUCT_PATH.exec(url)?.[1];
+    if (!code) return false;
+
+    const barcode = parseBarcode(unescape(code));
+    if (barcode.valid) {
+      if (waiting.length === 0) setImmediate(answerWaiting);
+      waiting.push({ gtins: barcode.gtins, response });
+    } else {
+      const error = `Invalid barcode: ${BARCODE_PROBLEMS[barcode.problem]}.`;
+      send(response, 400, ERROR_HEADERS, JSON.stringify({ error }));
+    }
+    return true;
+  };
 }

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp, type AppOptions } from './app';
+import { createProductRoute } from './product-route';
 
 export interface ServerOptions extends AppOptions {
   host: string;
@@ -24,7 +25,11 @@ const KEEP_ALIVE_MS = 65_000;
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const limits = { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_MS };
-  const server = createServer(limits, getRequestListener(createApp(options).fetch));
+  const takeLookup = createProductRoute(options);
+  const answerOther = getRequestListener(createApp(options).fetch);
+  const server = createServer(limits, (request, response) => {
+    if (!takeLookup(request, response)) void answerOther(request, response);
+  });
   await once(server.listen(options.port, options.host), 'listening');
 
   const { address, port } = server.address() as AddressInfo;

@@ -36,7 +36,7 @@ export function staticFiles({ folder, fileFor, isImmutable, headers }: StaticFol
 
     const response = await sendFile(context, async () => {});
     if (!response) return next();
-    if (!isUnchanged(context, etag)) return response;
+    if (!isUnchanged(context.req.header('if-none-match'), etag)) return response;
 
     await response.body?.cancel();
     context.header('content-length', undefined);

@@ -18,6 +18,9 @@ function withLeadingZeros(digits: string): string {
 
 /** Reads a barcode that may have been through a spreadsheet. */
 export function parseBarcodeCell(cell: string): GtinCandidates | RowProblem {
+  const asWritten = parseBarcode(cell);
+  if (asWritten.valid) return asWritten.gtins;
+
   if (cell === '') return new RowProblem('there is no barcode');
   if (SCIENTIFIC.test(cell)) {
     const cause =

@@ -15,7 +15,7 @@ export interface ImportDates {
 const PLACEHOLDER = /^(?:[-–—?.]+|#?n\/a|null|nan|undefined)$/i;
 
 function withoutPlaceholder(text: string): string {
-  return PLACEHOLDER.test(text) ? '' : text;
+  return text === '' || PLACEHOLDER.test(text) ? '' : text;
 }
 
 function dateOf(product: SourceProduct, { now, asOf }: ImportDates): Date | undefined | RowProblem {

@@ -112,7 +112,7 @@ async function importSource(
   }
 }
 
-/** Finds a mistyped name at once, not after an hour's download, and before an empty catalogue is created. */
+/** Finds a mistyped name at once, not after an hour's download. */
 export async function checkFilesExist(sources: readonly string[]): Promise<void> {
   for (const file of sources.filter((source) => !isUrl(source))) {
     await access(file).catch((error: unknown) => Promise.reject(sourceFailure(file, error)));

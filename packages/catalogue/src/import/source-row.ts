@@ -39,7 +39,7 @@ export interface Layout {
 
 /** A cell or JSON value as text. Lists are joined, and NUL, which ends a string in SQLite, becomes a space. */
 export function textOf(value: unknown): string {
-  if (typeof value === 'string') return value.replaceAll('\0', ' ').trim();
+  if (typeof value === 'string') return (value.includes('\0') ? value.replaceAll('\0', ' ') : value).trim();
   if (typeof value === 'number') return String(value);
   return Array.isArray(value) ? value.map(textOf).filter(Boolean).join(', ') : '';
 }
