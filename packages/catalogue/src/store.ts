@@ -10,7 +10,10 @@ export interface ProductFilter {
   language?: string;
 }
 
-const CACHE_KIB = 64 * 1024;
+const WRITE_CACHE_KIB = 64 * 1024;
+
+/** As much as SQLite will map. It reads the rest of a larger file as usual. */
+const MAPPED_BYTES = 2 ** 31;
 
 /** With a write-ahead log, readers keep the last whole catalogue while an import runs. */
 const USE_LOG = 'PRAGMA journal_mode = WAL';
@@ -25,8 +28,12 @@ export class ProductStore implements ProductSource {
     options = { create: false },
   ) {
     this.connection = openDatabase(file, options);
-    this.connection.exec(`PRAGMA cache_size = -${CACHE_KIB}`);
     this.findRows = createRowFinder(this.connection);
+  }
+
+  /** For a server: scattered look-ups then read the system's file cache in place, with no copy of each page. */
+  mapIntoMemory(): void {
+    this.connection.exec(`PRAGMA mmap_size = ${MAPPED_BYTES}`);
   }
 
   /** The records of those GTINs that have one. Many at once cost much less than each in turn. */
@@ -79,6 +86,7 @@ export class ProductStore implements ProductSource {
   }
 
   private beginWrite(): void {
+    this.connection.exec(`PRAGMA cache_size = -${WRITE_CACHE_KIB}`);
     // A new catalogue is in its first transaction already. Nobody reads it yet, so it is written once, with no log.
     if (this.connection.inTransaction) return;
     try {

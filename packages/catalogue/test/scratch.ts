@@ -37,6 +37,7 @@ export function scratchCatalogue() {
     },
     async serve() {
       const products = new ProductStore(store.file);
+      products.mapIntoMemory();
       const options = { host: '127.0.0.1', port: 0, products, packsFolder: packsFolder(store), webFolder: folder };
       const server = await startServer({ ...options, onError: console.error });
       onTestFinished(() => server.close().then(() => products.close()));

@@ -15,7 +15,7 @@ export interface SourceOptions {
 
 type Bytes = AsyncIterable<Uint8Array>;
 
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 const STALL_SECONDS = 60;
 const SIGNATURE_BYTES = 4;
 
