@@ -1,7 +1,7 @@
 import { FREE_FROM, MAY_CONTAIN, PUNCTUATION, Role } from '../lexicon/roles';
 import { Gap } from '../text/fold';
 import { forEachKeyword, type Label } from '../words/read-words';
-import { isGrain, rolesAt, widen, type Token } from '../words/token';
+import { isGrain, rolesAt, widen, type Mention, type Token } from '../words/token';
 import {
   endsItem,
   isPlainFood,
@@ -134,6 +134,11 @@ function applyMeasurement({ text }: Label, token: Token): void {
   token.mention.status = Number(measured[1] ?? 0) <= GLUTEN_FREE_PPM ? 'absent' : 'trace';
 }
 
+/** Two or three letters of another language deny nothing: "No Weizenmehl 405". All languages share "gluten". */
+function isStrayCue({ start, end, languages }: Token, { concept, language }: Mention): boolean {
+  return end - start <= 3 && concept !== 'gluten' && !languages.includes(language);
+}
+
 /** Marks what the label says it is free from. A negated claim is a warning. */
 export function applyClaims(label: Label): void {
   const { tokens } = label;
@@ -153,7 +158,7 @@ export function applyClaims(label: Label): void {
     const denied = looksBack ? deniedBefore(label, index) : after;
     const negated = isNegated(tokens, looksBack ? index - 1 : index, looksBack ? index : index + 1);
     for (const { mention } of denied) {
-      if (!mention || mention.kind === 'warning' || mention.kind === 'claim') continue;
+      if (!mention || mention.kind === 'warning' || mention.kind === 'claim' || isStrayCue(token, mention)) continue;
       mention.status = negated ? 'trace' : isGrain(mention.kind) ? 'absent' : 'harmless';
       widen(mention, token);
     }

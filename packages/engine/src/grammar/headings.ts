@@ -25,6 +25,7 @@ export function settleHeadings(label: Label): void {
     const isFirst = !before || before.roles & Role.Stop || text.gaps[token.start] === Gap.LineBreak;
     const isFootnote = text.source.charAt((text.starts[token.start] ?? 0) - 1) === '*';
     const leadsToProse = rolesAt(tokens, index + 1) & (Role.Prose | Role.Linker | Role.Qualifier) && index > 0;
-    if (!isFirst || isFootnote || leadsToProse) token.roles = Role.Prose;
+    if (isFootnote) token.roles = Role.Filler;
+    else if (!isFirst || leadsToProse) token.roles = Role.Prose;
   });
 }

@@ -1,6 +1,7 @@
 import type { Dictionary } from '../lexicon/dictionary';
 import { readWords, type Label } from '../words/read-words';
 import { applyClaims } from './claims';
+import { applyDamagedClaims } from './damaged-claims';
 import { applyExemptions } from './exemptions';
 import { settleHeadings } from './headings';
 import { applyPrecautions } from './precautions';
@@ -20,5 +21,6 @@ export function parseLabel(dictionary: Dictionary, source: string): ParsedLabel 
   const warned = applyPrecautions(label);
   applyExemptions(label, applySources(label));
   applySubLists(label);
+  applyDamagedClaims(label);
   return { ...label, sentences: splitSentences(label.tokens, warned) };
 }

@@ -106,3 +106,14 @@ export function descend(root: TrieNode, letters: string): TrieNode | null {
   }
   return node;
 }
+
+const COMMON_LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
+
+/** The nodes that `letters` lead to with one of them changed or left out. */
+export function nearMisses(root: TrieNode, letters: string): TrieNode[] {
+  return letters.split('').flatMap((_, at) => {
+    const head = descend(root, letters.slice(0, at));
+    if (!head) return [];
+    return ['', ...COMMON_LETTERS].flatMap((letter) => descend(head, letter + letters.slice(at + 1)) ?? []);
+  });
+}

@@ -63,7 +63,12 @@ export function stopsShort(label: ParsedLabel, sentence: Sentence): boolean {
   const isVitamin =
     last.end - last.start === 1 &&
     /^vitam/.test(label.text.letters.slice(tokens[tokens.length - 2]?.start, last.start));
-  if (last.roles & WANTS_MORE && !(last.roles & EDIBLE) && !closesWarning && !isVitamin) return true;
+  // So do "E150a" and "E160e".
+  const isCode =
+    last.end - last.start === 1 &&
+    /^e\d{3}[a-f]$/.test(label.text.letters.slice(last.end - 5, last.end)) &&
+    label.text.gaps[last.start] === Gap.Soft;
+  if (last.roles & WANTS_MORE && !(last.roles & EDIBLE) && !closesWarning && !isVitamin && !isCode) return true;
   return endsMidWord(label, last, tokens) || endsInsideBracket(tokens);
 }
 

@@ -1,12 +1,13 @@
 import type { ParsedLabel } from '../grammar/parse-label';
 import { tokensOf, type Sentence } from '../grammar/sentences';
-import { EDIBLE, PUNCTUATION, Role } from '../lexicon/roles';
+import { PUNCTUATION, Role } from '../lexicon/roles';
 import { isUnspaced } from '../text/characters';
 import type { TextDoubt } from '../types';
 import { countVotes, leadingLanguage } from '../words/language-votes';
 import type { Token } from '../words/token';
 import { startsLate, stopsShort } from './cut-off';
-import { looksLikeMenu, looksLikeNutritionTable } from './other-texts';
+import { isStrangeWord, knownShare, splitItems } from './legibility';
+import { looksLikeMenu, looksLikeNutritionTable, namesUnknownDishes } from './other-texts';
 
 const SHORTEST_TEXT = 15;
 /** The mean of two shares that a list must reach: its letters in known words, and its items that name a known food. */
@@ -15,8 +16,6 @@ const LEGIBLE = 0.66;
 const FULLY_LEGIBLE = 0.74;
 /** Below this, the text is in another language and not merely damaged. */
 const RECOGNISABLE = 0.35;
-const NO_WORD = PUNCTUATION | Role.Number | Role.Heading;
-const ITEM_END = Role.Comma | Role.Stop;
 
 interface Section {
   doubt: TextDoubt | null;
@@ -52,46 +51,11 @@ function isUnreadable({ tokens }: Sentence): boolean {
   return unknown > 2 * tokens.filter(({ languages }) => languages.length > 0).length;
 }
 
-/** Words count as known only in the languages that the text is really in, or any text would be known by chance. */
-function knownShare({ dictionary, text }: ParsedLabel, tokens: Token[], votes: number[]): number {
-  const inUse = Math.min(Math.max(...votes) * 0.5, 25);
-  const isInUse = (language: number): boolean =>
-    (votes[language] as number) >= inUse || language === dictionary.sharedLanguage;
-  let known = 0;
-  let all = 0;
-  for (let index = 0; index < tokens.length; index++) {
-    const token = tokens[index] as Token;
-    if (token.roles & NO_WORD) continue;
-    const { start, end, roles, languages } = token;
-    const letters = end - start;
-    if (letters <= 2 && !(roles & EDIBLE) && !isUnspaced(text.codes[start] as number)) continue;
-    all += letters;
-    if (languages.some(isInUse)) known += letters;
-  }
-  return all === 0 ? 0 : known / all;
-}
-
-/** For each item between commas and full stops, whether it names a food. Items of numbers and scraps are left out. */
-function itemsNamingFood(tokens: Token[]): boolean[] {
-  const items: boolean[] = [];
-  let namesFood: boolean | null = null;
-  for (let index = 0; index < tokens.length; index++) {
-    const token = tokens[index] as Token;
-    if (token.roles & ITEM_END) {
-      if (namesFood !== null) items.push(namesFood);
-      namesFood = null;
-    } else if (token.roles & EDIBLE) namesFood = true;
-    else if (token.roles & Role.Unknown && token.end - token.start > 2) namesFood ??= false;
-  }
-  if (namesFood !== null || items.length === 0) items.push(namesFood ?? false);
-  return items;
-}
-
 function whyNoList(label: ParsedLabel, section: Sentence[], tokens: Token[], votes: number[]): TextDoubt {
   if (section.some(({ kind }) => kind === 'nutrition')) return 'nutritionTable';
   if (tokens.every(({ roles }) => roles & (Role.Heading | PUNCTUATION)))
     return section[0]?.hasHeading ? 'cutOff' : 'notAList';
-  const hasWords = tokens.some(({ start, end, roles }) => roles & Role.Unknown && end - start > 2);
+  const hasWords = tokens.some(isStrangeWord);
   return hasWords && knownShare(label, tokens, votes) < RECOGNISABLE ? whyIllegible(tokens) : 'notAList';
 }
 
@@ -112,19 +76,23 @@ function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], vo
 
   const listTokens = tokensOf(list);
   const foods = list.reduce((sum, sentence) => sum + sentence.foods, 0);
-  const items = itemsNamingFood(listTokens);
+  const items = splitItems(listTokens);
   const share = knownShare(label, listTokens, votes);
   if (share < RECOGNISABLE) return whyIllegible(listTokens);
   // A strange adjective beside a known food matters less than an item that is wholly strange.
-  const legibility = (share + items.filter(Boolean).length / items.length) / 2;
-  if (!hasHeading && foods < 5 && (items.length === 1 || foods < 3)) {
+  const legibility = (share + items.filter(({ namesFood }) => namesFood).length / (items.length || 1)) / 2;
+  if (!hasHeading && foods < 5 && (items.length <= 1 || foods < 3)) {
     // A food or two amid other text is a product's name or a stray line.
     if (section.some(({ kind }) => kind === 'nutrition')) return 'nutritionTable';
-    const hasProse = first.tokens.some(({ roles }) => roles === Role.Prose || roles & Role.Serving);
+    const prose = first.tokens.filter(({ roles }) => roles === Role.Prose).length;
+    // "long-life skimmed milk" may hold one everyday word, where every other word is known.
+    const isPlain = first.foods >= 2 && !tokens.some(isStrangeWord);
+    const hasProse = first.roles & Role.Serving || prose > (isPlain ? 1 : 0);
     const readsAsList = items.length > 1 || label.text.source.includes('%');
     if (section[0] !== first || hasProse || (readsAsList ? legibility : share) < FULLY_LEGIBLE) return 'notAList';
   }
-  if (legibility < (items[0] ? LEGIBLE : FULLY_LEGIBLE)) return 'garbled';
+  if (legibility < (items[0]?.namesFood ? LEGIBLE : FULLY_LEGIBLE)) return 'garbled';
+  if (!hasHeading && namesUnknownDishes(section, items)) return 'menu';
   const last = section.findLast(({ tokens: words }) => words.some(({ roles }) => !(roles & Role.Stop))) ?? first;
   return startsLate(label, first) || stopsShort(label, last) ? 'cutOff' : null;
 }

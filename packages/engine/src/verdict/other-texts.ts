@@ -3,6 +3,7 @@ import type { ParsedLabel } from '../grammar/parse-label';
 import type { Sentence } from '../grammar/sentences';
 import { EDIBLE, Role } from '../lexicon/roles';
 import type { Token } from '../words/token';
+import type { Item } from './legibility';
 
 const MASS_UNIT = /^(?:m|mc|μ)?g$|^м?г$/;
 const PRICE = /[€$£¥₺₽]\s?\d|\d(?:\s?(?:[€$£¥₺₽円元]|(?:kr|zł|kč|eur|chf|lei|ft)(?![a-z]))|[.,](?:\d\d|-)[ \t]*$)/gim;
@@ -23,6 +24,13 @@ export function looksLikeMenu({ text }: ParsedLabel, section: Sentence[]): boole
   const prices = text.source.normalize('NFKC').match(PRICE)?.length ?? 0;
   const namesDishes = countRole(section, Role.Dish) * 3 > commas;
   return (prices > 0 && commas < 3) || countRole(section, Role.Menu) + prices >= 2 || namesDishes;
+}
+
+/** "chicken tikka, lamb rogan josh, onion bhaji": bare names, and in most of them a strange word beside the food. */
+export function namesUnknownDishes(section: Sentence[], items: Item[]): boolean {
+  if (section.length > 1 || countRole(section, Role.Open | Role.Number | Role.Colon) > 0) return false;
+  const dishes = items.filter(({ namesFood, hasStrangeWord }) => namesFood && hasStrangeWord).length;
+  return dishes >= 3 && dishes >= 0.75 * items.length;
 }
 
 /** "Fat 3 g, sugars 12 g, salt 0.4 g" is a nutrition table that lost its title. */

@@ -60,15 +60,22 @@ export function collectWordParts(words: TrieNode, text: FoldedText, word: Span, 
   const candidates: Hit[] = [];
   for (let at = word.start; at < word.end; at++) collectHits(words, text, at, candidates, candidates);
   const pieces: Hit[] = [];
+  const runningOn: Hit[] = [];
   let hasLastPiece = false;
   for (let index = 0; index < candidates.length; index++) {
     const piece = candidates[index] as Hit;
-    if (piece.end > word.end || (piece.end - piece.start < SHORTEST_PART && !(piece.meaning.roles & Role.Linker)))
+    if (piece.end > word.end) {
+      // "saltsoy sauce": a term of two words may start in this one.
+      if (piece.meaning.roles & Role.Term && piece.start > word.start && !piece.split && text.gaps[piece.end])
+        runningOn.push(piece);
       continue;
+    }
+    if (piece.end - piece.start < SHORTEST_PART && !(piece.meaning.roles & Role.Linker)) continue;
     pieces.push(piece);
     hasLastPiece ||= piece.end === word.end;
   }
-  const fromStart = hasLastPiece && pieces[0]?.start === word.start ? reachable(pieces, word, true) : null;
+  const fromStart =
+    (hasLastPiece || runningOn.length > 0) && pieces[0]?.start === word.start ? reachable(pieces, word, true) : null;
   const fromEnd = fromStart?.[lengthOf(word)] ? reachable(pieces, word, false) : null;
 
   for (let index = 0; index < pieces.length; index++) {
@@ -77,6 +84,9 @@ export function collectWordParts(words: TrieNode, text: FoldedText, word: Span, 
     if (!meaning) continue;
     piece.meaning = meaning;
     hits.push(piece);
+  }
+  for (const term of runningOn) {
+    if (shared(term.meaning.languages, fromStart?.[term.start - word.start])) hits.push(term);
   }
   return fromEnd !== null;
 }

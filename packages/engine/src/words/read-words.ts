@@ -4,6 +4,7 @@ import { fold, type FoldedText } from '../text/fold';
 import { mapLanguages } from './language-support';
 import { findMisreads } from './misreads';
 import { scan } from './scan';
+import { findStrayStops } from './stray-stops';
 import { resolveTerms } from './terms';
 import { type Term, type Token } from './token';
 import { tokenise } from './tokenise';
@@ -38,7 +39,9 @@ export function readWords(dictionary: Dictionary, source: string): Label {
   const scanned = scan(dictionary, text);
   const { hits } = scanned;
   const languages = mapLanguages(dictionary, text, hits);
-  const misreads = findMisreads(dictionary, text, scanned, languages);
+  const misreads = findMisreads(dictionary, text, scanned, languages).concat(
+    findStrayStops(dictionary, text, languages),
+  );
   const terms = withMisreads(resolveTerms(text, hits, languages), misreads);
   const tokens = tokenise(text, hits, terms, languages);
   const keywords: number[] = [];

@@ -46,6 +46,17 @@ function isSplitOfKnownWords(text: FoldedText, hit: Hit, language: number, neigh
   return reached >= hit.end;
 }
 
+/** "rug melkefri" is rye and then another word, and no "rugmel" that was split. The shorter term stands for it. */
+function opensWithOwnName(text: FoldedText, hit: Hit, { concept, language }: TermSense, neighbours: Hit[]): boolean {
+  return neighbours.some(
+    (word) =>
+      word.start === hit.start &&
+      word.end < hit.end &&
+      isWholeWord(text, word) &&
+      word.meaning.senses.some((sense) => sense.concept === concept && sense.language === language),
+  );
+}
+
 /** A longer look-alike always cancels. Another language's ordinary word does when more words speak for that language. */
 function isCancelled(
   text: FoldedText,
@@ -83,6 +94,7 @@ function credit(
 
   if (hit.split) {
     if (!fitsLanguage || isSplitOfKnownWords(text, hit, sense.language, neighbours)) return null;
+    if (!isWholeWord(text, hit) && opensWithOwnName(text, hit, sense, neighbours)) return null;
     const startsWord = text.gaps[hit.start] !== Gap.None;
     if (startsWord && length >= 5) return 'present';
     if (!isGrain(kind) && kind !== 'grainProduct') return null;

@@ -2,7 +2,7 @@ import { narrow, withoutRoles, type Meaning } from '../lexicon/meaning';
 import { CUE, EDIBLE, PLAIN_SOURCE, Role } from '../lexicon/roles';
 import { isUnspaced } from '../text/characters';
 import { Gap, type FoldedText } from '../text/fold';
-import { lengthOf, type Hit } from './hits';
+import { covers, lengthOf, type Hit } from './hits';
 import type { LanguageMap } from './language-support';
 import type { Term, Token } from './token';
 
@@ -37,6 +37,12 @@ function settleCue(hit: Hit, languages: LanguageMap): Meaning | null {
   });
 }
 
+/** Portuguese "sementes" (seeds) does not end in Hungarian "mentes" (free from). */
+function isInForeignWord({ gaps, codes }: FoldedText, hit: Hit, outer: Hit): boolean {
+  if (gaps[hit.start] || !covers(outer, hit) || isUnspaced(codes[hit.start] as number)) return false;
+  return !outer.meaning.languages.some((language) => hit.meaning.languages.includes(language));
+}
+
 /** Lays terms, cues and words end to end over the text. Terms go first, then cues, then the longest other word. */
 export function tokenise(text: FoldedText, hits: Hit[], terms: Term[], languages: LanguageMap): Token[] {
   const { codes, gaps } = text;
@@ -54,9 +60,12 @@ export function tokenise(text: FoldedText, hits: Hit[], terms: Term[], languages
     const token = place(start, end, Role.Term, [mention.language]);
     if (token) token.mention = mention;
   }
+  let outer: Hit | undefined;
   for (let index = 0; index < hits.length; index++) {
     const hit = hits[index] as Hit;
+    if (!hit.split && (!outer || hit.end > outer.end)) outer = hit;
     if (!(hit.meaning.roles & PLACED_FIRST) || hit.split >= Gap.Space || taken[hit.start]) continue;
+    if (outer && isInForeignWord(text, hit, outer)) continue;
     const meaning = hit.meaning.roles & CUE ? settleCue(hit, languages) : hit.meaning;
     if (meaning && meaning.roles & PLACED_FIRST) {
       place(hit.start, hit.end, meaning.roles & ~Role.Term, meaning.languages);
