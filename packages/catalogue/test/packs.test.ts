@@ -3,6 +3,7 @@ import { createPackLibrary, findInShard } from '@gluten/products/packs';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { buildPack } from '../src';
+import { shardsOf } from '../src/pack-shards';
 import { gtinNumber, scratchCatalogue } from './scratch';
 
 const COUNT = 12_000;
@@ -82,6 +83,22 @@ it('never answers from a shard that was damaged on the device', async () => {
   await library.download('france');
   for (const [key, bytes] of files) if (bytes.length > 10_000) files.set(key, bytes.subarray(0, 5_000));
   expect((await library.lookup(gtinNumber(COUNT / 2))).status).not.toBe('found');
+});
+
+it('gives back any text from a shard as it went in', () => {
+  const text = fc.string({
+    unit: fc.oneof(fc.constantFrom('\\', '\t', '\n', 'n', 't'), fc.string({ unit: 'binary', maxLength: 1 })),
+  });
+  const fields = fc.record({ productName: text, ingredientText: text, traces: text.filter(Boolean) });
+  fc.assert(
+    fc.property(fc.array(fields, { minLength: 1 }), (rows) => {
+      const records = rows.map((row, index) => ({ ...row, barcode: gtinNumber(3 * index), brand: null }));
+      const [{ bytes }] = shardsOf(records);
+      for (const record of records) expect(findInShard(bytes, record.barcode)).toEqual(record);
+      expect(findInShard(bytes, gtinNumber(1))).toBeNull();
+    }),
+    { seed: 13, numRuns: 200 },
+  );
 });
 
 it('makes no record of random bytes', () => {

@@ -41,8 +41,13 @@ function shortName(text: string): string {
   return name.length <= FIELD_LIMITS.name ? name : name.slice(0, FIELD_LIMITS.name).replace(/\p{Surrogate}$/u, '');
 }
 
+/** Room for every country's name. */
+const COUNTRIES_LENGTH = 10_000;
+
 function countriesOf(list: string): string[] {
-  return list ? [...new Set(list.split(/[,;|\n]/).map(countryCode))].filter(Boolean) : [];
+  if (!list) return [];
+  const names = list.slice(0, COUNTRIES_LENGTH).split(/[,;|\n]/);
+  return [...new Set(names.map(countryCode))].filter(Boolean);
 }
 
 /**

@@ -1,11 +1,10 @@
 import { JSONParser } from '@streamparser/json';
 import { CatalogueError } from '../catalogue-error';
 import { hasBarcodeField, layoutOf, unreadOwnerFields } from './formats';
-import { cutOffAt, readLines } from './read-lines';
+import { cutOffAt, MAX_LINE_MEGABYTES, readLines } from './read-lines';
 import { RowProblem, type Fields, type RowSink, type SourceProduct } from './source-row';
 
 const LINES_TO_RECOGNISE = 20;
-const MAX_ITEM_MEGABYTES = 16;
 
 /** A list under one of these keys, with only plain values before it: `{"count": 2, "products": [...]}`. */
 const WRAPPER = /^\s*\{[^[{]*"(products|items|data)"\s*:\s*[[{]/;
@@ -78,8 +77,8 @@ export async function readJsonDocument(text: AsyncIterable<string>, head: string
   for await (const chunk of text) {
     parser.write(chunk);
     lengthSinceItem = values.length > 0 ? 0 : lengthSinceItem + chunk.length;
-    if (lengthSinceItem > MAX_ITEM_MEGABYTES * 2 ** 20) {
-      throw new CatalogueError(`Item ${itemCount + 1} is longer than ${MAX_ITEM_MEGABYTES} MB.`);
+    if (lengthSinceItem > MAX_LINE_MEGABYTES * 2 ** 20) {
+      throw new CatalogueError(`Item ${itemCount + 1} is longer than ${MAX_LINE_MEGABYTES} MB.`);
     }
     for (const value of values.splice(0)) sink.row(toProduct(value, sink), 'item', ++itemCount);
   }

@@ -1,6 +1,6 @@
 import { CatalogueError } from '../catalogue-error';
 
-const MAX_LINE_MEGABYTES = 16;
+export const MAX_LINE_MEGABYTES = 16;
 
 /** Calls `onLine` for every line, counted from 1. `isEnded` is false for a last line with no line break. */
 export async function readLines(

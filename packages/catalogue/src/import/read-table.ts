@@ -3,11 +3,9 @@ import { CsvError, parse } from 'csv-parse';
 import { CatalogueError } from '../catalogue-error';
 import { Columns } from './columns';
 import { unreadOwnerFields } from './formats';
-import { cutOffAt, readLines } from './read-lines';
+import { cutOffAt, MAX_LINE_MEGABYTES, readLines } from './read-lines';
 import { RowProblem, type RowSink } from './source-row';
 import { asFields, findHeader, LINE_BREAK, type TableHeader } from './table-header';
-
-const MAX_ROW_CHARACTERS = 1_000_000;
 
 /** Open Food Facts' full export quotes nothing, so a quotation mark in it is only a character. */
 function isUnquotedExport({ delimiter, names }: TableHeader): boolean {
@@ -51,6 +49,12 @@ function unclosedQuote(lineNumber: number): CatalogueError {
   return new CatalogueError(`The row on line ${lineNumber} never ends: a quotation mark is not closed.`);
 }
 
+function overlongRow(lineNumber: number): CatalogueError {
+  return new CatalogueError(
+    `The row on line ${lineNumber} is longer than ${MAX_LINE_MEGABYTES} MB, or a quotation mark in it is not closed.`,
+  );
+}
+
 async function readQuoted(text: AsyncIterable<string>, header: TableHeader, sink: RowSink): Promise<void> {
   let columns: Columns | undefined;
   let lineNumber = header.lineNumber;
@@ -73,13 +77,14 @@ async function readQuoted(text: AsyncIterable<string>, header: TableHeader, sink
     ltrim: header.delimiter !== '\t',
     relax_column_count: true,
     relax_quotes: true,
-    max_record_size: MAX_ROW_CHARACTERS,
+    max_record_size: MAX_LINE_MEGABYTES * 2 ** 20,
     on_record: readRow,
   });
   try {
     await pipeline(startingAt(header.offset, text), parser.resume());
   } catch (error) {
-    throw error instanceof CsvError ? unclosedQuote(lineNumber) : error;
+    if (!(error instanceof CsvError)) throw error;
+    throw error.code === 'CSV_MAX_RECORD_SIZE' ? overlongRow(lineNumber) : unclosedQuote(lineNumber);
   }
 }
 

@@ -37,9 +37,20 @@ export interface Layout {
   toProduct(fields: Fields): SourceProduct | RowProblem;
 }
 
+/** Bounded, since JSON can nest lists deeper than the stack. */
+const DEEPEST_LIST = 8;
+
+/** A list's items, with those of the lists inside it. Any other value is its own one item. */
+export function itemsOf(value: unknown): unknown[] {
+  return [value].flat(DEEPEST_LIST);
+}
+
+function itemText(item: unknown): string {
+  if (typeof item === 'string') return (item.includes('\0') ? item.replaceAll('\0', ' ') : item).trim();
+  return typeof item === 'number' ? String(item) : '';
+}
+
 /** A cell or JSON value as text. Lists are joined, and NUL, which ends a string in SQLite, becomes a space. */
 export function textOf(value: unknown): string {
-  if (typeof value === 'string') return (value.includes('\0') ? value.replaceAll('\0', ' ') : value).trim();
-  if (typeof value === 'number') return String(value);
-  return Array.isArray(value) ? value.map(textOf).filter(Boolean).join(', ') : '';
+  return Array.isArray(value) ? itemsOf(value).map(itemText).filter(Boolean).join(', ') : itemText(value);
 }

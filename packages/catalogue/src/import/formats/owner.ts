@@ -1,4 +1,4 @@
-import { RowProblem, textOf, type Layout, type SourceProduct } from '../source-row';
+import { itemsOf, RowProblem, textOf, type Layout, type SourceProduct } from '../source-row';
 
 type Field = keyof SourceProduct;
 
@@ -31,9 +31,12 @@ export function ownerField(name: string): Field | undefined {
   return FIELD_BY_NAME.get(plainName(name));
 }
 
+function isText(item: unknown): boolean {
+  return item === null || typeof item === 'string' || typeof item === 'number';
+}
+
 function isTextOrList(value: unknown): boolean {
-  if (Array.isArray(value)) return value.every(isTextOrList);
-  return value === null || typeof value === 'string' || typeof value === 'number';
+  return Array.isArray(value) ? itemsOf(value).every(isText) : isText(value);
 }
 
 /** The owner's own CSV or JSON, with the API's field names. */
