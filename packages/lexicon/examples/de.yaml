@@ -26,3 +26,4 @@
 - { text: 'Zutaten: Kartoffeln, Rapsöl, Salz. Bei Zöliakie geeignet.', verdict: noGluten }
 - { text: 'Zutaten: Äpfel, Zucker, Ziehteig, Rosinen, Zimt.', verdict: contains }
 - { text: 'Guten, ersten, heizen, Wasser', verdict: unknown }
+- { text: 'Zutaten: Wasser, Zucker, Kohlensäure, Farbstoff E150d', verdict: noGluten }

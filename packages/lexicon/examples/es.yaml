@@ -18,3 +18,4 @@
 - { text: 'Ingredientes: papas, aceite de girasol, sal. Puede contener TACC.', verdict: caution }
 - { text: 'Ingredientes: agua, pollo, pasta de letras, apio, sal.', verdict: contains }
 - { text: 'Ingredientes: brotes de soja, agua, sal, vinagre. Apto para celíacos.', verdict: noGluten }
+- { text: 'Ingredientes: cuajo, sal, leche de cabra pasteurizada', verdict: noGluten }

@@ -16,3 +16,4 @@
 - { text: 'Ingredienti: amido di cereali, zucchero, uova.', verdict: caution }
 - { text: 'Ingredienti: vongole, pasta al nero di seppia, olio, sale.', verdict: caution }
 - { text: 'Ingredienti: latte, zucchero, pasta al pistacchio, panna. Adatto ai celiaci.', verdict: noGluten }
+- { text: 'Ingredienti: zucchero, burro, sale, tostato al forno orzo, uova.', verdict: contains }

@@ -48,7 +48,8 @@ refined: dextróz*, maltodextrin*, glukóza, líh
 allergens: mlék*, mléč*, laktóz*, vejce, vajec, vaječ*, sój*, ořech*, oříšk*, arašíd*, skořápkov*, mandl*, sezam*, hořčic*, celer*, ryb{|y|a}, korýš*, měkkýš*, siřičitan*
 joiners: a, nebo, i
 linkers: z, ze
-qualifiers: modifikovan*, celozrnn*, bio, jiných, dalších, ostatních, hladká, polohrubá
+qualifiers: >-
+  modifikovan*, celozrnn*, bio, jiných, dalších, ostatních, hladká, polohrubá, červené, žluté, hnědé, zelené, bílé
 cues:
   heading: složení, suroviny
   contains: obsahuje, alergeny
@@ -83,7 +84,7 @@ foods: >-
   povidl*, riboflavin*, rozmarýn*, rum, rybíz*, řep{a|y|ný}, salát*, sardin*, slanin*, sladidl*, sleď*, stevi*,
   sukralóz*, šalvěj*, šípk*, špenát*, šunk*, švestk*, tresk*, třeš*, třtin*, tuňák*, tymián*, uhličit*, višn*, vosk*,
   zázvor*, žampion*, želez*, kousk*, uzen*, vařen*, mražen*, sterilovan*, slazen*, kandovan*, ztužen*, nakládan*,
-  lihov*, okyselující, protispékav*, leštic*, zvlhčující
+  lihov*, okyselující, protispékav*, leštic*, zvlhčující, strouhan{ý|á|é}
 fillers: >-
   s, se, v, ve, na, nejméně, obsah, obsahující, podíl*, kontrolovan*, ekologick*, zemědělství, max, min, původ*,
   různém, poměru, proměnliv*, snížen*, vysok*, nejvýše, celkov*, částečně, plně, jakosti, panensk*, jemn*, hrub*,

@@ -69,15 +69,18 @@ lookalikes: >-
   *gebacken*, *kernmehl, *lagerste*, seetang*, bulgari*, {erdbeer|himbeer|frucht}grieß, ofengebacken*, johannesbrot*,
   {schoko|schokoladen|zucker|kakao}streusel, {schoko|schokoladen}plätzchen, flensburger,
   {hamburger|limburger|regensburger|salzburger|oldenburger|mecklenburger|brandenburger} {art|käse|milch|butter|land},
-  zöliakie gesellschaft, *steig, *steige, *steiger*, *steigen*
+  zöliakie gesellschaft, *steig, *steige, *steiger*, *steigen*, *kern mehl,
+  {pistazien|nuss|walnuss|kokos|zwiebel|knoblauch}grieß, {schokolade|schokoladen|schoko}plättchen, marzipan brot,
+  marzipanbrot, limburger
 staples: >-
   *reis*, *mais*, *buchweizen*, *hirse*, *quinoa*, sorghum*, teff*, *amarant*, *tapioka*, *maniok*, *linsen*,
   *kichererbse*, konjak*, mungo*, sago*, pfeilwurzel*, polenta, cassava*, maisgrie{s|b}
 sources: >-
   *kartoffel*, *erbse*, *bohne*, *soja*, *mandel*, *kokos*, *nuss*, nüsse{|n}, *kastanie*, marone*, *lupine*,
-  *johannisbrot*, carob*, guar*, tara, tarakern*, hanf*, lein*, *leinsa*, chia*, sesam*, *sonnenblume*, kürbis*, *senf*,
-  banane*, trauben*, flohsamen*, fisch*, *pilz*, apfel*, erdmandel*, raps*, zwiebel*, rüben*, kakao*, mohn*, bambus*,
-  hagebutte*, johannesbrot*
+  *johannisbrot*, carob*, guar*, tara, tarakern*, hanf*, lein*, *leinsa*, chia*, sesam*, *sonnenblume*, kürbis*,
+  *senf*, banane*, trauben*, flohsamen*, fisch*, *pilz*, apfel*, erdmandel*, raps*, zwiebel*, rüben*, kakao*, mohn*,
+  bambus*, hagebutte*, johannesbrot*, grille{|n}, garnele{|n}, erbs, pfeilwurz, cashew*, pistazie*, goldlein*,
+  insekten*
 refined: '*dextrose, *maltodextrin*, *glu{k|c}ose, traubenzucker, *alkohol, *destillat, wodka, whisky, *branntwein'
 allergens: >-
   *milch*, la{k|c}tose*, eier*, ei, *eiern, hühnerei*, soja*, *nüsse{|n}, *nuss, schalenfrucht*, schalenfrücht*, erdnu*, mandel{|n}, pistazie{|n}, cashew*, sesam*, senf*, sellerie*, lupine{|n}, fisch{|e|en},
@@ -157,7 +160,13 @@ foods: >-
   trüffel*, verbene, waldmeister*, wasabi, wermut*, ysop, zander, zwetschge*, zwetschke*, *aufstrich, *würfel,
   *streifen, *essenz, *glykosid*, gegrillt*, gebraten*, gepökelt*, eingelegt*, kandiert*, gefriergetrocknet*,
   sonnengetrocknet*, luftgetrocknet*, tiefgefroren*, tiefgekühlt*, püriert*, extrudiert*, texturiert*, rehydriert*,
-  blanchiert*, mariniert*
+  blanchiert*, mariniert*, *plättchen, meersalz, backtriebmittel, diglyceride{|n}, monoglyceride, diphosphate,
+  triphosphate, polyphosphate, invertzucker{|sirup}, karamell{|zucker|zuckersirup|sirup}, phosphorsäure, sorbinsäure,
+  beete, starterkulturen, laktase, cornflakes, annatto, natamycin, menthol, jogurt, saccharose, kidneybohnen, melasse,
+  parboiled, cherrytomaten, weinbrand, marinade, chilli*, basmati, chutney, limonade, nigari, wakame, heidelbeere{|n},
+  johannisbeere{|n}, preiselbeere{|n}, rosenkohl, {langkorn|rundkorn|spitzen|wild|puff}reis, rispentomaten, möhrchen,
+  gehacktes, *gehacktes, sauerkraut, passiert{|e}, geschrotet, gegoren*, vakuumiert, gepoppt, schenkel, flügel,
+  röschen, raffinade, weidenröschen*
 fillers: >-
   mit, in, im, mindestens, mind, min, veränderlich*, gewichtsanteil*, anteil*, teilweise, ganz, extra, kontrolliert*,
   biologisch*, ökologisch*, anbau, landwirtschaft, herkunft, eu, insgesamt, gesamt*, zusatz, davon, entspricht, je,
@@ -172,7 +181,9 @@ fillers: >-
   gereinigt*, fraktioniert*, reduziert*, vergoren*, gezüchtet*, gefangen, angebaut, traditionell*, vegetarisch*,
   vegan{|e|er|es}, demeter, bioland, naturland, länder{|n}, luft, europa, europäisch*, österreich*, französisch*,
   spanisch*, griechisch*, belgisch*, bayerisch*, allgäuer, ceylon, madagaskar, frankreich, spanien, norwegen, indien,
-  china, südamerika
+  china, südamerika, erzeugung, ursprung, langkorn, rundkorn, spitzen, riesen, doppelrahmstufe, festkochend,
+  mehligkochend, vorwiegend, kaltpressung, pressung, kalifornisch*, indisch*, bayrisch*, gewichtsklasse, in der schale,
+  rosa
 prose: >-
   ab, aber, alle, als, am, an, angegeben*, auf, aufbewahr*, aufdruck, bei, beim, bis, bitte, boden, das, datum, deckel,
   dem, den, der, des, deutschland, die, diese{|s|r|m}, durch, ein, eine{|m|n|r|s}, empfehl*, ende, erhitzen, ernährung,
@@ -184,4 +195,4 @@ prose: >-
   übermäßig*, abführend, wirken, info*, inhalt, abtropfgewicht, glas, oben, fragen, täglich, herstell*, gestellt,
   winkel*, erste{|r|n|s}, heizen, reizen, beizen, mahlzeit, guten, hafen, käfer, seite{|n}, seiten*, schäfer*,
   *lagerste*, bulgarien, etikett*, folie, verschließ*, appetit, mikrowelle, erwärmen, wichtig, schnell, entfernen,
-  zöliakie gesellschaft, *steig, *steige, *steiger*, *steigen*
+  zöliakie gesellschaft, *steig, *steige, *steiger*, *steigen*, mühle{|n}

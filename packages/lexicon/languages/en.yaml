@@ -9,7 +9,7 @@ terms:
   ancientWheat: '*kamut*, khorasan, einkorn, emmer, farro'
   barley: >-
     *barley*, bere meal, bere {flour|grain|grains|berries|bannock|bannocks|malt},
-    {whole|wholegrain|orkney|stoneground|organic} bere, tsampa, mugi, mugicha
+    {whole|wholegrain|orkney|stoneground|organic} bere, tsampa, mugicha, mugi miso
   rye: rye, ryes, ryemeal, pumpernickel, ryebread, ryeflour
   hybridGrain: triticale, tritordeum
   gluten: '*gluten*, gliadin, glutenin, hordein, secalin'
@@ -96,17 +96,18 @@ lookalikes: >-
   {chocolate|toffee} eclair{|s}, tart {cherry|cherries|pitted|red|apple|apples}, red tart,
   burger {seasoning|sauce|relish},
   {c|co}eliac {uk|society|australia|association|foundation|support association|sprue association|disease foundation|new zealand},
-  beyond celiac
+  beyond celiac, {pimiento|pimento} stuffing, masa harina, sea spaghetti
 staples: >-
   rice, corn, maize, *buckwheat, millet, quinoa, sorghum, teff, amaranth, tapioca, cassava, manioc, lentil{|s},
   chickpea{|s}, chick pea{|s}, garbanzo{|s}, gram, mung, mung bean{|s}, konjac, sago, arrowroot, polenta, masa, fonio,
-  cornmeal, cornflour, basmati, jowar, bajra, ragi
+  cornmeal, cornflour, basmati, jowar, bajra, ragi, besan
 sources: >-
-  potato{|es}, sweet potato, pea, peas, bean{|s}, fava, faba, soy, soya, soybean{|s}, almond{|s}, coconut, hazelnut{|s},
-  chestnut{|s}, peanut{|s}, walnut, cashew, pecan, nut, tiger nut, lupin{|e}, carob, locust bean, guar, hemp, flax, flaxseed,
-  linseed, chia, sesame, sunflower, pumpkin, seed, mustard, banana, plantain, yam, taro, kudzu, lotus, psyllium, urad, dal,
-  dhal, cauliflower, apple, grape, cricket, fish, acorn, mesquite, yuc{|c}a, molasses, cane, beet, torula, palm, bamboo, onion,
-  garlic, cocoa, tamarind, mahlab, husk
+  potato{|es}, sweet potato, pea, peas, bean{|s}, fava, faba, soy, soya, soybean{|s}, almond{|s}, coconut,
+  hazelnut{|s}, chestnut{|s}, peanut{|s}, walnut, cashew, pecan, nut, tiger nut, lupin{|e}, carob, locust bean, guar,
+  hemp, flax, flaxseed, linseed, chia, sesame, sunflower, pumpkin, seed, mustard, banana, plantain, yam, taro, kudzu,
+  lotus, psyllium, urad, dal, dhal, cauliflower, apple, grape, cricket, fish, acorn, mesquite, yuc{|c}a, molasses,
+  cane, beet, torula, palm, bamboo, onion, garlic, cocoa, tamarind, mahlab, husk, pistachio, macadamia, shrimp, coffee,
+  breadfruit, moringa
 refined: >-
   dextrose, maltodextrin{|s|e}, malto dextrin{|s|e}, glucose, alcohol, spirit{|s}, vodka, whisk{y|ey}, ethanol, distillate,
   maltitol, sorbitol
@@ -267,7 +268,9 @@ foods: >-
   verbena, vermouth, wakame, whitefish, whiting, wintergreen, yuzu, zaatar, bark, stalk{|s}, stem{|s}, segment{|s},
   ring{|s}, cube{|s}, stick{|s}, drop{|s}, swirl{|s}, shreds, shavings, granular, sauteed, rendered, scrambled, smoky,
   soaked, squeezed, pulled, braised, poached, stewed, toasted, puff{|s}, tropical, veggie{|s}, patty, patties, chewing,
-  slivered
+  slivered, orthophosphate, cajun, variegate, annato, cardamon, tejocote, monoester{|s}, dihydrogen, monopotassium,
+  tripotassium, monohydrate, pepperoncini, emulsion, sheanut, palmolein, butteroil, sherbet, soyabean{|s}, kiwis,
+  creatine, pekoe, earl grey
 fillers: >-
   less than, or less, following, minimum, min, max, contains less than, to preserve, to protect, to maintain,
   to prevent, to retain, to promote, variable, varying, proportion{|s}, with, in, for, as, non, source, percent, part,
@@ -284,7 +287,9 @@ fillers: >-
   valencia, montmorency, medjool, granny smith, fuji, gala, roma, idaho, alaska{|n}, english, irish, scottish, welsh,
   chinese, japanese, korean, indian, hawaiian, african, australian, brazilian, moroccan, turkish, mediterranean,
   ceylon, assam, darjeeling, madagascar, madagascan, italy, spain, france, china, india, mexico, brazil, canada,
-  thailand, ireland, northern, southern, ocean, mountain, garden, fcf, hcl, melting
+  thailand, ireland, northern, southern, ocean, mountain, garden, fcf, hcl, melting, triple, double, half, short,
+  round, sourced, extracted, obtained, stabili{s|z}ed, emulsified, solid, superior, asian, european, canadian,
+  refiners, portions
 prose: >-
   about, above, address, adults, advice, after, allergic, allergies, allergy, although, always, and then, are, at,
   available, avoid, away, back, bag, be, been, before, below, best, boil, bold, bottle, bottom, bowl, box, bring, but,
@@ -296,12 +301,12 @@ prose: >-
   intake, into, is, it, its, jar, just, keep, kept, label, laxative, lid, limited, listed, llc, lot, love, ltd, made,
   make, manufactured, may, microwave, minute{|s}, month{|s}, more, most, much, need, net, new, not, now, number, occur,
   off, on, once, one, only, open{|ed|ing}, origin, our, out, oven, over, own, pack{|s|ed|et|age|aged|aging}, pan,
-  people, per, place, please, portion, preheat, produce{|d}, product{|s}, protective, atmosphere, purchase, quality,
-  questions, ready, recipe{|s}, recyclable, recycle{|d}, refrigerate{|d}, refrigerator, reheat, remain, remove,
-  reserved, rights, room, safety, satisfied, seal{|ed}, see, servings, shake, should, side, simmer, small, so, some,
-  stir, storage, store{|d}, suitable, sunlight, taste, temperature, than, thank, that, their, then, there, these, they,
-  this, through, time, to, today, top, trademark, two, under, until, up, us, usa, use{|d}, very, visit, warning, was,
-  we, website, week{|s}, weight, well, were, what, when, where, which, while, will, within, www, year{|s}, you, your,
-  vegetarians, vegans, spent, burley, mated, saturated, unsaturated, regular, wheatear, notes, label{|s|led},
+  people, per, place, please, preheat, produce{|d}, product{|s}, protective, atmosphere, purchase, quality, questions,
+  ready, recipe{|s}, recyclable, recycle{|d}, refrigerate{|d}, refrigerator, reheat, remain, remove, reserved, rights,
+  room, safety, satisfied, seal{|ed}, see, servings, shake, should, side, simmer, small, so, some, stir, storage,
+  store{|d}, suitable, sunlight, taste, temperature, than, thank, that, their, then, there, these, they, this, through,
+  time, to, today, top, trademark, two, under, until, up, us, usa, use{|d}, very, visit, warning, was, we, website,
+  week{|s}, weight, well, were, what, when, where, which, while, will, within, www, year{|s}, you, your, vegetarians,
+  vegans, spent, burley, mated, saturated, unsaturated, regular, wheatear, notes, label{|s|led},
   {c|co}eliac {uk|society|australia|association|foundation|support association|sprue association|disease foundation|new zealand},
-  beyond celiac
+  beyond celiac, portion

@@ -37,7 +37,7 @@ terms:
     neula{|s}, alfajor{|es}, panqué, panqueque{|s}, crep{|e|es|s}, waffle{|s}, queque, galletón, brownies, hostia{|s},
     bollería, pionono, pasta{|s} de té, cuchuflí, galletería
   beer: cerveza{|s}, servesa, cervesa, serveza
-  flour: harina{|s}, arina{|s}
+  flour: harina{|s}, arina
   cereal: >-
     cereal{|es}, salvado, masa madre, muesli, cucurucho, afrecho, pasta, cucuruchos, salvados, afrechillo,
     multicereal{|es}, granola, bechamel, besamel, harinilla
@@ -61,13 +61,16 @@ lookalikes: >-
   maltosa, isomalt*, ciclodextrina, tortitas de {arroz|maíz}, tratamiento de {|la }harina,
   {sabor|aroma} {|a |de }{galleta|cookie|brownie|bizcocho}, fideos de {chocolate|azúcar|colores}, cebad{o|os},
   marina{|s}, cereza{|s}, corteza{|s}, espelette, cerveza de jengibre, pan de {higo|higos}, pasta{|s} de, en pasta,
-  coca cola, {asociación|asociaciones|federación} de celíacos
+  coca cola, {asociación|asociaciones|federación} de celíacos, espagueti{|s} de mar,
+  pasta {cocida prensada|prensada|dental|blanda|dura|semidura|hilada|base|y manteca de cacao}, queso de pasta cocida,
+  pie cortado
 staples: arroz, maíz, trigo sarraceno, sarraceno, alforfón, mijo, quin{o|u}a, sorgo, teff, amaranto, tapioca, mandioca, yuca, lenteja{|s}, garbanzo{|s}, konjac, maicena
 sources: >-
   patata{|s}, papa{|s}, boniato, batata, guisante{|s}, arveja{|s}, chícharo{|s}, haba{|s}, alubia{|s}, frijol{|es},
   so{j|y}a, almendra{|s}, coco, avellana{|s}, castaña{|s}, cacahu{e|a}te{|s}, maní, altramuz, algarroba{|s}, garrofín,
   algarrobo, guar, cáñamo, lino, linaza, chía, sésamo, girasol, calabaza, mostaza, plátano, chufa, psyllium, pescado,
-  legumbres, manzana, uva, remolacha, caña, konjac, cacao, tomate, carne, huevo, vainilla, pollo
+  legumbres, manzana, uva, remolacha, caña, konjac, cacao, tomate, carne, huevo, vainilla, pollo, nopal, camarón,
+  anacardo{|s}, pistacho{|s}, nuez, nueces, grillo{|s}
 refined: dextrosa, maltodextrina{|s}, malto dextrina{|s}, glucosa, alcohol, vodka, whisky, sorbitol, maltitol
 allergens: >-
   leche, lactosa, lácteo{|s}, huevo{|s}, so{j|y}a, frutos {secos|de cáscara|con cáscara}, cacahu{e|a}te{|s}, maní, nuez, nueces, almendra{|s}, avellana{|s}, pistacho{|s}, anacardo{|s}, sésamo, ajonjolí, mostaza,
@@ -75,8 +78,10 @@ allergens: >-
 joiners: y, e, o, u
 linkers: de, del, a base de, procedente{|s} de, derivado{|s} de{|l}, origen
 qualifiers: >-
-  el, la, los, las, modificad{o|a|os|as}, nativo, integral{|es}, ecológic{o|a|os|as}, orgánic{o|a}, bio, eco, pregelatinizad{o|a}, precocid{o|a}, tostad{o|a|os|as}, nixtamalizad{o|a}, desgrasad{o|a}, semilla{|s}, otr{o|a|os|as},
-  alimentici{o|a}, deshidratad{o|a|os|as}, en polvo, etc, resistente
+  el, la, los, las, modificad{o|a|os|as}, nativo, integral{|es}, ecológic{o|a|os|as}, orgánic{o|a}, bio, eco,
+  pregelatinizad{o|a}, precocid{o|a}, tostad{o|a|os|as}, nixtamalizad{o|a}, desgrasad{o|a}, semilla{|s},
+  otr{o|a|os|as}, alimentici{o|a}, deshidratad{o|a|os|as}, en polvo, etc, resistente, texturizad{o|a}, proteica,
+  blanca, amarilla
 cues:
   heading: ingrediente{|s}, lngredientes, composición, lista de ingredientes, ingr
   contains: contiene, contienen, alérgenos
@@ -156,7 +161,13 @@ foods: >-
   yerba, yodo, zapallo, zarzamora{|s}, selenio, cromo, picad*, laminad*, prefrit*, hornead*, congelad*, ultracongelad*,
   inflad*, vaporizad*, endulzad*, aderezad*, aliñad*, confitad*, marinad*, rellen{a|as|os}, crujiente{|s}, trocitos,
   chispas, tiras, cubos, dados, láminas, mitades, corazones, rama, aislado, acentuador{|es}, resaltador{|es},
-  acondicionador{|es}, antiapelmazante{|s}, antiespumante, antihumectante
+  acondicionador{|es}, antiapelmazante{|s}, antiespumante, antihumectante, estearina, monoestearina,
+  pasteurizad{o|a|os|as}, pasterizad{o|a}, secad{o|a|os|as}, acidulante{|s}, láctico{|s}, fosfato{|s}, glutamato,
+  carbonatada, monoestearato, emulsionante{|s}, nigari, allura, ferroso, stevia, cherry, pirofosfato, diacetato,
+  fructuosa, soluble, acetato, shiitake, descascarillad{o|a|os|as}, etílico, enriquecid{o|a}, germinados, germen,
+  mungo, azuki, semidescremada, gelana, férrico, cártamo, gluconato, mononitrato, kombu, basmati, lisozima, carbono,
+  pantoténico, ketchup, aislada, nisina, tahini, cheddar, habanero, condensada, liofilizad{o|a|os|as}, kale, kiwis,
+  chalota{|s}, rabanito{|s}, cogollo{|s}, alcaparr{ón|ones}, alholva, ventresca, bellota, sebo, planta{|s}, ensalada
 fillers: >-
   a, al, en, con, para, como, por, mínimo, mín, proporción, proporciones, variable{|s}, contenido, parcialmente,
   totalmente, alto, alta, agricultura, cultivo ecológico, españa, ue, idéntic*, añadid*, partir, base, tipo, calidad,
@@ -166,7 +177,10 @@ fillers: >-
   blando, duro, grueso, mediano, grande{|s}, pequeñ{o|a|os|as}, claro, oscuro, dorado, ligera, doble, mini, débil,
   fuerte, suave, silvestre{|s}, salvaje, estilo, prensad*, fraccionad*, estandarizad*, reconstituid*, desmenuzad*,
   cortad*, obtenid*, agregad*, tratad*, criad*, sustituto, derivado, compuest*, humedad, manantial, procedimientos,
-  mecánicos, sostenible, controlad*, país, francia, italia, argentina, perú, india, alaska, ocaso, fcf
+  mecánicos, sostenible, controlad*, país, francia, italia, argentina, perú, india, alaska, ocaso, fcf, italian{o|a},
+  estándar, producción, originari{o|a|os|as}, rizada, plana, redonda, marrón, morena, marino, animal, alimentari{o|a},
+  mineralización, pardina, pinta{|s}, castellan{o|a}, bruselas, manojo, granel, añejo, sin cocer, sin refinar,
+  directamente, mediante, proveniente{|s}, comercio justo
 prose: >-
   abierto, abrir, agitar, alimento, antes, atmósfera, bien, bolsa, cada, calentar, calor, conserv{ar|e|ación|ese},
   consum*, cocinar, después, día{|s}, directa, durante, elaborado{|s}, entre, envas*, es, esta, este, fabricado, fecha,
@@ -174,4 +188,4 @@ prose: >-
   peso, porción, preferentemente, producto, protectora, protegido, que, ración, receta, recomienda, refriger*, se, ser,
   si, sobre, son, su, sus, tapa, temperatura, todo, un, una, usar, ver, vez, apenas, puede, pueden, caducidad,
   escurrido, marca, registrada, información, cantidad, centro, arena, amena, trio, trago, certeza, esbelta, mata,
-  {asociación|asociaciones|federación} de celíacos
+  {asociación|asociaciones|federación} de celíacos, martín, malla{|s}, aminas, porciones, arias

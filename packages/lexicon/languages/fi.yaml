@@ -75,10 +75,11 @@ foods: >-
   *nitriitti*, nostatus*, oliivi*, oregano*, pekoni*, persikka*, piimä*, pinaatti*, punajuuri*, purjo*, päärynä*,
   rahka*, raparperi*, riboflaviini*, rosmariini*, *rouhe, *rypäle*, sakkaroosi*, salaatti*, savu*, sien{i|et}*,
   silakka*, silava*, silli*, sorbitoli*, sukraloosi*, säilöntä*, taateli*, tee, tilli*, timjami*, tonnikala*, viikuna*,
-  *viini, *vaha, yrtit, fruktoosi*, *kulööri, glyser*, keitet*, kovetet*, pakaste*, *valmiste
+  *viini, *vaha, yrtit, fruktoosi*, *kulööri, glyser*, keitet*, kovetet*, pakaste*, *valmiste, emulgointiaine{|et},
+  sakeuttamisaine{|et}, valkosipuli, kaakaomassa, shea
 fillers: >-
   vähintään, josta, alkuperä*, suomalai*, suomi, sis, luomuviljel*, osittain, täysin, vihreä*, punai*, musta, valkoi*,
   keltai*, tumma, vaalea, makea, tuore*, kokonai*, pitoisuus, vähä*, runsaasti, noin, ekstra*, pitkäjyväi*
 prose: >-
   säilyt*, parasta, ennen, avattuna, viileä*, kuiva{|ssa}, katso, pakkau*, valmist*, tuote*, päivä*, viimeinen,
-  käyttö*, on, ei, netto*, ruisku*
+  käyttö*, on, ei, netto*, ruisku*, muista

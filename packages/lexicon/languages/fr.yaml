@@ -67,14 +67,19 @@ lookalikes: >-
   gluant{|e}, maltodextrine{|s}, malto dextrine{|s}, maltitol, maltose, isomalt, cyclodextrine, gorge{|s}, sorgho,
   courge{|s}, ferment{|s}, seiche{|s}, pivoine, marine{|s}, single malt, pur malt, roux de canne,
   {sucre|sucre de canne|cassonade|sucres} roux, {sucre|canne} {complet|brut|bio|biologique} roux, canne roux,
-  pâtes {de|d|pures|pressées|molles}, extra roux
+  pâtes {de|d|pures|pressées|molles}, extra roux, spaghetti{|s} de mer,
+  vermicelle{|s} de {pois|patate|patate douce|haricot|haricots}, carotte{|s} {de|des} sable{|s}, sable de camargue,
+  porter à {ébullition|frémissement}, semoule {d'oignon|d'oignons|d'ail},
+  {riz|maïs|quinoa|millet|sarrasin|riz complet} soufflé{|s}
 staples: >-
   riz, maïs, sarrasin, sarrazin, blé noir, millet, quinoa, sorgho, teff, amarante, tapioca, manioc, lentille{|s}, pois chiche{|s}, fonio, konjac, haricot{|s} mungo,
   arrow root, sagou
 sources: >-
-  pomme{|s} de terre, p de terre, pdt, patate{|s}, pois, fève{|s}, féverole{|s}, haricot{|s}, soja, soya, amande{|s}, coco, noix, noisette{|s}, châtaigne{|s}, marron{|s},
-  arachide{|s}, lupin, caroube, guar, tara, chanvre, lin, chia, sésame, tournesol, courge, moutarde, banane{|s}, igname, souchet, psyllium, pépins, poisson{|s},
-  pomme{|s}, betterave, canne, légumineuses, kudzu, lotus, grillon{|s}
+  pomme{|s} de terre, p de terre, pdt, patate{|s}, pois, fève{|s}, féverole{|s}, haricot{|s}, soja, soya, amande{|s},
+  coco, noix, noisette{|s}, châtaigne{|s}, marron{|s}, arachide{|s}, lupin, caroube, guar, tara, chanvre, lin, chia,
+  sésame, tournesol, courge, moutarde, banane{|s}, igname, souchet, psyllium, pépins, poisson{|s}, pomme{|s},
+  betterave, canne, légumineuses, kudzu, lotus, grillon{|s}, petits pois, cajou, pistache{|s}, gomme de guar, carroube,
+  potiron, crevette{|s}, insecte{|s}
 refined: dextrose, maltodextrine{|s}, malto dextrine{|s}, glucose, alcool, vodka, whisky, sorbitol, maltitol
 allergens: >-
   lait{|s}, lactose, laitier{|s}, laitière{|s}, oeuf{|s}, soja, soya, fruit{|s} à coque{|s}, fruits secs, noix, arachide{|s}, cacahuète{|s}, amande{|s}, noisette{|s},
@@ -82,8 +87,10 @@ allergens: >-
 joiners: et, ou
 linkers: de, d, du, des, issu{|e|s|es} {de|du|d}, à base {de|d}, origine, dérivé{|s} {de|du}, provenant {de|du}
 qualifiers: >-
-  la, le, l, les, modifié{|e|s|es}, transformé{|e|s|es}, natif{|s}, native, bio, biologique{|s}, complet{|s}, complète{|s}, semi, prégélatinisé{|e}, précuit{|e}, déshydraté{|e|s|es},
-  toasté{|e}, grillé{|e|s|es}, fine, blanche, graine{|s}, autre{|s}, alimentaire{|s}, poudre, en, cireux, atomisé, dégraissée, déshuilée, soluble, tout, toute, etc, moyenne
+  la, le, l, les, modifié{|e|s|es}, transformé{|e|s|es}, natif{|s}, native, bio, biologique{|s}, complet{|s},
+  complète{|s}, semi, prégélatinisé{|e}, précuit{|e}, déshydraté{|e|s|es}, toasté{|e}, grillé{|e|s|es}, fine, blanche,
+  graine{|s}, autre{|s}, alimentaire{|s}, poudre, en, cireux, atomisé, dégraissée, déshuilée, soluble, tout, toute,
+  etc, moyenne, protéique, protéinée
 cues:
   heading: ingrédient{|s}, lngrédients, composition, liste des ingrédients, ingr
   contains: contient, contiennent, allergène{|s}
@@ -182,7 +189,12 @@ foods: >-
   séquestrant{|s}, améliorant, anhydride, ferrique, cuivrique{|s}, tétrasodique, condensé, broyé*, émincé*, coupé*,
   surgelé*, congelé*, égoutté*, trempé*, émondé*, dépelliculé*, extrudé*, blanchi*, braisé*, farci*, pressé*, thermisé,
   clarifié, distillé, pétillant*, croustillant*, lamelle{|s}, bâtonnet{|s}, bâton{|s}, cube{|s}, lanière{|s}, copeaux,
-  saveur{|s}, protéique{|s}
+  saveur{|s}, protéique{|s}, lactosérum, minérale, caroténoïde{|s}, citrates, carraghénane{|s}, phosphates, albacore,
+  cyclamate, éthylique, propionate, goji, carbone, menthol, chili, quinine, oligofructose, bisulfite, bouillons,
+  gluconate, sultanine{|s}, saccharine, manganèse, carotènes, inositol, limette, manchons, pilon{|s}, aronia, soupe,
+  invertase, lucuma, baobab, préfrite{|s}, effilée{|s}, épluché{|e|s|es}, chips, cola, listao, érythritol, perméat,
+  nigari, lompe, polenta, açaï, plantain, limonade, moringa, miso, pomelo, jalapeno, azote, hydroxyde, bêtacarotène,
+  bruyère, châtaignier, homogénéisé, désactivée, allégé{|e}
 fillers: >-
   à, au, aux, avec, dont, dans, pour, base, minimum, min, max, proportion{|s}, variable{|s}, contenant, teneur,
   partiellement, totalement, qualité, supérieur{|e}, première, froid, double, triple, france, ue, européenne,
@@ -200,7 +212,9 @@ fillers: >-
   pâtissi{er|ère}, alaska, afrique, amérique, asie, allemagne, argentine, belgique, brésil, canada, ceylan, chine,
   colombie, corse, écosse, équateur, grèce, grecque, inde, irlande, japon, mexique, norvège, pologne, portugal, québec,
   sicile, thaïlande, tunisie, turquie, alsace, auvergne, bourgogne, savoie, vendée, isigny, modène, dijon, paris,
-  bruxelles, corinthe, méditerranée, himalaya, demeter, ecocert, fcf, fraîchement
+  bruxelles, corinthe, méditerranée, himalaya, demeter, ecocert, fcf, fraîchement, animale, partir, comestible, table,
+  classe, cage, label, originaire{|s}, directement, uniquement, procédés, mécaniques, ferme, allongée{|s}, thaï,
+  camargue, périgord, agen, branche, renforcée, production, royaume uni, fumée liquide
 prose: >-
   abri, adresse, ainsi, alimentation, ans, après, assez, atmosphère, attention, avant, avec soin, bien, boîte,
   bouteille, ce, ces, cet, cette, chaleur, chaque, chauffer, chez, comme, conditionné*, conseil*,
@@ -211,4 +225,5 @@ prose: >-
   par, pas, pendant, personne{|s}, peu, peut, plus, poids, portion{|s}, pot, préférence, préparé*, produit{|s},
   protectrice, puis, que, qui, rapidement, recette, recommand*, recongeler, réfrigér*, sa, sachet, se, ses, service,
   si, soin, son, sont, sous, sur, température, tenir, tous, très, tri, un, une, utilis*, variée, vie, voir, vos, votre,
-  vous, forment, frottement, sigle, famine, semaine{|s}, moine{|s}, breveté{|e}, notes, meilleur{|e|s|es}, monde
+  vous, forment, frottement, sigle, famine, semaine{|s}, moine{|s}, breveté{|e}, notes, meilleur{|e|s|es}, monde,
+  panier{|s}, porter, orgues, mâles, galets

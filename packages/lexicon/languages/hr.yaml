@@ -36,15 +36,17 @@ terms:
     nije {prikladno|pogodno} za bezglutensku {dijetu|prehranu|ishranu}, celijakij*
   glutenFree: bezglutensk*, {prikladno|pogodno} za {osobe s celijakijom|oboljele od celijakije}
 lookalikes: sladil*, sladol*, sladko, glutam*, pire
-staples: riž*, kukuruz*, heljd*, pros{o|a|eno}, kvinoj*, sirak, tapiok*, leć{a|e}, slanut*
-sources: krumpir*, graš{ak|ka}, soj*, badem*, kokos*, lan{|a|eno}, sezam*, rogač*, guar*, kesten*, bučin*, gorušic*
+staples: riž*, kukuruz*, heljd*, pros{o|a|eno}, kvinoj*, sirak, tapiok*, leć{a|e}, slanut*, kukuruzno
+sources: >-
+  krumpir*, graš{ak|ka}, soj*, badem*, kokos*, lan{|a|eno}, sezam*, rogač*, guar*, kesten*, bučin*, gorušic*,
+  suncokret*, sojino
 refined: dekstroz*, maltodekstrin*, glukoza, alkohol
 allergens: >-
   mlijek*, mliječ*, laktoz*, jaj{a|e|ima}, soj{a|e|u}, orašast*, orah*, lješnjak*, kikiriki*, badem*, sezam*, gorušic*, senf*, celer*, rib{a|e|u}, rakov*,
   mekuš*, lupin*, sulfit*
 joiners: i, ili, te
 linkers: od, iz
-qualifiers: modificiran*, integraln*, bio, drugog, drugih, ostalog, ostalih, sjemenk*
+qualifiers: modificiran*, integraln*, bio, drugog, drugih, ostalog, ostalih, sjemenk*, integralno
 cues:
   heading: sastojci, sastav
   contains: sadrži, sadržava, alergeni
@@ -81,10 +83,13 @@ foods: >-
   nikotinamid*, oslić*, pastrnjak*, patlidžan*, pekmez*, piridoksin*, pistaci*, poriluk*, preljev*, puret*, pureć*,
   ribiz*, riboflavin*, rum, ružmarin*, salat*, smokv*, srdel*, sukraloz*, sumpor*, šampinjon*, šipak*, šljiv*, špinat*,
   šunk*, telet*, tikvic*, timijan*, trešnj*, trsk*, vlasac, željez*, žutanj*, komadić*, zrn{o|a}, kuhan*,
-  pečen{i|a|o|e}, smrznut*, ukiseljen*, zaslađen*, sjeckan*, steriliz*, ekstrudiran*, kandiran*
+  pečen{i|a|o|e}, smrznut*, ukiseljen*, zaslađen*, sjeckan*, steriliz*, ekstrudiran*, kandiran*, slan{i|a|o|e},
+  sredstv{o|a}, bjelančevin{e|a}, homogenizirano, matovilac, endivij{a|e}, radič, biotin, vezivno
 fillers: >-
   s, sa, u, za, na, najmanje, udio, udjel*, dijelov*, koje sadrže, podrijetl*, smanjen*, sadržaj*, mehanički,
   suhe tvari, protiv, zgrudnjavanja, potpuno, djelomično, visoko, smeđ*, žut{i|a|o|e}, ljut{i|a|o|e}, kisel{i|a|o|e},
   tekuć*, čvrst*, krupn*, sitn*, šumsk*, promjenjiv*, omjer*, izvor*, kategorij*, ukupn*, uzgoj*, ekološk*, organsk*,
-  prehramben*, pekarsk*, tretiranje, zadržavanje, vlage, glaziranje, poliranje
-prose: čuvati, temperatur*, suhom, hladnom, mjestu, najbolje, upotrijebiti, otvaranja, nakon, proizv*, pakiranj*, ambalaž*, neto, količina, datum, rok, vidi, do, je, se, hrvatska
+  prehramben*, pekarsk*, tretiranje, zadržavanje, vlage, glaziranje, poliranje, masno
+prose: >-
+  čuvati, temperatur*, suhom, hladnom, mjestu, najbolje, upotrijebiti, otvaranja, nakon, proizv*, pakiranj*, ambalaž*,
+  neto, količina, datum, rok, vidi, do, je, se, hrvatska, proizvod

@@ -86,7 +86,7 @@ foods: >-
   spárga*, spenót*, sütőtök*, szacharin*, szardínia*, szeder*, szegfűszeg*, szerecsendió*, szilva*, szorbit*,
   szukralóz*, tárkony*, tonhal*, torma*, tök, vas, xilit*, zsálya*, nedvesítő*, szilárdító*, szabályzó*, *készítmény,
   aszalt, kandírozott, fagyasztott, főtt, sült, pirított, extrudált, aprított, darált, morzsolt, dehidratált, *darabok,
-  *velő
+  *velő, benzoát, dinátrium, karamell, fruktóz, fenilalanin, vanillin, szalámi, shea, gumiarábikum, endívia
 fillers: >-
   legalább, tartalom, változó, arányban, szer, szerek, gátló, hozzáadott, teljes, ízű, magas, ultramagas,
   hőmérsékleten, részben, szegény, vörös, piros, sárga, barna, édes, csípős, nyers, egész, vegyes, földi, csemege,

@@ -66,13 +66,14 @@ lookalikes: >-
   {aroma|gusto} {|di |al }{biscotto|panettone}, trattamento della farina, marin{a|e}, orto, fermento,
   pasta {di|d|filata|dura|molle|pura|cotta pressata}, in pasta, sul biscotto, cornetti verdi,
   sfoglia di {cioccolato|cacao|patate|mais}, associazione italiana celiachia, pasta {extra|semidura},
-  pasta {al|alla|alle|per} {cacao|cioccolato|latte|caffè|pistacchio|nocciola|nocciole|mandorla|mandorle|vaniglia|frutta|gusto|limone|caramello|cocco|gelato|gelati|filare|aroma|tartufo|curry}
+  pasta {al|alla|alle|per} {cacao|cioccolato|latte|caffè|pistacchio|nocciola|nocciole|mandorla|mandorle|vaniglia|frutta|gusto|limone|caramello|cocco|gelato|gelati|filare|aroma|tartufo|curry},
+  framment{o|i} di conchigli{a|e}, pasta {amara|per glassare|grassa}
 staples: riso, mais, granoturco, granturco, grano saraceno, saraceno, miglio, quinoa, sorgo, teff, amaranto, tapioca, manioca, lenticchi{a|e}, ceci, konjac
 sources: >-
   patat{a|e}, pisell{o|i}, fav{a|e}, fagiol{o|i}, so{i|j}a, mandorl{a|e}, cocco, nocciol{a|e}, castagn{a|e},
   arachid{e|i}, lupin{o|i}, carrub{a|e}, guar, tara, canapa, lino, chia, sesamo, girasole, zucca, senape, banana,
   psillio, psyllium, pesce, legumi, pistacchi{|o}, noci, mela, uva, barbabietola, canna, vinaccioli, cacao, carube,
-  tonno
+  tonno, anacardi, pinoli, grilli, gamberi
 refined: destrosio, maltodestrin{a|e}, malto destrin{a|e}, glucosio, alcol, alcool, vodka, whisky, sorbitolo, maltitolo
 allergens: >-
   latte, lattosio, latticini, uov{o|a}, so{i|j}a, frutta {a|in|con} guscio, frutta secca, arachid{e|i}, noc{e|i}, nocciol{a|e}, mandorl{a|e}, pistacchi{|o}, anacardi, sesamo, senape, sedano, lupin{o|i}, pesc{e|i}, crostacei, molluschi, solfiti,
@@ -146,7 +147,10 @@ foods: >-
   uve, valeriana, ventresca, visciol*, würstel, xilitolo, zucche, iodio, selenio, zinco, piridossina, ribonucleotid*,
   carbossimetil*, oligo{fruttosio|saccaridi}, estrus*, surgelat*, congelat*, prefritt*, fritt{o|a|i|e}, arrost*,
   lessat*, marinat*, pelat*, denocciolat*, tritat*, affettat*, farcit*, ripien{a|e|i}, granul*, chicco, fette,
-  pezzettoni, radici, petali, germogli
+  pezzettoni, radici, petali, germogli, acacia, acidificant{e|i}, lievitant{e|i}, glutammato, carbonica, oleico,
+  gellano, millefiori, pirofosfato, polifosfati, folico, ferrico, malico, paprica, maracuja, kefir, annatto,
+  cannellini, carnaroli, parboiled, patatine, passione, mannitolo, bourbon, champignon{|s}, acero, sgombri, torrefatto,
+  liofilizzat{o|a|i|e}, omogen{e|}izzato, aromatizzant{e|i}, monopotassico
 fillers: >-
   a, al, alla, allo, ai, in, con, per, degli, dei, delle, minimo, min, proporzion*, variabil*, contenent{e|i},
   contenuto, parzialmente, agricoltura, allevat*, terra, italia, italian*, ue, tipo, qualità, totale, base, derivati,
@@ -158,7 +162,9 @@ fillers: >-
   triplo, selvatic*, estivo, classico, tradizionale, impalpabile, semolato, sgocciolat*, spremut*, raffinat*,
   arricchit*, microfiltrat*, disossat*, separat*, tagliat*, pescat*, lavorat*, commestibile, edibile, provenienza,
   coltivazione, allevamento, filiera, sostenibile, montagna, genovese, sicilia, piemonte, puglia, calabria, modena,
-  parma, svizzer*, francia, spagna, germania, grecia, norvegia, alaska, india, ecuador
+  parma, svizzer*, francia, spagna, germania, grecia, norvegia, alaska, india, ecuador, italian{o|a|i|e}, indiano,
+  forno, legno, pieno, total{e|i}, meccanicamente, materia, sorgente, originari{|o|a}, guscio, lunga conservazione,
+  centrifuga, atlantico, pacifico
 prose: >-
   agitare, alcuni, aperto, aperta, apertura, asciutto, atmosfera, calore, che, come, confezion*,
   conserv{are|azione|arsi}, consum*, cottura, cuocere, dalla, data, dopo, entro, essere, fonti, frigo*, giorn{o|i},
@@ -167,4 +173,4 @@ prose: >-
   tenere, un, una, uno, uso, utilizz*, vedi, vedere, via, volta, frigorifero, possono, provocare, evidenziati, persone,
   reazioni, lato, fondo, tappo, bottiglia, scadenza, consiglia, modalità, solo, può, informazioni, molto, molti,
   segnale, legale, regale, faro, aumento, strumento, momento, arena, salto, smalto, carro, rispetto, fonte,
-  nutrizional{e|i}, energetico, saturi, insaturi, associazione italiana celiachia
+  nutrizional{e|i}, energetico, saturi, insaturi, associazione italiana celiachia, grad{o|i}

@@ -53,7 +53,9 @@ lookalikes: >-
   glasnoedel*, gemberbier, {speculaas|koek}kruiden, {speculaas|koekjes}{aroma|smaak}, meelverbeter*, *karamel*,
   vrije uitloop, eerst*, kerst*, smelt*, tarte, {chocolade|cacao}vermicelli, *gerstof*, *magerst*, *raspelt*, gezouten,
   ongezouten, *pitmeel, biscuiterie, pepernotenkruiden, *zonnebloem*,
-  {zonnen|zonn|koren|gouds|passie|vlier|linde|kamille|hibiscus|sleutel|paarden|paarde|lavendel|jasmijn|rozen|malve|oranje|saffloer|kaneel|foelie|teunis|lotus}bloem
+  {zonnen|zonn|koren|gouds|passie|vlier|linde|kamille|hibiscus|sleutel|paarden|paarde|lavendel|jasmijn|rozen|malve|oranje|saffloer|kaneel|foelie|teunis|lotus}bloem,
+  *eekhoorntjesbrood, {karamel|chocolade|choco|pinda|noten|curry|kruiden|dadel|vanille|suiker|olijven|pistache}pasta,
+  bloem suiker, bloemsuiker, {speculaas|koek}kruid
 staples: '*rijst*, *maïs*, *boekweit*, *gierst*, quinoa*, sorghum*, teff*, amarant*, *tapioca*, cassave*, maniok*, *linzen*, *kikkererwt*, konjac*, mungbon*, sago*'
 sources: >-
   *aardappel*, *erwt*, *bonen*, *soja*, *amandel*, *kokos*, *noten*, hazelnoot*, kastanje*, *lupine*, johannesbrood*,
@@ -119,7 +121,8 @@ foods: >-
   steranijs, *sulfaat, tamarinde*, taugé, tofu, truffel*, tuinbon*, uitjes, veenbes*, veldsla, walnoot*, waterkers,
   witlof, xylitol, zilverui*, zwoerd, zongedroogd*, gevriesdroogd*, diepgevroren, gerehydreerd*, gekonfijt*,
   gemarineerd*, geblancheerd*, gepureerd*, geraspt*, gezoet*, gebrand*, *schaafsel, *blokjes, *schijfjes, *plakjes,
-  *korrels
+  *korrels, bourbon, annatto, paranoten, conserveringsmiddel{|en}, steviolglycosiden, kidneybonen, gojibessen, tempeh,
+  pecorino, cochenille, menthol, citroengras, pepermunt, basterdsuiker, ontpit{|te}, oligofructose
 fillers: >-
   met, in, waarvan, ten minste, minimaal, min, wisselende, verhouding*, gedeeltelijk, geheel, bestanddelen, landbouw,
   teelt, oorsprong, herkomst, extra, vierge, toegevoegd*, bevattende, eu, per, vaste, goedgekeurde, afkomstig,
@@ -129,7 +132,7 @@ fillers: >-
   licht{|e}, donkere, zure, pittig{|e}, mild{|e}, vloeiba{ar|re}, gemengd{|e}, gebroken, gerijpt{|e}, gevuld{|e},
   gebufferd*, gefractioneerd*, gethermiseerd*, gesteriliseerd*, ingedikt{|e}, verrijkt{|e}, uitgelekt, vegetarisch{|e},
   klasse, ras, kwaliteit, uitloop, belgië, belgische, griekse, italiaanse, spaanse, franse, hollandse, noorwegen,
-  marokko, spanje, italië, alaska
+  marokko, spanje, italië, alaska, verhit, kort, variëteit, type, persing
 prose: >-
   aan, als, atmosfeer, beschermende, beperkt, bewaar*, bewaren, bij, binnen, bovenzijde, dag{|en}, dan, dat, datum,
   deksel, deze, die, dit, donker, door, droog, een, einde, er, gebruik*, gekoeld, gemaakt, geproduceerd, geschikt,

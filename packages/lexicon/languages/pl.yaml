@@ -32,7 +32,7 @@ terms:
   flour: mąk{a|i|ę|ą}, mączk{a|i}, mące, mąkami, mączn*
   cereal: >-
     zb{oże|oża|óż}, otręb*, zakwas{|u}, musli, płatki zbożowe, zbożow*, zakwas{em|ie|y}, zboż{em|ami}, wielozbożow*,
-    wieloziarnist*, granol*, tortill*, beszamel*
+    wieloziarnist*, tortill*, beszamel*, granol{a|i|ą}
   soySauce: sos{|u} sojow{y|ego}, sos{em|ie} sojowym, sojowy sos
   starch: skrobi{a|e|ę|ą|}
   glucoseSyrup: syrop{|u} glukozow{y|ego}, syrop{|u} glukozowo-fruktozow{y|ego}, syrop fruktozowo-glukozowy, syrop skrobiowy
@@ -115,7 +115,10 @@ foods: >-
   rabarbar*, rokitnik*, rukol*, rum{|u}, rumian*, rzep{a|y}, rzeżuch*, sałat*, sardel*, sardynk*, selen*, siarczan*,
   słonin*, spirulin*, szafran*, szczaw*, tamaryn*, tofu, trufl*, wodorost*, wodorotlen*, wywar*, napar*, żołądk*,
   krojon*, mrożon*, pieczon*, grillowan*, parzon*, ekspandowan*, preparowan*, rozdrobnion*, kruszon{y|e|a}, solon*,
-  sterylizowan*, topion*, kostk*, kawałk*, plastr*, połówk*, pędy
+  sterylizowan*, topion*, kostk*, kawałk*, plastr*, połówk*, pędy, emulgator{|y}, stabilizator{|y}, konserwująca,
+  zagęszczająca, spulchniająca, wzbogacająca, przeciwzbrylająca, kmin, chilli, cayenne, jalapeno, goji, curry,
+  shiitake, acai, demerara, puree, tahini, miso, pulpa, mung, basmati, parboiled, laktaza, chipsy, pestek,
+  homogenizowan{a|e|y}, przetart{e|y}, ukwaszon*, wielokwiatow*
 fillers: >-
   w, tym, o, do, na, od, minimum, min, zmiennych, proporcjach, zawierając*, zawartoś*, obniżon*, częściowo, całkowicie,
   pochodzeni*, rolnictw*, upraw*, mechanicznie, oddzielon*, dodat*, łącznie, niskiej, wytworzenia, sporządzono,
@@ -125,9 +128,10 @@ fillers: >-
   ciemn{y|a|e}, chud*, półtłust*, tłust{y|a|e}, płynn*, płynie, jadaln*, zwierzęc*, dzik{i|a|iej}, kamienn*, łaman*,
   oczyszczon*, filtrowan*, mikrofiltrowan*, bezwodn*, nieaktywn*, błyskawiczn*, dojrzewając*, wyciskan*, otrzyman*,
   źródł{o|a}, chowu, udział, ogółem, kompleks*, wiejsk*, polsk{i|a|ie}, greck*, rzymsk*, brazylijsk*, belgijsk*,
-  prowansalsk*
+  prowansalsk*, ostr{a|y|e}, amerykańsk*, nasycon*, nienasycon*, niskonasycon*, niskosodow*, *zmineralizowana,
+  bezpośredni, klatkowego, wolnym wybiegu, ekspresow*, obran{a|e}, tradycyjn*, wytrawn*
 prose: >-
   atmosferze, chłodn*, chronić, ciągu, dat{a|ę|y}, dla, dni, jest, lodów*, masa netto, miejsc*, minut*, najlepiej,
   należy, netto, nie, numer, ochronnej, opakowani*, otwarciu, pakowan*, partii, po, podan*, polsk*, porcj*, producent,
   produkt{|u}, przechow*, przed, przez, się, są, spożyć, such{ym|e}, temperatur*, to, termin, używan*, za, że, użyt*,
-  zużyt*, spożyt*
+  zużyt*, spożyt*, spodzie

@@ -53,7 +53,7 @@ lookalikes: >-
   isomalt*, {bolacha|bolachas|biscoito|tortitas} de {arroz|polvilho}, pão de queijo,
   {tratamento|melhorador} d{a|e} farinha, {sabor|aroma} {|de |a }{biscoito|bolacha|bolo}, avelã{|s}, ameixa{|s},
   cereja{|s}, marinha{|s}, sardinha{|s}, galinha, mate, cavala, {pasta|massa} de, em pasta, massa coalhada,
-  pasta sabor, pães de queijo, massas de {cacau|tomate|pimentão}
+  pasta sabor, pães de queijo, massas de {cacau|tomate|pimentão}, agente{|s} de massa, massa muscular
 staples: arroz, milho, trigo {sarraceno|mourisco}, sarraceno, painço, millet, quinoa, sorgo, teff, amaranto, tapioca, mandioca, polvilho, fubá, lentilha{|s}, grão de bico, konjac, araruta
 sources: >-
   batata{|s}, ervilha{|s}, fava{|s}, feijão, soja, amêndoa{|s}, coco, avelã{|s}, castanha{|s}, amendoim, tremoço,
@@ -66,7 +66,9 @@ allergens: >-
 joiners: e, ou
 linkers: de, do, da, dos, das, à base de, derivado{|s} d{e|o|a}, origem
 qualifiers: >-
-  o, a, os, as, modificad{o|a|os|as}, nativo, integra{l|is}, biológic{o|a|os|as}, orgânic{o|a|os|as}, bio, pré gelatinizad{o|a}, pré cozid{o|a}, torrad{o|a|os}, semente{|s}, outr{o|a|os|as}, desidratad{o|a|os|as}, em pó, desengordurada, etc
+  o, a, os, as, modificad{o|a|os|as}, nativo, integra{l|is}, biológic{o|a|os|as}, orgânic{o|a|os|as}, bio,
+  pré gelatinizad{o|a}, pré cozid{o|a}, torrad{o|a|os}, semente{|s}, outr{o|a|os|as}, desidratad{o|a|os|as}, em pó,
+  desengordurada, etc, branca, amarela, texturizada
 cues:
   heading: ingrediente{|s}, lngredientes, composição, ingr
   contains: contém, contêm, alérgicos, alergénios, alergênicos
@@ -130,7 +132,10 @@ foods: >-
   tília, tofu, toranja, truta, vagem, vitela, zimbro, selênio, selenito, glicosídeo{|s}, oligossacarídeo{|s},
   propilenoglicol, taumatina, melhorante{|s}, talco, congelad*, ultracongelad*, assad*, frit{o|a|os|as}, grelhad*,
   picad*, fatiad*, pelad*, flocad*, extrudid*, extrusad*, parboilizad*, vaporizad*, rechead*, cristalizad*, salgad*,
-  adoçad*, raspa{|s}, cubos, calda, gelado, sorvete
+  adoçad*, raspa{|s}, cubos, calda, gelado, sorvete, estearina, monoestearina, pasteurizad{o|a|os|as},
+  ultrapasteurizado, emulsionante{|s}, fosfato{|s}, glutamato, lá{c|}tico{|s}, gelana, trifosfato, semidesnatado,
+  pantotênico, isolada, demerara, acesulfame, manitol, acetato, oleína, lisozima, etílico, melado, colorau, champignon,
+  homogeneizado, albumina, gérmen, nisina, tostado, cranberry
 fillers: >-
   em, com, para, ao, no, na, por, mínimo, proporç*, variáve*, contendo, teor, parcialmente, agricultura, portugal,
   brasil, ue, idêntico, enriquecid*, adicionad*, tipo, base, total, derivados, mecanicamente, separada, reino, partir,
@@ -139,11 +144,13 @@ fillers: >-
   zona, proveniente{|s}, meio, agulha, carolino, longo, grosso, grande{|s}, pequen{o|a|os|as}, médio, simples, puro,
   claro, escuro, dourad{o|a}, silvestre{|s}, tropica{l|is}, variedade, calibre, espécie{|s}, doadora{|s}, gene,
   padronizad*, desengordurad*, branquead*, fracionad*, clarificad*, selecionad*, processad*, tratad*, criad*, derivado,
-  substituto, dibásico, tribásico, inorgânico, eletrolítico, fcf, espanha, frança, índia
+  substituto, dibásico, tribásico, inorgânico, eletrolítico, fcf, espanha, frança, índia, matéria{|s}, alimentar,
+  animal, alto oleico, classe, grupo, comum, fluoretada, originári{o|a}
 prose: >-
   aberto, abertura, abrigo, abrir, agite, alimento, antes, após, até, atmosfera, bem, calor, cada, conserv{ar|e|ação},
   consum*, data, depois, deve, dia{|s}, embala*, entre, esta, este, fabricad*, frigorífico, geladeira, indústria,
   local, lote, luz, mais, mant{er|enha}, minutos, muito, não, noss*, os, pela, pelo, peso, porção, preferência,
   produto{|s}, produzido, protetora, que, receita, refriger*, se, ser, seu, sob, sol, sua, tampa, temperatura, um, uma,
   validade, ver, vide, apenas, ltda, cnpj, rua, cep, arejado, suas, pode, podem, quantidade, prazo, registro, são, sac,
-  marca, evitar, evite, beber, areia, centro, rainha, levada, elevada, nevada, fonte{|s}, regularmente, dentista
+  marca, evitar, evite, beber, areia, centro, rainha, levada, elevada, nevada, fonte{|s}, regularmente, dentista,
+  massa muscular, embalad{o|a}

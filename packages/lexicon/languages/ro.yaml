@@ -83,13 +83,15 @@ foods: >-
   păstârnac, păstrăv, pepene, pere, pipote, pulpe, rață, ridich*, rodie, salată, salam, salvie, sardin*, scrumbie,
   smochin*, soc, somon, sparanghel, supă, șofran, șuncă, tarhon, tei, trufe, țelină, urdă, urzic*, vinete, vițel, zară,
   zaharină, zinc, fiert*, prefiert*, tocat*, măcinat*, congelat*, murat*, sărat*, îndulcit*, rehidratat*, sterilizat*,
-  reconstituit*, proaspete, proteic*, coagulare, felii, cuburi
+  reconstituit*, proaspete, proteic*, coagulare, felii, cuburi, miez, must, cultură, starter, coloranți, betacaroten,
+  steviol, pasăre, acidifian{t|ți}, shea, chilli, acerola, papaya, lactat, coagulant, carnauba, curry, riboflavină,
+  cafeină, fosforic, malic, plante, stevia, trestie, extravirgin, solubil{|ă}
 fillers: >-
   cu, în, la, pentru, minim*, min, proporți*, variabil*, conținut, substanț*, redus, origine, ue, total, care, gust,
   al, ai, ale, selecționat*, obținut*, adaos, sursă, standardizat, înaltă, superioară, calitate, derivate, provenit*,
   mare, lemnoasă, lung, rotund, moale, tare, întreg*, mediu, medie, fin{|ă}, mic{|ă|i}, galben*, brun{|ă}, lichid*,
   filtrat*, tratat*, termic, derivat, echivalent, esențial, crescut*, comestibil*, necomestibil*, izvor, categoria,
-  soi
+  soi, animal{|ă}, agricultur{ă|a}, alimentar{|ă}, negre, crud, parțial, identic, artificial{|ă}
 prose: >-
   păstra*, loc, ferit, răcoros, temperatur*, consuma*, preferință, înainte, după, deschidere, data, vezi, ambala*,
-  produs*, fabricat*, românia, net*, cantitate, se, este, pe, un, o, a, zile, lot, seara
+  produs*, fabricat*, românia, net*, cantitate, se, este, pe, un, o, a, zile, lot, seara, grad{|ul|e}

@@ -81,4 +81,6 @@ fillers: >-
   s, so, v, vo, na, najmenej, obsah, obsahujúc*, podiel*, kontrolovan*, ekologick*, poľnohospodárstva, pôvod*, rôznom,
   pomer*, znížen*, vysok*, celkov*, čiastočne, úplne, panensk*, jemn*, hrub*, tmav*, hned*, žlt{á|é|ý}, cel{á|é|ý},
   tekut*, mäkk*, pekársk*, mechanicky, separovan*, potravinársk*
-prose: skladujte, uchovávajte, teplot*, suchu, chlade, minimálna, trvanlivos*, spotrebujte, otvorení, výrob*, vyroben*, obal*, hmotnosť, dátum, po, pri, do, od, je, pre
+prose: >-
+  skladujte, uchovávajte, teplot*, suchu, chlade, minimálna, trvanlivos*, spotrebujte, otvorení, výrob*, vyroben*,
+  obal*, hmotnosť, dátum, po, pri, do, od, je, pre, skladova*

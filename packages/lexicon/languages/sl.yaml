@@ -79,7 +79,8 @@ foods: >-
   met{a|e}, mineral*, mono*, muškat*, nadev*, oliv*, origano, pes{a|e}, pistacij*, por, preliv*, puran*, ribez*,
   robid*, rožmarin*, rum, rumenjak*, sardel*, skut*, slanin*, sliv*, solat*, sorbitol*, sukraloz*, šampinjon*, šipek,
   špinač*, šunk*, timijan*, tun{a|e|ina}, višnj*, zelj{e|a}, zelišč*, želez*, zrn*, koščk*, kuhan*, prekajen*,
-  zamrznjen*, svež*, sladkan*, trsn*, ekstrudiran*, zgostitev, želirn*
+  zamrznjen*, svež*, sladkan*, trsn*, ekstrudiran*, zgostitev, želirn*, sadn{ega|ih|im}, tkivo, kuhinjska, alkoholni,
+  difosfat{|i}, trifosfat{|i}, dima, alg{a|e}
 fillers: >-
   z, s, v, za, najmanj, delež*, delov, ki vsebujejo, poreklo, manj, delno, popolnoma, spremenljiv*, rjav*,
   rumen{a|i|o}, cel{a|i|o|imi}, tekoč*, deviško, ekstra, mehansko, izkoščen*, prehransk*, sprijemanju, proti,

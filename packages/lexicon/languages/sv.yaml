@@ -47,7 +47,7 @@ terms:
   glutenFree: '{lämplig|lämpligt|passar} {för|vid} {|personer med }celiaki'
 lookalikes: >-
   *bovete*, *maltodextrin*, maltitol, glutam*, *glutamat, *mjölk*, johannesbröd*, {ris|majs}kakor, glasnudlar,
-  mjölbehandling*, {majs|peppar|senaps|ris}korn, frigående, vetenskap*, samvete*, medvet*
+  mjölbehandling*, {majs|peppar|senaps|ris}korn, frigående, vetenskap*, samvete*, medvet*, frukt kärnmjöl
 staples: ris, ris{gryn|puffar}*, *fullkornsris*, *majs*, *bovete*, hirs*, quinoa*, durra*, sorghum*, teff*, amarant*, tapioka*, kassava*, lins*, *kikärt*, konjak*
 sources: >-
   *potatis*, ärt*, bön, *bön{a|or}, *soja*, *mandel*, *kokos*, *nöt*, kastanj*, lupin*, johannesbröd*, fruktkärn*,
@@ -103,13 +103,15 @@ foods: >-
   ruccola, rädis*, sackarin*, saffran*, salami, salvia, sardin*, smultron*, späck, spirulina, squash, stjärnanis, svål,
   sylt, tofu, tonfisk*, tryffel*, vindruv*, xylitol, zucchini, älg*, öring, *färs, *skivor, *tärningar, tärnad*,
   inlagd*, kanderad*, marinerad*, förkokt*, fryst*, djupfryst*, kallpressad*, rehydrerad*, urkärnad*, koagulerande,
-  konsistensgivande
+  konsistensgivande, gräslök, mikrobiellt, tomater, kondenserad, taurin, diglycerider, inositol, niacin, pecorino,
+  parmigiano, reggiano, grana padano, bakteriekultur, kurkumin, *fond, hårdost, oliver, hasselnötter, fyllnadsmedel,
+  mannitol, vitaminer, stabilisator{|er}, homogeniserad, steviolglykosider
 fillers: >-
   med, i, varav, minst, varierande, mängd, ursprung, sverige, svensk*, odling, delvis, helt, tillsatt*, motsvarar,
   inkl, krav, eu, som, per, kalifornisk*, hel{|a}, fin{|a|t}, grov{|a|t}, stor{|a|t}, små, ljus{|a|t}, mörk{|a|t},
   mjuk{|a|t}, mild{|a}, stark{|a}, gult, rött, torr{|a|t}, fet, mager, flytande, levande, odla{d|de|t}, fångad*,
   berika{d|de|t}, pressad*, smält, klass, sort, spanien, italien, grekland, tyskland, frankrike, danmark, norge,
-  alaska, fransk*, italiensk*
+  alaska, fransk*, italiensk*, animalisk*, certifierad*, rundkornig*, långkornig*, skalat, polerat
 prose: >-
   att, bäst, dag{|ar}, datum, de, den, denna, det, efter, en, ett, för, före, förpack*, förvara*, förvaring, har,
   högst, hållbar*, inom, kyl*, minuter, netto*, ovansida, produkt{|en}, på, rumstemperatur, se, skakas, svalt, till,
