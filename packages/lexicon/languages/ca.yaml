@@ -21,7 +21,7 @@ terms:
   pasta: >-
     fideus, macarrons, espaguetis, canelons, galets, pasta alimentària, fideu, fideuà, macarró, tallarin{s|es},
     lasanya, raviolis, nyoquis, pastes alimentàries, pasta {fresca|seca|cuita|a l'ou}, tortel·linis,
-    pasta de {lletres|sopa|fideus|colors}
+    pasta de {lletres|sopa|fideus|colors}, pistons
   bakery: >-
     galet{a|es}, neul{a|es}, pa de pessic, melindros, bescuit{|s}, carquinyoli{|s}, magdalen{a|es}, melindro,
     ensaïmad{a|es}, croissant{|s}, brioix, gofr{a|es}, hòsti{a|es}, bunyol{|s}, crep{|s}, pastís
@@ -71,16 +71,16 @@ foods: >-
   nata, natural*, negre, oliv*, ovella, palma, pastanaga, pasteuritzada, pebre, pebrot*, pectina, pernil, pollastre,
   pols, poma, porc, proteïn*, quall, refinat, sencera, desnatada, sodi, sòdic, suc, taronja, tomàquet*, tonyina, vaca,
   vainilla, vedella, vegetal*, verge, vermell, vi, vinagre, xarop, xocolata, albercoc*, albergíni*, alfàbrega, alga,
-  algues, ametlló, anet, anís, anxov*, aranja, ascòrbic, ascorbat, avellan*, bacallà, be, bicarbonat, blanc*, bròquil,
+  algues, ametlló, anet, anís, anxov*, aranja, ascòrbic, ascorbat, avellan*, bacallà, bicarbonat, blanc*, bròquil,
   brou, budell, cabra, cafeïna, calamar*, calci, càlcic, caramel*, carbassó, carbonat*, carns, carxof*, cansalada,
   cebes, cirer*, citrat*, clara, clau, cobertura, cogombre*, col, comí, concentra{da|ts|des}, condensada, confitura,
   conill, corrector*, crema, cúrcuma, curat, dàtil*, diòxid, dolç*, edulcorant*, enciam, enzim*, espàrrec*, espinac*,
   farigola, fesol*, fig{a|ues}, filet*, flocs, fonoll, formatges, fosfat*, fructosa, fulla, fulles, fumat, gall dindi,
   gamb*, gasificant*, gelificant*, gerd*, gingebre, gras, grassa, grassos, ibèric, invertit, iodada, làcti*, llom,
-  llorer, lluç, magrana, magre, mandarin*, marí, mató, melmelada, menta, mineral*, mòlt*, moniato, morè, moscada, most,
-  musclo*, nabiu*, nitrat*, nitrit*, nou, orenga, pans{a|es}, pell, per{a|es}, pinya, pinyons, pit, plàtan*, polpa,
-  pomes, porro, potassi, potàssic, potenciador*, préssec*, prun{a|es}, puré, raïm, regulador*, remolatxa, romaní,
-  rovell, sabor, safrà, salmó, sardin*, seca, secs, semidesnatada, sèrum, sorbat, sucres, sucs, te, tripa, verd*,
-  vermella, vitamin*, xai, xampiny*, xantana, festuc*, anacard*, pasteuritzat, crua
+  llorer, lluç, magrana, magre, mandarin*, marí, mató, melmelada, menta, mineral*, mòlt*, moniato, moscada, musclo*,
+  nabiu*, nitrat*, nitrit*, orenga, pans{a|es}, pell, per{a|es}, pinya, pinyons, plàtan*, polpa, pomes, porro, potassi,
+  potàssic, potenciador*, préssec*, prun{a|es}, puré, raïm, regulador*, remolatxa, romaní, rovell, sabor, safrà, salmó,
+  sardin*, seca, secs, semidesnatada, sèrum, sorbat, sucres, sucs, te, tripa, verd*, vermella, vitamin*, xai, xampiny*,
+  xantana, festuc*, anacard*, pasteuritzat, crua, sucre morè, nou moscada, pit de
 fillers: amb, en, per, mínim, agricultura, procedent*, origen
 prose: conserv{eu|ar}, lloc, sec, consum*, preferentment, abans, després, obert, cop, envàs, envasat, producte, elaborat, pes, net, que, els, les, un, una, es, del, dies

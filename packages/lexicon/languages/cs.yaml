@@ -41,7 +41,7 @@ terms:
   notForCoeliacs: >-
     {nevhodné|nevhodný|není vhodné|není vhodný|není určeno} pro {celiaky|osoby s celiakií|bezlepkovou dietu}, celiak*
   glutenFree: bezlepkov*, {vhodné|vhodný|vhodná|určeno} pro {celiaky|osoby s celiakií}
-lookalikes: sladid*, sladk*, glutam*, svatojánsk{ý|ého} chl*, perníkov{é|ého} koření, moučkov*
+lookalikes: sladid*, sladk*, glutam*, svatojánsk{ý|ého} chl*, perníkov{é|ého} koření, moučkov*, vepřov{á|é} kolínk*
 staples: rýž*, kukuři*, pohank*, jáhl*, jáhel*, pros{o|a}, quino*, čirok*, amarant*, tapiok*, čočk*, cizrn*
 sources: brambor*, hrach*, hrách, sój*, mandl*, kokos*, lněn*, sezam*, karob*, guar*, kaštan*, lupin*, konop*, dýň*
 refined: dextróz*, maltodextrin*, glukóza, líh

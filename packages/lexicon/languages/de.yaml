@@ -22,7 +22,8 @@ terms:
     teig{mantel|hülle|blätter|platte|platten|boden|tasche|taschen|fäden}, pizzaboden, knäcke*, *toast,
     toast{brot|würfel}*, grissini, brioche, bagel{|s}, einbrenn{|e}, {semmel|servietten|speck|germ}knödel*, pinsa,
     kadayif, yufka, panier{misch|mix|masse}*, {krapfen|keks|plätzchen|cookie|crêpe|frühlingsrollen}teig*, *teig,
-    *teige, *panade, weck{würfel|brösel}, {blätter|mürbe|mürb|hefe|pizza|back|bier|strudel|nudel|filo}teig*
+    *teige, *panade, weck{würfel|brösel}, {blätter|mürbe|mürb|hefe|pizza|back|bier|strudel|nudel|filo}teig*,
+    {hefe|semmel|mehl|grieß}{kloß|klöße|klößchen}
   pasta: >-
     *nudel, *nudeln, *teigwaren, *spätzle, spaghetti, makkaroni, penne, fusilli, tagliatelle, tortellini, ravioli,
     lasagne*, maultasche*, gnocchi, knöpfle, *teigware, pasta, rigatoni, farfalle, cannelloni, *fleckerl, *flädle,
@@ -34,7 +35,7 @@ terms:
     amarettini, printen, *plätzchen, stollen, *krapfen, *streusel, *kuchen{boden|stücke|krümel|teig}*,
     {torten|mürbe|wiener }boden, *küchlein, *hippe{|n}, *guetzli, *biscuit*, cantuccini, crêpe{|s}, crumble,
     croissant{|s}, muffin{|s}, donut{|s}, windbeutel, *kipferl, palatschinken, eistüte{|n}, russisch brot, shortbread,
-    strudel, buchteln, {butter|nuss|waffel|eis}hörnchen
+    strudel, buchteln, {butter|nuss|waffel|eis}hörnchen, baumkuchen*
   beer: >-
     *bier, pils, pilsener, kölsch, *biere, *bieres, bier{würze|extrakt|treber|essig|sud|marinade|sauce|soße}*, radler,
     {alt|bock|dunkel|schwarz}bier, kwas{s}
@@ -44,7 +45,7 @@ terms:
     vollkornschrot, müsli, tortilla*,
     getreide{kaffee|mehl|keime|kleie|schrot|körner|basis|anteil|produkt|puffer|knusper}*,
     {mehr|drei|vier|fünf|sechs}korn*, vollkornflocken, muckefuck, knuspermüsli, granola, anstellgut, backferment,
-    vollkornflakes, wrap{|s}, urkorn, knusperflakes
+    vollkornflakes, wrap{|s}, urkorn, knusperflakes, grütze, {korn|getreide}grütze
   soySauce: '*soja{sauce|soße}*, soja {sauce|soße}, shoyu, teriyaki*, ketjap*, sojawürzsauce, hoisin*'
   starch: >-
     *stärke, *stärken, *stärkemehl
@@ -71,7 +72,7 @@ lookalikes: >-
   {hamburger|limburger|regensburger|salzburger|oldenburger|mecklenburger|brandenburger} {art|käse|milch|butter|land},
   zöliakie gesellschaft, *steig, *steige, *steiger*, *steigen*, *kern mehl,
   {pistazien|nuss|walnuss|kokos|zwiebel|knoblauch}grieß, {schokolade|schokoladen|schoko}plättchen, marzipan brot,
-  marzipanbrot, limburger
+  marzipanbrot, limburger, {rote|roter|grüne|gelbe} grütze
 staples: >-
   *reis*, *mais*, *buchweizen*, *hirse*, *quinoa*, sorghum*, teff*, *amarant*, *tapioka*, *maniok*, *linsen*,
   *kichererbse*, konjak*, mungo*, sago*, pfeilwurzel*, polenta, cassava*, maisgrie{s|b}

@@ -9,7 +9,7 @@ terms:
   ancientWheat: '*kamut*, khorasan, einkorn, emmer, farro'
   barley: >-
     *barley*, bere meal, bere {flour|grain|grains|berries|bannock|bannocks|malt},
-    {whole|wholegrain|orkney|stoneground|organic} bere, tsampa, mugicha, mugi miso
+    {whole|wholegrain|orkney|stoneground|organic} bere, tsampa, mugicha, mugi miso, beremeal
   rye: rye, ryes, ryemeal, pumpernickel, ryebread, ryeflour
   hybridGrain: triticale, tritordeum
   gluten: '*gluten*, gliadin, glutenin, hordein, secalin'
@@ -35,7 +35,7 @@ terms:
     crumpet{|s}, bannock{|s}, grissini, lefse, sippets, predust, pre dust, breader, breadings, batters, doughs,
     yorkshire pudding{|s},
     {spring roll|egg roll|wonton|gyoza|dumpling|samosa} {wrapper|wrappers|skin|skins|sheet|sheets}, hardtack, taralli,
-    beurre manie, lavosh, pooris
+    beurre manie, lavosh, pooris, papdi
   pasta: >-
     pasta, pastas, noodle{|s}, macaroni, spaghetti, penne, fusilli, linguin{e|i}, fettuc{c|}in{e|i}, tagliatelle,
     rigatoni, rotini, farfalle, lasagn{e|a}, ravioli, tortell{i|o}ni, vermicelli, udon, ramen, soba, gnocchi,
@@ -96,7 +96,7 @@ lookalikes: >-
   {chocolate|toffee} eclair{|s}, tart {cherry|cherries|pitted|red|apple|apples}, red tart,
   burger {seasoning|sauce|relish},
   {c|co}eliac {uk|society|australia|association|foundation|support association|sprue association|disease foundation|new zealand},
-  beyond celiac, {pimiento|pimento} stuffing, masa harina, sea spaghetti
+  beyond celiac, {pimiento|pimento} stuffing, masa harina, sea spaghetti, self raising agent{|s}
 staples: >-
   rice, corn, maize, *buckwheat, millet, quinoa, sorghum, teff, amaranth, tapioca, cassava, manioc, lentil{|s},
   chickpea{|s}, chick pea{|s}, garbanzo{|s}, gram, mung, mung bean{|s}, konjac, sago, arrowroot, polenta, masa, fonio,

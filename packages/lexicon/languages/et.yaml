@@ -63,9 +63,9 @@ foods: >-
   kofeiin*, koriand*, *kultuur*, *kummi, *kurk, kurgi*, kurkum*, kõrvits*, kööm*, laap, loorber*, lõhe*, majonees*,
   mango*, margariin*, *marja*, *mass, mineraal*, moos*, muskaat*, mustika*, mädarõi*, *münt, nelk, *nitrit*, oad,
   oliiv*, peedi*, peet, peekon*, pekk, peterselli*, petersell*, pirn*, ploom*, porru*, puljong*, pune, rosmariin*,
-  salat*, seen{ed|te}, sink, singi*, *sorbaat, sorbitool*, spinat*, sukraloos*, *sõstra*, *sõstar, tee, till,
-  *tsitraat*, tuunikala*, tüümian*, täidis*, vaarika*, vein, veise*, viinamar*, virsik*, ürdid, *segu, *tükid, suitsu*,
-  keedetud, röstitud, jahvatatud, külmutatud, värske*, rafineeri*, hüdrogeeni*, kondenseeri*, kontsentreeri*
+  salat*, seen{ed|te}, sink, singi*, *sorbaat, sorbitool*, spinat*, sukraloos*, *sõstra*, *sõstar, tee, *tsitraat*,
+  tuunikala*, tüümian*, täidis*, vaarika*, vein, veise*, viinamar*, virsik*, ürdid, *segu, *tükid, suitsu*, keedetud,
+  röstitud, jahvatatud, külmutatud, värske*, rafineeri*, hüdrogeeni*, kondenseeri*, kontsentreeri*
 fillers: >-
   vähemalt, sh, päritolu, osaliselt, täielikult, must, valge, punane, roheline, kollane, pruun, tume, magus, hapu,
   vedel, terve, muutuvas, vahekorras, sisaldus*, vähendatud

@@ -34,7 +34,8 @@ terms:
     tidak {cocok|sesuai|dianjurkan|disarankan} {untuk|bagi} {|penderita |pesakit |penyakit |penderita penyakit }{celiac|seliak},
     seliak, tidak {cocok|sesuai} untuk diet {bebas|tanpa} gluten
   glutenFree: '{cocok|aman|sesuai} {untuk|bagi} penderita {celiac|seliak}'
-lookalikes: gandum kuda, glutamat, kecap ikan
+lookalikes: >-
+  gandum kuda, glutamat, kecap ikan, pasta {tomat|cabai|kakao|cokelat|kacang|pandan|vanila|udang|wijen|kurma|bawang}
 staples: beras, ketan, jagung, maizena, tapioka, singkong, sagu, sorgum, ubi kayu, bihun, soun, padi, jewawut
 sources: kentang, kedelai, kacang, kelapa, ubi, aren, garut, almon, pisang, telur, susu, gula, bawang, ikan, konjak
 refined: dekstrosa, maltodekstrin, glukosa
@@ -67,10 +68,10 @@ foods: >-
   vitamin, wortel, anggur, apel, alpukat, bayam, belacan, benih, bening, blueberi, ceri, cengk{e|i}h, cendawan, cili,
   cumi, diglise*, dioksida, durian, ebi, enzim, gajus, garing, gliser*, gurih, halia, hitam, humektan, jambu, jamur,
   jinten, jintan, jus, kaldu, kambing, kapulaga, karoten, kayu manis, kemiri, kencur, kismis, klorida, koko, kol,
-  kuning, kurma, laktat, leci, lemon, lembu, lengkuas, limau, magnesium, malat, margarin, melon, mete, minuman,
-  monogliserida, nangka, nipis, pala, pedas, pekat, pektin, pepaya, perasa, pengasid, penyedap, petis, rumput laut,
-  sakarin, sambal, saus, sos, seng, serat, siklamat, silikon, sirsak, sorbitol, sukralosa, sukrosa, aspartam,
-  asesulfam, tahu, tempe, terasi, teri, terhidrogenasi, timun, tuna, whey, xanthan, yogurt, zaitun, zat besi,
-  bikarbonat, antioksida, asid, pepejal, salam, kerang, kepiting, sarden
+  kuning, kurma, laktat, leci, lemon, lembu, lengkuas, limau, magnesium, margarin, melon, mete, minuman, monogliserida,
+  nangka, nipis, pala, pedas, pekat, pektin, pepaya, perasa, pengasid, penyedap, petis, rumput laut, sakarin, sambal,
+  saus, sos, seng, serat, siklamat, silikon, sirsak, sorbitol, sukralosa, sukrosa, aspartam, asesulfam, tahu, tempe,
+  terasi, teri, terhidrogenasi, timun, tuna, whey, xanthan, yogurt, zaitun, zat besi, bikarbonat, antioksida, asid,
+  pepejal, salam, kerang, kepiting, sarden, asam malat
 fillers: dengan, identik, buatan, dalam
 prose: simpan, tempat, sejuk, hindar*, sinar, matahari, baik, digunakan, sebelum, setelah, dibuka, diproduksi, oleh, berat, bersih, kemasan, kode, produk*, lihat, di, untuk, ini, indonesia

@@ -27,7 +27,8 @@ terms:
   bakery: >-
     herbatnik*, ciastk*, ciastecz*, wafel*, wafl*, biszkopt*, krakers*, piernik{|i}, opłat{ek|ki}, precel*, ciastek,
     piernik{a|ów|iem}, pierniczk*, opłat{ka|kiem|ków}, andrut*, gofr*, naleśnik*, kruszonk*, rogalik*, sucharki,
-    precelk*, brownie, babeczk*, pącz{ek|ki}, markiz{y}, rogal{|e|i}, ptysi*
+    precelk*, brownie, babeczk*, pącz{ek|ki}, markiz{y}, rogal{|e|i}, ptysi*, spód {kruchy|biszkoptowy|ciasteczkowy},
+    kruchy spód
   beer: piw{o|a}, piwem, piwie, piwn{y|a|e|ej|ego}
   flour: mąk{a|i|ę|ą}, mączk{a|i}, mące, mąkami, mączn*
   cereal: >-

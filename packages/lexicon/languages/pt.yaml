@@ -35,7 +35,7 @@ terms:
   flour: farinha{|s}
   cereal: >-
     cereal, cereais, farelo, massa {mãe|madre}, muesli, granola, pasta, massa, farelos, multicereais, sêmea{|s},
-    fermento natural, massa azeda, casquinha{|s}, bechamel, cone{|s}
+    fermento natural, massa azeda, casquinha{|s}, bechamel, cone{|s}, broa de milho
   soySauce: molho {|de }soja, shoyu, teriyaki, molho{|s} {shoyo|de soya}, shoyo
   starch: amido{|s}, fécula{|s}
   glucoseSyrup: xarope{|s} {|de }gl{i|u}cose, xarope de gl{i|u}cose{-| e }frutose, xarope de frutose-glucose
@@ -53,7 +53,8 @@ lookalikes: >-
   isomalt*, {bolacha|bolachas|biscoito|tortitas} de {arroz|polvilho}, pão de queijo,
   {tratamento|melhorador} d{a|e} farinha, {sabor|aroma} {|de |a }{biscoito|bolacha|bolo}, avelã{|s}, ameixa{|s},
   cereja{|s}, marinha{|s}, sardinha{|s}, galinha, mate, cavala, {pasta|massa} de, em pasta, massa coalhada,
-  pasta sabor, pães de queijo, massas de {cacau|tomate|pimentão}, agente{|s} de massa, massa muscular
+  pasta sabor, pães de queijo, massas de {cacau|tomate|pimentão}, agente{|s} de massa, massa muscular, cones de lúpulo,
+  casquinha{|s} de {laranja|limão}, massa {crua|semicozida|filada|mole|dura|prensada}
 staples: arroz, milho, trigo {sarraceno|mourisco}, sarraceno, painço, millet, quinoa, sorgo, teff, amaranto, tapioca, mandioca, polvilho, fubá, lentilha{|s}, grão de bico, konjac, araruta
 sources: >-
   batata{|s}, ervilha{|s}, fava{|s}, feijão, soja, amêndoa{|s}, coco, avelã{|s}, castanha{|s}, amendoim, tremoço,
@@ -122,7 +123,7 @@ foods: >-
   picante, rapadura, hidratad*, peixes, polvo, lula{|s}, chouriço, pêra, melancia, melão, mamão, cajá, graviola,
   tangerina, camomila, palmito, azeitonas, filezinho, estragão, sálvia, polme, torradas, abacate, abelha{|s},
   abobrinha, acelga, agrião, aipim, alcachofra{|s}, alcaparra{|s}, alface, alperce{|s}, ameijoa{|s}, amilase, anato,
-  anchova{|s}, aneto, anis, arando{|s}, ave{|s}, bambu, banha, beringela, borrego, cação, cachaça, capim, caranguejo,
+  anchova{|s}, aneto, anis, arando{|s}, bambu, banha, beringela, borrego, cação, cachaça, capim, caranguejo,
   carapau{|s}, cardamomo, cebolinho, chantilly, cheddar, choco{|s}, chuchu, cidreira, codorniz, coelho, compota,
   cordeiro, costela, courato{|s}, courgette, cupuaçu, curgete, damasco{|s}, endro, eritritol, espargo{|s}, aspargo{|s},
   fígado, folacina, funcho, geleia, ginja{|s}, groselha{|s}, hibisco, jabuticaba, jaca, kiwi, lima, linguiça, macis,
@@ -135,7 +136,7 @@ foods: >-
   adoçad*, raspa{|s}, cubos, calda, gelado, sorvete, estearina, monoestearina, pasteurizad{o|a|os|as},
   ultrapasteurizado, emulsionante{|s}, fosfato{|s}, glutamato, lá{c|}tico{|s}, gelana, trifosfato, semidesnatado,
   pantotênico, isolada, demerara, acesulfame, manitol, acetato, oleína, lisozima, etílico, melado, colorau, champignon,
-  homogeneizado, albumina, gérmen, nisina, tostado, cranberry
+  homogeneizado, albumina, gérmen, nisina, tostado, cranberry, de ave, aves
 fillers: >-
   em, com, para, ao, no, na, por, mínimo, proporç*, variáve*, contendo, teor, parcialmente, agricultura, portugal,
   brasil, ue, idêntico, enriquecid*, adicionad*, tipo, base, total, derivados, mecanicamente, separada, reino, partir,

@@ -83,9 +83,9 @@ foods: >-
   păstârnac, păstrăv, pepene, pere, pipote, pulpe, rață, ridich*, rodie, salată, salam, salvie, sardin*, scrumbie,
   smochin*, soc, somon, sparanghel, supă, șofran, șuncă, tarhon, tei, trufe, țelină, urdă, urzic*, vinete, vițel, zară,
   zaharină, zinc, fiert*, prefiert*, tocat*, măcinat*, congelat*, murat*, sărat*, îndulcit*, rehidratat*, sterilizat*,
-  reconstituit*, proaspete, proteic*, coagulare, felii, cuburi, miez, must, cultură, starter, coloranți, betacaroten,
+  reconstituit*, proaspete, proteic*, coagulare, felii, cuburi, miez, cultură, starter, coloranți, betacaroten,
   steviol, pasăre, acidifian{t|ți}, shea, chilli, acerola, papaya, lactat, coagulant, carnauba, curry, riboflavină,
-  cafeină, fosforic, malic, plante, stevia, trestie, extravirgin, solubil{|ă}
+  cafeină, fosforic, malic, plante, stevia, trestie, extravirgin, solubil{|ă}, must de struguri
 fillers: >-
   cu, în, la, pentru, minim*, min, proporți*, variabil*, conținut, substanț*, redus, origine, ue, total, care, gust,
   al, ai, ale, selecționat*, obținut*, adaos, sursă, standardizat, înaltă, superioară, calitate, derivate, provenit*,

@@ -73,9 +73,9 @@ foods: >-
   fruktóz*, glycer*, hrášok, hrozn*, hruš*, húb, huby, chilli, chlorid*, chren*, inulín*, jodid*, karagén*, karfiol*,
   karotén*, karubín*, kečup*, kešu, klinček*, klíčk*, kofeín*, kôpor, koriand*, kože, kurkum*, kyslá, lekvár*, limet*,
   losos*, majonéz*, majorán*, mak, makrel*, mandarín*, mango*, margarín*, marhuľ*, mät{a|y}, melas*, mineráln*,
-  morčac*, muškát*, ochucovad*, oregano, oxid*, pažítk*, pečeň*, petržlen*, pistáci*, pór, ríbezl*, rozmarín*, rum,
-  sardin*, slanin*, slivk*, stévi*, sukralóz*, šalát*, šampiňón*, šípk*, špenát*, šunk*, tresk*, trstin*, tuniak*,
-  tymian*, višn*, vosk*, zázvor*, želez*, žĺtok, kúsk*, úden*, varen*, mrazen*, steriliz*, sladen*, stužen*, liehov*,
+  morčac*, muškát*, ochucovad*, oregano, oxid*, pažítk*, pečeň*, petržlen*, pistáci*, ríbezl*, rozmarín*, rum, sardin*,
+  slanin*, slivk*, stévi*, sukralóz*, šalát*, šampiňón*, šípk*, špenát*, šunk*, tresk*, trstin*, tuniak*, tymian*,
+  višn*, vosk*, zázvor*, želez*, žĺtok, kúsk*, úden*, varen*, mrazen*, steriliz*, sladen*, stužen*, liehov*,
   difosforečnan*, hydrogenuhličitan*, benzoan*, želírujúc*, protihrudkujúc*
 fillers: >-
   s, so, v, vo, na, najmenej, obsah, obsahujúc*, podiel*, kontrolovan*, ekologick*, poľnohospodárstva, pôvod*, rôznom,

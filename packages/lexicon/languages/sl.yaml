@@ -76,11 +76,11 @@ foods: >-
   datlj*, diglicerid*, dioksid*, drobnjak*, encim*, estri, fig{a|e}, fruktoz*, glicer*, gob{e|a}, grozd*, hren*, hruš*,
   ingver*, inulin*, jetr*, karagenan*, karoten*, kaš{a|e}, klorid*, kofein*, koper, koriand*, ksantan*, kumar*, kumin*,
   kurkum*, lovor*, losos*, magnezij*, majaron*, majonez*, mak, mandarin*, mango*, marelic*, margarin*, marmelad*,
-  met{a|e}, mineral*, mono*, muškat*, nadev*, oliv*, origano, pes{a|e}, pistacij*, por, preliv*, puran*, ribez*,
-  robid*, rožmarin*, rum, rumenjak*, sardel*, skut*, slanin*, sliv*, solat*, sorbitol*, sukraloz*, šampinjon*, šipek,
-  špinač*, šunk*, timijan*, tun{a|e|ina}, višnj*, zelj{e|a}, zelišč*, želez*, zrn*, koščk*, kuhan*, prekajen*,
-  zamrznjen*, svež*, sladkan*, trsn*, ekstrudiran*, zgostitev, želirn*, sadn{ega|ih|im}, tkivo, kuhinjska, alkoholni,
-  difosfat{|i}, trifosfat{|i}, dima, alg{a|e}
+  met{a|e}, mineral*, mono*, muškat*, nadev*, oliv*, origano, pes{a|e}, pistacij*, preliv*, puran*, ribez*, robid*,
+  rožmarin*, rum, rumenjak*, sardel*, skut*, slanin*, sliv*, solat*, sorbitol*, sukraloz*, šampinjon*, šipek, špinač*,
+  šunk*, timijan*, tun{a|e|ina}, višnj*, zelj{e|a}, zelišč*, želez*, zrn*, koščk*, kuhan*, prekajen*, zamrznjen*,
+  svež*, sladkan*, trsn*, ekstrudiran*, zgostitev, želirn*, sadn{ega|ih|im}, tkivo, kuhinjska, alkoholni, difosfat{|i},
+  trifosfat{|i}, dima, alg{a|e}
 fillers: >-
   z, s, v, za, najmanj, delež*, delov, ki vsebujejo, poreklo, manj, delno, popolnoma, spremenljiv*, rjav*,
   rumen{a|i|o}, cel{a|i|o|imi}, tekoč*, deviško, ekstra, mehansko, izkoščen*, prehransk*, sprijemanju, proti,

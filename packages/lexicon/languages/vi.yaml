@@ -58,10 +58,10 @@ foods: >-
   chiết xuất, chống oxy hóa, cô đặc, cốt, dầu cọ, dâu, dứa, điều chỉnh, điều vị, độ, gà, gầy, gia vị, giấm, gừng, hành,
   heo, hương liệu, hương, khô, khoáng, làm dày, lên men, màu, mắm, mật ong, men, mía, nấm, natri, ngọt, nguyên kem,
   nhũ hóa, ổn định, ớt, phô mai, quả, rau, sả, sấy, sô cô la, tạo xốp, thịt, thực vật, thực phẩm, tiêu, tinh luyện,
-  tỏi, tổng hợp, trà, trái cây, tự nhiên, tươi, vani, vitamin, xoài, bò, anh đào, bí, bưởi, cải, chè, chua, chuối, cua,
-  đào, đậu, điều, đen, trắng, vàng, xanh, đu đủ, gấc, gôm, hạt điều, hồi, húng, kali, kem, khoai môn, lá, lợn, me, mít,
-  mỡ, mực, nha đam, nho, ổi, phẩm màu, phụ gia, quế, riềng, rong biển, rượu, sen, sầu riêng, táo, tắc, thơm, tinh dầu,
-  vải, việt quất, xơ, sắt, đạm, i-ốt, tinh khiết, tinh, cay, nguyên chất, tách béo, hướng dương, ô liu, giữ ẩm,
-  chống đông vón, tạo ngọt, tạo gel, xi rô, siro, sốt, xốt, nhân, hỗn hợp, rang, chiên, ép
-fillers: với, giống, loại
+  tỏi, tổng hợp, trà, trái cây, tự nhiên, tươi, vani, vitamin, xoài, bò, anh đào, bưởi, cải, chua, chuối, đào, đậu,
+  điều, trắng, vàng, xanh, đu đủ, gấc, gôm, hạt điều, hồi, húng, kali, kem, khoai môn, lợn, mỡ, mực, nha đam, nho, ổi,
+  phẩm màu, phụ gia, riềng, rong biển, rượu, sầu riêng, táo, tắc, thơm, tinh dầu, việt quất, xơ, đạm, i-ốt, tinh khiết,
+  cay, nguyên chất, tách béo, hướng dương, ô liu, giữ ẩm, chống đông vón, tạo ngọt, tạo gel, xi rô, siro, sốt, xốt,
+  nhân, hỗn hợp, rang, chiên
+fillers: với, giống, loại, đen, tinh
 prose: nơi, thoáng mát, khô ráo, tránh, ánh nắng, trực tiếp, hạn sử dụng, ngày, sản xuất, sản phẩm, khối lượng, tịnh, xem, trên, bao bì, công ty, việt nam, sau khi, tại, của
