@@ -45,7 +45,7 @@ terms:
     vollkornschrot, müsli, tortilla*,
     getreide{kaffee|mehl|keime|kleie|schrot|körner|basis|anteil|produkt|puffer|knusper}*,
     {mehr|drei|vier|fünf|sechs}korn*, vollkornflocken, muckefuck, knuspermüsli, granola, anstellgut, backferment,
-    vollkornflakes, wrap{|s}, urkorn, knusperflakes, grütze, {korn|getreide}grütze
+    vollkornflakes, wrap{|s}, urkorn, knusperflakes, *grütze
   soySauce: '*soja{sauce|soße}*, soja {sauce|soße}, shoyu, teriyaki*, ketjap*, sojawürzsauce, hoisin*'
   starch: >-
     *stärke, *stärken, *stärkemehl
@@ -72,7 +72,8 @@ lookalikes: >-
   {hamburger|limburger|regensburger|salzburger|oldenburger|mecklenburger|brandenburger} {art|käse|milch|butter|land},
   zöliakie gesellschaft, *steig, *steige, *steiger*, *steigen*, *kern mehl,
   {pistazien|nuss|walnuss|kokos|zwiebel|knoblauch}grieß, {schokolade|schokoladen|schoko}plättchen, marzipan brot,
-  marzipanbrot, limburger, {rote|roter|grüne|gelbe} grütze
+  marzipanbrot, limburger, {rote|roter|grüne|gelbe} grütze,
+  {beeren|kirsch|frucht|erdbeer|himbeer|waldbeer|waldfrucht}grütze
 staples: >-
   *reis*, *mais*, *buchweizen*, *hirse*, *quinoa*, sorghum*, teff*, *amarant*, *tapioka*, *maniok*, *linsen*,
   *kichererbse*, konjak*, mungo*, sago*, pfeilwurzel*, polenta, cassava*, maisgrie{s|b}
@@ -151,10 +152,10 @@ foods: >-
   avocado*, ballaststoff*, barsch, baumwoll*, beifuß, bergamotte*, bete, *bonbon*, borretsch, braten, brie,
   brillantblau, büffel*, buchen*, capsanthin, cheddar, chicorée, clementine*, coffein, cognac, coppa, dorsch*, distel*,
   eibisch*, eisberg*, endivie*, enzian*, erythrit*, eukalyptus*, fasan, fondant, frisée, gans, gänse*, gelee, ginseng*,
-  *gluconat, glucuronolacton, gorgonzola, *grütze, guarana*, hack, heilbutt*, hummer*, illipe, indigotin, inosit*,
-  jasmin*, kaffir*, kaktus*, kalzium*, kandis*, kaninchen*, karpfen*, kassler, kaviar, kohlrabi, kupfer*, lakritz*,
-  lemongras*, linden*, litschi*, lollo, löwenzahn*, lycopin, maasdamer, malve*, marille*, matcha, matjes*, mirabelle*,
-  mokka*, mousse, nektar*, norbixin, nugat*, obers, *obers, pastinak*, pecorino, pekan*, persipan, pesto, pfifferling*,
+  *gluconat, glucuronolacton, gorgonzola, guarana*, hack, heilbutt*, hummer*, illipe, indigotin, inosit*, jasmin*,
+  kaffir*, kaktus*, kalzium*, kandis*, kaninchen*, karpfen*, kassler, kaviar, kohlrabi, kupfer*, lakritz*, lemongras*,
+  linden*, litschi*, lollo, löwenzahn*, lycopin, maasdamer, malve*, marille*, matcha, matjes*, mirabelle*, mokka*,
+  mousse, nektar*, norbixin, nugat*, obers, *obers, pastinak*, pecorino, pekan*, persipan, pesto, pfifferling*,
   physalis, pimpinelle, polyricinoleat, pudding*, pyridoxin*, reh, rehrücken, remoulade*, ribisel*, ringelblume*,
   romanesco, rotbusch*, sanddorn*, schlehe*, schlüsselblume*, scholle*, *seitling*, sherry, shiitake*, shrimp*,
   spitzwegerich*, sprossen, sprotte*, sternanis, talkum, tilsiter, tintenfisch*, topfen, topinambur*, trehalose,

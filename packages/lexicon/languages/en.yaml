@@ -65,7 +65,7 @@ terms:
   soySauce: >-
     soy{|a} sauce{|s}, soy{|a} bean sauce, shoyu, teriyaki, hoisin, soysauce, ponzu, {kecap|ketjap} manis, gochujang,
     doubanjiang, soy{|a} {sause|suace|souce|sace}
-  starch: '*starch, *starches'
+  starch: '*starch, *starches, startch, strach, staich'
   glucoseSyrup: glucose syrup{|s}, glucose fructose syrup, fructose glucose syrup, liquid glucose
   dextrin: dextrin{|s|e}
   yeastExtract: yeast extract{|s}, autoly{s|z}ed yeast, autoly{s|z}ed yeast extract, extract of yeast
@@ -270,7 +270,8 @@ foods: >-
   soaked, squeezed, pulled, braised, poached, stewed, toasted, puff{|s}, tropical, veggie{|s}, patty, patties, chewing,
   slivered, orthophosphate, cajun, variegate, annato, cardamon, tejocote, monoester{|s}, dihydrogen, monopotassium,
   tripotassium, monohydrate, pepperoncini, emulsion, sheanut, palmolein, butteroil, sherbet, soyabean{|s}, kiwis,
-  creatine, pekoe, earl grey
+  creatine, pekoe, earl grey, allulose, cordial, jaggery, shitake, carageenan, cactus, birch, boar, drumettes,
+  buckthorn, hydrate, sushi
 fillers: >-
   less than, or less, following, minimum, min, max, contains less than, to preserve, to protect, to maintain,
   to prevent, to retain, to promote, variable, varying, proportion{|s}, with, in, for, as, non, source, percent, part,
@@ -289,7 +290,7 @@ fillers: >-
   ceylon, assam, darjeeling, madagascar, madagascan, italy, spain, france, china, india, mexico, brazil, canada,
   thailand, ireland, northern, southern, ocean, mountain, garden, fcf, hcl, melting, triple, double, half, short,
   round, sourced, extracted, obtained, stabili{s|z}ed, emulsified, solid, superior, asian, european, canadian,
-  refiners, portions
+  refiners, portions, still
 prose: >-
   about, above, address, adults, advice, after, allergic, allergies, allergy, although, always, and then, are, at,
   available, avoid, away, back, bag, be, been, before, below, best, boil, bold, bottle, bottom, bowl, box, bring, but,

@@ -45,7 +45,7 @@ terms:
   starch: almid{ón|ones}, fécula{|s}
   glucoseSyrup: '{jarabe|jarabes|sirope} {|de }glucosa, jarabe de glucosa{-| y | y de }fructosa, jarabe de fructosa{-| y }glucosa, glucosa líquida'
   dextrin: dextrina{|s}
-  yeastExtract: extracto{|s} de levadura{|s}, levadura autolizada
+  yeastExtract: extracto{|s} de levadura{|s}, levadura autolizada, hidrolizado de levadura
   notForCoeliacs: >-
     no {|es }{apto|apta|recomendado|adecuado} para {|personas }cel{í|i}ac{os|as},
     no {|es |son }{aptos|aptas|apto|apta|indicado|recomendable} para {|personas |enfermos |los }{celíaco|celíacos|celíacas|con celiaquía|con enfermedad celíaca},
