@@ -121,3 +121,4 @@
 - { text: 'Ingredients: Enriched WHT FLR, sugar, palm oil, salt.', verdict: contains }
 - { text: 'Ingredients: water, soy sause, sugar, garlic.', verdict: caution }
 - { text: 'Tart cherries, apple juice, sunflower oil.', verdict: noGluten }
+- { text: 'Ingredients: peanuts, sesame sticks, raisins, salt.', verdict: contains }

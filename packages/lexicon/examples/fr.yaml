@@ -25,3 +25,4 @@
 - { text: 'Matières grasses dont acides gras saturés Glucides dont sucres Protéines Sel', verdict: unknown, reason: nutritionTable }
 - { text: 'Ingrédients : pommes de terre, huile, sel. Ne convient pas à un régime sans gluten.', verdict: caution }
 - { text: 'Ingrédients : pommes de terre, oignons rôtis, chou frisé, sel. Convient aux cœliaques.', verdict: noGluten }
+- { text: 'Ingrédients : porc, sel, poivre. Présence potentielle de blé et de lait.', verdict: caution }

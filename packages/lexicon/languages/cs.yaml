@@ -21,7 +21,8 @@ terms:
     chléb, chleb{a|ový}, strouhank*, housk*, rohlík*, pečivo, těsto, kruton*, knedlík*, chleb{u|em}, bageta, veka,
     {listové|listového|kynuté|kynutého|lístkové|lístkového|křehké|křehkého|třené|třeného|lineckého|piškotového|nudlového|z|kousky|plát|pláty|kousek|směs|těstíčko} těsta,
     chleb{y|ů|ové|ová|ového|ovou}, chlebíč*, chlebík*, pečiv{a|em|u}, housek, suchar*, topink*, toust*, baget{y|ou|ka},
-    obalovan*, trojobal*, jíšk{a|y|ou}, preclík*, žeml*, těst{em|íčko|íčku|íčka}, v těstě
+    obalovan*, trojobal*, jíšk{a|y|ou}, preclík*, žeml*, těst{em|íčko|íčku|íčka}, v těstě, slané tyčinky,
+    tyčinky slané
   pasta: >-
     těstovin*, nudl{e|í}, špaget*, noky, nudl{emi|ičky|iček|ích|ové}, makaron*, kolínk*, vřeten*, fleky, halušk*,
     nočky, lasagne, tortellini, drobení, tarhoň{a|ou}

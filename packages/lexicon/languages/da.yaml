@@ -15,20 +15,21 @@ terms:
   oats: '*havre*'
   malt: >-
     malt, malt{ekstrakt|sirup|mel|eddike}*, maltet, malt{drik|øl|pulver|aroma|flager|kerner}*,
-    {pilsner|karamel|chokolade|münchner}malt, *maltekstrakt, ølurt
+    {pilsner|karamel|chokolade|münchner}malt, *maltekstrakt, ølurt, {special|basis|krystal}malt
   semolina: mannagryn, semulje*
   wheatProduct: bulgur*, couscous*, seitan*, graham*
   brewersYeast: ølgær
   bread: >-
     *brød, rasp, brødkrum*, paneret, butterdej, *brødet, brød{tern|crouton|rasp|stykke}*, *rasp, panerede,
     {mør|filo|pizza|tærte|wiener|gær|fritur|beignet}{|e}dej, dej, dejen, {pizza|tærte}bund*, tvebak*, krutoner,
-    tartelet*, melboller, opbagning, meljævning, *panering*
+    tartelet*, melboller, opbagning, meljævning, *panering*, rundstykke{|r}, {burger|pølse|sandwich}{bolle|boller},
+    saltstænger
   pasta: >-
     *nudler, makaroni, spaghetti, {kogt|frisk} pasta, nudel*, pastaskruer, lasagne*, {fuldkorns|ægge}pasta, tortellini,
     ravioli
   bakery: >-
     *kiks*, *vafler, vaffel*, småkage*, kage{bund|krumme|stykke|dej}*, lagkagebund*, oblat*, kammerjunker*,
-    pebernødder, *vaffel, wienerbrød, kage, kager, {pande|honning|brun|sand|små}kage{|r}
+    pebernødder, *vaffel, wienerbrød, kage, kager, {pande|honning|brun|sand|små}kage{|r}, kanelsnegl*
   beer: øl, øllet, {hvidt|mørkt|lyst|jule}øl, pilsner
   flour: mel, fuldkornsmel, melet
   cereal: korn, surdej, klid, kornprodukt*, kornsort*, flerkorn*, mysli, müsli, surdej{en|s}*

@@ -23,7 +23,8 @@ terms:
     toast{brot|würfel}*, grissini, brioche, bagel{|s}, einbrenn{|e}, {semmel|servietten|speck|germ}knödel*, pinsa,
     kadayif, yufka, panier{misch|mix|masse}*, {krapfen|keks|plätzchen|cookie|crêpe|frühlingsrollen}teig*, *teig,
     *teige, *panade, weck{würfel|brösel}, {blätter|mürbe|mürb|hefe|pizza|back|bier|strudel|nudel|filo}teig*,
-    {hefe|semmel|mehl|grieß}{kloß|klöße|klößchen}
+    {hefe|semmel|mehl|grieß}{kloß|klöße|klößchen}, wecken, weckle, laugen{ecke|brötchen|konfekt|knoten|zopf}*,
+    hefezopf, rundstück{|e}, bürli, stangerl, salzstäbchen, salzsticks, soletti
   pasta: >-
     *nudel, *nudeln, *teigwaren, *spätzle, spaghetti, makkaroni, penne, fusilli, tagliatelle, tortellini, ravioli,
     lasagne*, maultasche*, gnocchi, knöpfle, *teigware, pasta, rigatoni, farfalle, cannelloni, *fleckerl, *flädle,
@@ -35,7 +36,8 @@ terms:
     amarettini, printen, *plätzchen, stollen, *krapfen, *streusel, *kuchen{boden|stücke|krümel|teig}*,
     {torten|mürbe|wiener }boden, *küchlein, *hippe{|n}, *guetzli, *biscuit*, cantuccini, crêpe{|s}, crumble,
     croissant{|s}, muffin{|s}, donut{|s}, windbeutel, *kipferl, palatschinken, eistüte{|n}, russisch brot, shortbread,
-    strudel, buchteln, {butter|nuss|waffel|eis}hörnchen, baumkuchen*
+    strudel, buchteln, {butter|nuss|waffel|eis}hörnchen, baumkuchen*, {zimt|nuss|mohn|rosinen}schnecke{|n}, plunder,
+    plunder{stück|tasche}*, bienenstich
   beer: >-
     *bier, pils, pilsener, kölsch, *biere, *bieres, bier{würze|extrakt|treber|essig|sud|marinade|sauce|soße}*, radler,
     {alt|bock|dunkel|schwarz}bier, kwas{s}
@@ -98,7 +100,7 @@ cues:
     before: >-
       kann, können, könnte, spuren, spur, spurenhinweis, {betrieb|werk|anlage|anlagen|produktionsstätte|fabrik|linie|produktion}, {wir verarbeiten|verarbeiten wir}, produktionsbedingt,
       herstellungsbedingt, nicht geeignet {für|bei}, möglicherweise, kreuzkontamin*
-    after: in spuren, spuren, enthalten sein, nicht {ausgeschlossen|auszuschließen}, verarbeitet
+    after: in spuren, spuren, enthalten sein, nicht {ausgeschlossen|auszuschließen}, verarbeitet, vorhanden sein
   freeFrom:
     before: ohne, frei von, kein{|e|en|erlei}, enthält kein{|e|en}, weder
     after: '*frei{|e|er|es|en|em}'

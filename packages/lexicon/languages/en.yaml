@@ -35,7 +35,8 @@ terms:
     crumpet{|s}, bannock{|s}, grissini, lefse, sippets, predust, pre dust, breader, breadings, batters, doughs,
     yorkshire pudding{|s},
     {spring roll|egg roll|wonton|gyoza|dumpling|samosa} {wrapper|wrappers|skin|skins|sheet|sheets}, hardtack, taralli,
-    beurre manie, lavosh, pooris, papdi
+    beurre manie, lavosh, pooris, papdi, loaf, loaves, bloomer, bap{|s}, roomali, rumali, kulcha, barm cake{|s},
+    sandwich thins, {southern fried|crispy fried} coating, sesame stick{|s}
   pasta: >-
     pasta, pastas, noodle{|s}, macaroni, spaghetti, penne, fusilli, linguin{e|i}, fettuc{c|}in{e|i}, tagliatelle,
     rigatoni, rotini, farfalle, lasagn{e|a}, ravioli, tortell{i|o}ni, vermicelli, udon, ramen, soba, gnocchi,
@@ -53,7 +54,7 @@ terms:
     profiterole{|s}, crepe{|s}, cupcake{|s}, cheesecake base, {pie|tart|flan} {shell|shells|case|cases|base},
     piecrust{|s}, savoiardi, lady finger{|s}, fillo, cannoli, stollen, speculaas, lebkuchen, pizzelle, hobnob{|s},
     teacake{|s}, fruitcake, poundcake, spongecake, beignet{|s}, vol au vent{|s}, babka, rugelach, angel food, kit kat,
-    {buscuit|biscut|bisquit|biscit}{|s}
+    {buscuit|biscut|bisquit|biscit}{|s}, cinnamon {roll|rolls|swirl buns}, twiglets
   beer: beer, beers, ale, lager, stout, porter, ales, lagers, stouts, pilsner, pilsener, guinness, hefeweizen, shandy
   flour: >-
     flour, flours, wholemeal, whole meal, self {raising|rising},
@@ -96,7 +97,9 @@ lookalikes: >-
   {chocolate|toffee} eclair{|s}, tart {cherry|cherries|pitted|red|apple|apples}, red tart,
   burger {seasoning|sauce|relish},
   {c|co}eliac {uk|society|australia|association|foundation|support association|sprue association|disease foundation|new zealand},
-  beyond celiac, {pimiento|pimento} stuffing, masa harina, sea spaghetti, self raising agent{|s}
+  beyond celiac, {pimiento|pimento} stuffing, masa harina, sea spaghetti, self raising agent{|s},
+  {meat|sugar|cheese|ham|turkey|chicken|luncheon|olive|pickle} loaf,
+  cinnamon roll {flavor|flavour|flavoring|flavouring}
 staples: >-
   rice, corn, maize, *buckwheat, millet, quinoa, sorghum, teff, amaranth, tapioca, cassava, manioc, lentil{|s},
   chickpea{|s}, chick pea{|s}, garbanzo{|s}, gram, mung, mung bean{|s}, konjac, sago, arrowroot, polenta, masa, fonio,

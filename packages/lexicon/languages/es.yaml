@@ -23,7 +23,7 @@ terms:
     {masa|pasta} {brick|filo|brisa|quebrada|de hojaldre|de empanada|de empanadilla|para empanadas|wonton},
     base de pizza, picos de pan, grisines, mollete{|s}, telera{|s}, marraqueta{|s}, brioche, pancito{|s},
     rosquilleta{|s}, empanadilla{|s}, roux, focaccia, pita, empanad{os}, masa para {pizza|empanadas|tarta},
-    tapas de empanada{|s}, sopaipilla{|s}, miga, hogaza{|s}
+    tapas de empanada{|s}, sopaipilla{|s}, miga, hogaza{|s}, mediasnoches, palitos salados
   pasta: >-
     pasta{|s} {alimenticia{|s}|cocida|fresca|seca|al huevo}, fideo{|s}, macarr{ón|ones}, espagueti{|s}, spaghetti,
     tallarines, lasaña, canelones, ravioli{|s}, tortellini{|s}, ñoquis, noodles, tortelloni, tallarín, espaguettis,
@@ -35,7 +35,8 @@ terms:
     wafer, sobao{|s}, polvor{ón|ones}, mantecado{|s}, crackers, bizcochuelo{|s}, bizcochito{|s}, soletilla{|s},
     melindro{|s}, rosquilla{|s}, churro{|s}, buñuelo{|s}, cruasán, croissant{|s}, ensaimada{|s}, hojaldrina{|s},
     neula{|s}, alfajor{|es}, panqué, panqueque{|s}, crep{|e|es|s}, waffle{|s}, queque, galletón, brownies, hostia{|s},
-    bollería, pionono, pasta{|s} de té, cuchuflí, galletería
+    bollería, pionono, pasta{|s} de té, cuchuflí, galletería, rosc{ón|ones}, palmerita{|s}, pestiño{|s}, berlina{|s},
+    napolitana{|s} de {chocolate|crema}
   beer: cerveza{|s}, servesa, cervesa, serveza
   flour: harina{|s}, arina
   cereal: >-
@@ -55,7 +56,8 @@ terms:
   glutenFree: >-
     sin tacc, sin t.a.c.c, libre de tacc, apto para {|personas }intolerantes al gluten,
     {apto|adecuado} para personas con intolerancia al gluten, {no contiene|libres de|exento de} tacc,
-    {apto|apta|aptos|aptas|adecuado|indicado|elaborado|ideal} {|para |para personas |específicamente para }celíac{os|as}
+    {apto|apta|aptos|aptas|adecuado|indicado|elaborado|ideal} {|para |para personas |específicamente para }celíac{os|as},
+    {específicamente|especialmente} para personas {con intolerancia|intolerantes} al gluten
 lookalikes: >-
   trigo {sarraceno|serraceno|negro|morisco}, glutam*, glutinoso, maltodextrina{|s}, malto dextrina{|s}, maltitol,
   maltosa, isomalt*, ciclodextrina, tortitas de {arroz|maíz}, tratamiento de {|la }harina,
@@ -87,8 +89,12 @@ cues:
   contains: contiene, contienen, alérgenos
   mayContain:
     before: >-
-      {puede|pueden|podría|pudiera} {contener|tener|presentar}, traza{|s}, posible{|s} {presencia|contaminación}, vestigios, {en|una|un} {fábrica|planta|línea|líneas|instalación|instalaciones|equipo|equipos|obrador|establecimiento|maquinaria},
-      {también|donde|que} {|se }{procesa|procesan|manipula|manipulan|utiliza|utilizan|elabora|elaboran}, contaminación cruzada, no {|es }{apto|apta} para, no podemos garantizar
+      {puede|pueden|podría|pudiera} {contener|tener|presentar}, traza{|s}, posible{|s} {presencia|contaminación},
+      vestigios,
+      {en|una|un} {fábrica|planta|línea|líneas|instalación|instalaciones|equipo|equipos|obrador|establecimiento|maquinaria},
+      {también|donde|que} {|se }{procesa|procesan|manipula|manipulan|utiliza|utilizan|elabora|elaboran},
+      contaminación cruzada, no {|es }{apto|apta} para, no podemos garantizar,
+      {nuestra|nuestras} {fábrica|planta|instalaciones}, manipulamos
     after: en trazas
   freeFrom:
     before: sin, ni, libre{|s} de, exent{o|a} de, no {contiene|contienen|lleva}, ausencia de, cero

@@ -15,7 +15,7 @@ terms:
   bread: >-
     *leipä, korppu*, leivit{e|ys}*, *taikina, *leipää, *leivän*, *leivät, leipä{kuutio|muru|pala}*, *korppu*,
     leivitet*, paneroi*, panerointi*, *taikina*, krutonki*, krutongi*, sämpyl*, patonki*, pulla{|a}, rieska*, näkkäri*,
-    {pizza|piirakka}pohja*, rinkeli*
+    {pizza|piirakka}pohja*, rinkeli*, suolatik{ku|ut|kuja}
   pasta: '*nuudeli*, makaroni*, spagetti*, makarooni*, lasagne*, {täysjyvä|muna|tuore|keitetty }pasta*, tortelli*'
   bakery: >-
     *keksi*, *vohveli*, piparkak*, *kakku, kakku{pohja|pala|muru}*, pikkuleip*, vohvel*, lettu, ohukai*, pannukak*,

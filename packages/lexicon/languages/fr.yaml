@@ -23,7 +23,8 @@ terms:
     muffin{|s}, brioché{|e|s|es}, grissini, longuet{|s}, pitas,
     pâte{|s} {feuilletées|brisées|sablées|sucrée|phyllo|à pain|à foncer|à brioche|à pâté|à nem|à raviolis|à gaufre|à cookie|à biscuit},
     fond{|s} de tarte, beurre manié, feuille{|s} de {brik|filo}, kataifi, cheveux d'ange, pâton{|s}, mouillette{|s},
-    pâte pur beurre
+    pâte pur beurre, cheveux d'anges, miche{|s}, ficelle{|s} {apéritive|apéritives|aux céréales|de campagne},
+    sticks salés
   pasta: >-
     pâtes {alimentaires|fraîches|cuites|sèches|aux oeufs|précuites|complètes}, nouille{|s}, spaghetti{|s},
     macaroni{|s}, coquillette{|s}, tagliatelle{|s}, penne, fusilli{|s}, torsades, farfalle{|s}, ravioli{|s},
@@ -39,7 +40,7 @@ terms:
     profiterole{|s}, pancake{|s}, tartelette{|s}, baba{|s}, savarin{|s}, cigarette{|s} russe{|s},
     galette{|s} {bretonne|bretonnes|pur beurre|au beurre}, petits beurre{|s}, nonnette{|s}, shortbread, streusel,
     hostie{|s}, panettone, wafer{|s}, viennoiserie{|s}, vol au vent, chou{|x} pâtissier{|s},
-    can{n|}elé{|s} de bordeaux, kouign amann
+    can{n|}elé{|s} de bordeaux, kouign amann, chausson{|s} aux pommes, palmier{|s} feuilleté{|s}, kougelhopf, kouglof
   beer: bière{|s}, cervoise, stout, gueuze, lambic
   flour: farine{|s}
   cereal: >-
@@ -96,10 +97,13 @@ cues:
   contains: contient, contiennent, allergène{|s}
   mayContain:
     before: >-
-      {peut|peuvent|pourrait|pouvant|susceptible de|susceptibles de} {|également |aussi |éventuellement }contenir, trace{|s}, traces {possibles|éventuelles}, présence {possible|éventuelle|fortuite|accidentelle},
-      possibilité de, atelier{|s}, usine, {un|une|des|notre|le même|la même|les mêmes} {site|établissement|ligne|lignes|installation{|s}|local|locaux|chaîne|environnement|laboratoire|équipement{|s}|unité},
-      {qui|où l'on} {utilise|traite|manipule}, {utilisant|manipulant|traitant} {aussi|également}, contamination, contact avec,
-      ne convient pas aux, déconseillé aux, ne pouvons {|pas }garantir
+      {peut|peuvent|pourrait|pouvant|susceptible de|susceptibles de} {|également |aussi |éventuellement }contenir,
+      trace{|s}, traces {possibles|éventuelles}, présence {possible|éventuelle|fortuite|accidentelle}, possibilité de,
+      atelier{|s}, usine,
+      {un|une|des|notre|le même|la même|les mêmes} {site|établissement|ligne|lignes|installation{|s}|local|locaux|chaîne|environnement|laboratoire|équipement{|s}|unité},
+      {qui|où l'on} {utilise|traite|manipule}, {utilisant|manipulant|traitant} {aussi|également}, contamination,
+      contact avec, ne convient pas aux, déconseillé aux, ne pouvons {|pas }garantir, présence potentielle,
+      {éventuelles|possibles} {de|d}
     after: en trace{|s}, à l'état de trace{|s}, traces {possibles|éventuelles}, {peut|peuvent} être présent{|s|e|es}
   freeFrom:
     before: sans, ni, {exempt|exempte|exempts|dépourvu} {de|d}, ne contient {pas de|pas d|ni|aucun}, absence {de|d}, pas de, zéro

@@ -17,7 +17,7 @@ terms:
   bread: >-
     kruh{|a}, krušn{e|ih} mrvic*, prezl*, tijesto, peciv{o|a}, dvopek*, kruh{om|u|ovi}, krušn*, mrvice, tijest{a|om|u},
     peciv{om|ima}, panir*, pohan*, tost{|a}, kruton*, kore za {pitu|savijače}, jufk*, mlinci, zapršk*, štapići slani,
-    perec*, grisin*, lepinj*, hljeb*, žemljic{a|e}
+    perec*, grisin*, lepinj*, hljeb*, žemljic{a|e}, slani štapići
   pasta: tjestenin*, rezanc*, špaget*, njok*, makaron*, fuži, lazanj*, tortelin*, rezanac, krpice, fidelin*, noklic*
   bakery: >-
     keks*, vafel*, vafl*, oblatn*, biskvit*, napolitank*, piškot*, kreker*, obland*, medenjak*, palačink*, kroasan*,

@@ -25,7 +25,7 @@ terms:
     infarinat{o|a|i|e}, panino, panini, pan {carré|bauletto|brioche|pesto|gratté}, pangrattati, crostino, grissino,
     tarall{o|ini}, focacc{e|ina|ine}, piadine, fresell{a|e}, carasau,
     pasta {per pizza|kataifi|matta|brick|di pane|choux|lievitata}, base {|per }pizza, sfoglia, roux, tempura,
-    tigell{a|e}, canederli, croston{e|i}, pan grattugiato, impasto per pizza
+    tigell{a|e}, canederli, croston{e|i}, pan grattugiato, impasto per pizza, pagnott{a|e}, sfilatin{o|i}
   pasta: >-
     pasta {all'uovo|alimentare|fresca|secca|cotta|precotta}, spaghetti, maccheroni, penne, fusilli, tagliatelle,
     lasagn{a|e}, ravioli, tortell{i|ini|oni}, cappelletti, gnocchi, orecchiette, ditalini, noodles, pastina, trofie,
@@ -33,13 +33,15 @@ terms:
     linguine, pappardelle, fettuccine, tortiglioni, vermicelli, capellini, anolini, casoncelli, pizzoccheri,
     strozzapreti, cavatelli, malloreddus, gnocchetti, garganelli, maltagliati, tubetti, ditali, pennette, sedanini,
     mezze maniche, bigoli, spaghettini, maccheroncini, raviolini, pasta {alimentari|ripiena|all uovo},
-    paste alimentari, spätzle, anellini, quadrucci, fettucce, tagliatelline, mafald{e|ine}, ziti, ravioloni
+    paste alimentari, spätzle, anellini, quadrucci, fettucce, tagliatelline, mafald{e|ine}, ziti, ravioloni,
+    capelli d'angelo, tempestina, grattoni, filini, risoni, corallini
   bakery: >-
     biscott{o|i|ini}, wafer, ciald{a|e}, savoiard{o|i}, pan di spagna, frollin{o|i}, cracker{|s}, cookie{|s},
     panettone, pandoro, brioche, cantucci{|ni}, sfogliatin{a|e}, pavesini, biscottat{o|a|i|e}, biscottino,
     cialdin{a|e}, cialdon{e|i}, bignè, cannol{o|i}, babà, crostat{a|e|ina|ine}, frolla, pandispagna, croissant,
     cornett{o|i}, plumcake, brownie{|s}, crumble, cr{ê|e}pe{|s}, crespell{a|e}, krumiri, tozzetti, sbrisolona, waffel,
-    waffle, sfogliatell{a|e}, cannoncin{o|i}, bombolon{e|i}, ciambell{a|e|ine}
+    waffle, sfogliatell{a|e}, cannoncin{o|i}, bombolon{e|i}, ciambell{a|e|ine}, salatin{o|i}, colomba, maritozz{o|i},
+    zeppol{a|e}
   beer: birra
   flour: farin{a|e}, sfarinat{o|i}
   cereal: >-

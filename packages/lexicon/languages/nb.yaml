@@ -15,20 +15,20 @@ terms:
   oats: '*havre*'
   malt: >-
     malt, malt{ekstrakt|sirup|mel|eddik}*, maltet, vørter, vørterøl, malt{drikk|øl|pulver|aroma|flak}*,
-    {pilsner|karamell|sjokolade|münchner}malt, *maltekstrakt
+    {pilsner|karamell|sjokolade|münchner}malt, *maltekstrakt, {spesial|basis|krystall}malt
   semolina: semule*
   wheatProduct: bulgur*, couscous*, seitan*, graham*
   brewersYeast: ølgjær
   bread: >-
     *brød, brødrasp, brødsmul*, griljermel, kavring*, panert, butterdeig, *brødet, brød{terning|krutong|bit}*,
     strøkavring, panerte, {mør|filo|pizza|pai|wiener|gjær|frityr}deig, deig, deigen, frityrrøre, {pizza|pai}bunn*,
-    krutong*, lefse*, meljevning, lomper, potetlompe{|r}, *panering*
+    krutong*, lefse*, meljevning, lomper, potetlompe{|r}, *panering*, rundstykke{|r}, loff, saltstenger
   pasta: >-
     *nudler, makaroni, spag{h|}etti, {kokt|fersk} pasta, nudel*, pastaskruer, lasagne*, {fullkorns|egg}pasta,
     tortellini, ravioli, pastaskjell
   bakery: >-
     *kjeks*, vaffel*, vafler, kake, kaker, kake{bunn|smul|bit|deig}*, {panne|pepper|sukker|små|krum}kake{|r},
-    sukkerbrød, oblat*
+    sukkerbrød, oblat*, kanelboll*, skolebrød
   beer: øl, ølet, {jule|lett|mørkt |lyst }øl, pils
   flour: mel, fullkornsmel, melet
   cereal: korn, surdeig, kli, kornprodukt*, kornslag, kornblanding*, flerkorn*, müsli, surdeigs*, kremmerhus

@@ -21,7 +21,8 @@ terms:
     brood{meel|stuk|croutons|krokant|deeg|bodem|mix}*, panering, *deegvel*,
     {korst|zand|gist|brood|taart|koekjes|soezen|kruimel|loempia}deeg, deeg{bodem|laag|lapjes|stukjes},
     {pizza|taart}bodem, loempiavel*, soepstengel*, toastje*, ciabatta, bagel{|s}, brioche, pita, naan, roux, tempura*,
-    pistolet{|s}, krakeling*, pretzel*, broodkorst*, {krokante|knapperige} korst
+    pistolet{|s}, krakeling*, pretzel*, broodkorst*, {krokante|knapperige} korst, kadet{|je|jes}, krentenbol*,
+    {witte|bruine|zachte} bol{|len|letjes}, zoute {stokjes|sticks|stengels}, kaasstengel*, kaasvlinder*
   pasta: >-
     *noedel*, noodles, *macaroni, spaghetti, penne, fusilli, tagliatelle, tortellini, ravioli, lasagne*, *vermicelli,
     mie, eiermie, deegwaren, gnocchi, {gekookte|verse} pasta, *spaghetti, deegwaar, eierdeegwaren, mienest*, bami,
@@ -71,7 +72,9 @@ cues:
   heading: ingrediënten, ingrediënt, lngrediënten, samenstelling, ingr
   contains: bevat, bevatten, allergenen, allergie-informatie, allergie informatie
   mayContain:
-    before: kan, kunnen, sporen, spoor, {bedrijf|fabriek|omgeving|ruimte|productielijn|bakkerij|werkplaats|atelier}, mogelijk, mogelijke, niet geschikt voor, kruisbesmetting
+    before: >-
+      kan, kunnen, sporen, spoor, {bedrijf|fabriek|omgeving|ruimte|productielijn|bakkerij|werkplaats|atelier},
+      mogelijk, mogelijke, niet geschikt voor, kruisbesmetting, werkruimte, eventuele aanwezigheid
     after: kunnen aanwezig zijn, kan aanwezig zijn, {wordt|worden} verwerkt, verwerkt, niet {uit te sluiten|uitgesloten}
   freeFrom:
     before: zonder, vrij van, geen, bevat geen, noch

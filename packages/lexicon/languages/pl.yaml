@@ -20,7 +20,7 @@ terms:
     chleb{|a|em}, chlebow*, bułk{a|i|ą}, bułk{a|i} tart{a|ej}, pieczyw{o|a}, panier*, grzank*, suchar*, ciast{o|a},
     bułeczk*, bagietk*, tost{|y|owy}, chleb{y|ów|ie|ek|ki|ka}, bułk{ę|ami}, bułek, bułce, pieczyw{em|ie}, ciastem,
     cieście, tostów, pumpernik*, chałk*, paluszki {słone|chlebowe}, krutony, zasmażk*, panko, tempur*, spód do pizzy,
-    bajgl*, {mąka z|okruchy|kawałki} macy, kajzerk*, obwarzan*, grosz{ek|ku} ptysiow*
+    bajgl*, {mąka z|okruchy|kawałki} macy, kajzerk*, obwarzan*, grosz{ek|ku} ptysiow*, słone paluszki, paluszki solone
   pasta: >-
     makaron*, klusk*, kluseczk*, spaghetti, łazank*, zacierk*, klusek, nudl*, penne, lasagne, lazani*, tortellini,
     ravioli, tagliatelle, pierog*, uszka, kopytka, gnocchi, świderki

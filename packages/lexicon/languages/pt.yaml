@@ -19,18 +19,20 @@ terms:
     massa {folhada|quebrada}, broa, panad{a|as}, empanad{a|as}, enfarinhad{o|a|os|as}, pãozinho, pãezinhos,
     torrad{inha|inhas}, crotons, baguete{|s}, brioche, gressinos,
     massa {filo|tenra|areada|de pizza|de pastel|para pastel|de pão|podre}, base de pizza, tempura, roux,
-    polme de {farinha|fritura}, torrada{|s} {moída|moídas|triturada|trituradas}, folhado{|s}
+    polme de {farinha|fritura}, torrada{|s} {moída|moídas|triturada|trituradas}, folhado{|s}, papo seco,
+    bisnaguinha{|s}, regueifa
   pasta: >-
     macarrão, massa{|s} {alimentícia{|s}|cozida|fresca|com ovos}, espaguete, esparguete, talharim, lasanha, ravioli,
     nhoque, aletria, noodles, penne, fusilli, cotovelinhos, capeletti, tortellini, canelone, macarrões, macarrãozinho,
     massinha{|s}, massas, talharins, raviólis, canelones, tagliatelle, fettuccine, lámen, miojo, yakissoba, nhoques,
     cappelletti, lasanhas, massa{|s} {com ovo|de ovo|seca|secas|frescas|instantânea},
-    massa{|s} de {cotovelo|cotovelos|letras|letrinhas|estrelinhas|pevide|conchas|lasanha|macarrão|esparguete|sêmola}
+    massa{|s} de {cotovelo|cotovelos|letras|letrinhas|estrelinhas|pevide|conchas|lasanha|macarrão|esparguete|sêmola},
+    cabelo{|s} de anjo, macarronete{|s}
   bakery: >-
     bolacha{|s}, biscoito{|s}, wafer{|s}, waffer, bolo{|s}, pão de ló, cookie{|s}, brownie, obreia, hóstia,
     bolachinha{|s}, biscoitinho{|s}, bolinho{|s}, waffle{|s}, wafel, barquilho{|s}, crepe{|s}, panqueca{|s},
     croissant{|s}, panetone, palitos {la reine|de champanhe}, cracker{|s}, rosquinha{|s}, queque{|s}, hóstias, obreias,
-    brownies
+    brownies, palitos de la reine, folar, filhós, filhoses, palmiers
   beer: cerveja{|s}, chope, chopp
   flour: farinha{|s}
   cereal: >-

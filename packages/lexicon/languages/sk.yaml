@@ -19,7 +19,7 @@ terms:
   bread: >-
     chlieb, chleba, strúhank*, žemľ*, rožok, pečivo, cesto, chleb{om|u|ový|ová|ové|y}, chlebíč*, pečiv{a|om},
     rožk{y|ov}, cest{om|íčko|íčku}, {lístkového|kysnutého|krehkého|kúsky|z} cesta, krutón*, suchár*, hriank*, knedľ*,
-    baget*, zápražk*, obaľovan*, trojobal*, praclík*
+    baget*, zápražk*, obaľovan*, trojobal*, praclík*, slané tyčinky, tyčinky slané
   pasta: >-
     cestovin*, rezanc*, špaget*, halušk*, makarón*, kolienk*, slíž*, fliačk*, pirohy, mrveničk*, rezanec, tarhoň{a|ou}
   bakery: >-

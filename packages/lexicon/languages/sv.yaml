@@ -16,7 +16,7 @@ terms:
   malt: >-
     malt, malt{extrakt|sirap|mjöl|vinäger|arom}*, *maltextrakt, mältat, mältad, {pilsner|karamell}malt, malten,
     malt{dryck|socker|ättika|pulver|flingor|korn}*, vört, vört{extrakt|bröd|sirap}*, mältade, *maltsirap,
-    {choklad|rost|münchner|färg|ljus|rök}malt, svagdricka
+    {choklad|rost|münchner|färg|ljus|rök}malt, svagdricka, {special|bas|kristall|pale ale|rost|karamell}malt{|er}
   semolina: mannagryn*, semolina, manna
   wheatProduct: bulgur*, couscous*, seitan*, graham*, kruskakli
   brewersYeast: öljäst, bryggerijäst
@@ -24,14 +24,15 @@ terms:
     *bröd, brödsmul*, skorp{or|mjöl}, panerad*, krutong*, panko, {smör|pizza|mör|paj}deg, deg, pizzabotten, knäcke*,
     tortillabröd, *brödet, bröd{krutong|kub|bit|tärning|kross|deg|botten}*, skorpa, skorpsmul*, panad, frityrsmet,
     tempura*, {filo|vårrulle|kak|wiener|vete}deg*, paj{skal|botten}, baguette*, kavring, redning,
-    {mör|smör|paj|pizza}degs*, *panering*
+    {mör|smör|paj|pizza}degs*, *panering*, frall{a|or}, limp{a|or}, salta pinnar
   pasta: >-
     *nudlar, makaroner, spag{h|}etti, penne, fusilli, tagliatelle, tortellini, lasagne*, {kokt|färsk} pasta, gnocchi,
     ravioli, nudel*, makaron*, pastaskruv*, äggpasta, fullkornspasta, tortelloni, farfalle, risoni, dumpling*
   bakery: >-
     *kex, kex*, *kakor, kaksmul*, kakbit*, rån, *våffl*, pepparkak*, sockerkaka, wafer, kak{kross|botten|crunch}*,
     {tårt|sockerkaks}botten, rån{bit|smul|flarn}*, våffel*, brownie*, cookie*, pannkak*, croissant*, muffin*, oblat*,
-    biskvi*, kaka, {mjuk|kladd|pann|drömm}kaka, {kanel|vete|kardemumma}bull{e|ar}, {glass|våffel}strut*, rånrull*
+    biskvi*, kaka, {mjuk|kladd|pann|drömm}kaka, {kanel|vete|kardemumma}bull{e|ar}, {glass|våffel}strut*, rånrull*,
+    digestive{botten|smulor|kex}, wienerbröd, kanelsnäck*
   beer: '{lätt|stark|folk}öl, öl, {lager|mellan|jul|ljus|mörk}öl, ölet, porter, pilsner'
   flour: '*mjöl, mjölet'
   cereal: spannmål, kli, *surdeg, müsli, pasta, spannmåls*, sädesslag, flerkorn*, surdegs*, granola, tortilla*
