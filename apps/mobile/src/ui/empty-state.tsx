@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { space } from './tokens';
-
-/** On a shorter window the picture gives way, so that the button is in view. */
-const ROOMY_HEIGHT = 640;
+import { useShortWindow } from './use-short-window';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,10 +15,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
-  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const isShort = useShortWindow();
   return (
-    <View style={[styles.state, { paddingVertical: isRoomy ? space.xl : space.md }]}>
-      <Icon name={icon} size={isRoomy ? 64 : 32} />
+    <View style={[styles.state, { paddingVertical: isShort ? space.md : space.xl }]}>
+      <Icon name={icon} size={isShort ? 32 : 64} />
       <Text variant="heading" level={2} style={[styles.words, styles.title]}>
         {title}
       </Text>

@@ -29,6 +29,7 @@ export { Touchable } from './touchable';
 export { useAfterPaint } from './use-after-paint';
 export { useAnnouncement } from './use-announcement';
 export { useKeyboardCover } from './use-keyboard-cover';
+export { useShortWindow } from './use-short-window';
 export { VerdictBanner, VerdictStrip } from './verdict-banner';
 export { VerdictShape } from './verdict-shape';
 export { fitInside } from './zoom';

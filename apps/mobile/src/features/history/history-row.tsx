@@ -50,8 +50,8 @@ export const HistoryRow = memo(function HistoryRow({ scan, editing, onStar, onDe
                 {hint}
               </Text>
             )}
-            <Text variant="detail" numberOfLines={largeText ? undefined : 2}>
-              <Text variant="label">{wording.title(scan.analysis)}</Text>
+            <Text variant="detail" tone="quiet" numberOfLines={largeText ? undefined : 2}>
+              <Text variant="detail">{wording.title(scan.analysis)}</Text>
               {scan.analysis.verdict !== 'noGluten' && ` · ${wording.reason(scan.analysis)}`}
             </Text>
             <Text variant="detail" tone="quiet">

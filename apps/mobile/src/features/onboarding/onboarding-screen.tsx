@@ -13,6 +13,7 @@ import {
   Text,
   useAnnouncement,
   useLargeText,
+  useShortWindow,
   useTheme,
 } from '@/ui';
 import { BarcodePicture, LabelPicture, VerdictLegend } from './pictures';
@@ -28,8 +29,9 @@ export function OnboardingScreen(): ReactElement {
   const [index, setIndex] = useState(0);
   const [asking, setAsking] = useState(false);
   const step = STEPS[index] ?? 'mode';
-  // In large text the picture would fill the screen, so the words come first.
-  const wordsFirst = useLargeText();
+  const largeText = useLargeText();
+  // Where both do not fit, it is the picture that has to be scrolled to.
+  const wordsFirst = useShortWindow() || largeText;
   useAnnouncement(t(`onboarding.${step}.title`));
 
   useEffect(() => {
