@@ -47,7 +47,7 @@ test('a pack is downloaded, answers offline and can be deleted', async ({ app, p
   await app.onboard();
   await app.openTab('Settings');
   await app.button(/^Offline packs/).click();
-  await expect(app.text(/\d+ products · \d+ kB/)).toBeVisible();
+  await expect(app.text(/^\d+ kB · Made on/)).toBeVisible();
   await app.button('Download: samples').click();
   await expect(app.text(/^On this device$/)).toBeVisible();
 

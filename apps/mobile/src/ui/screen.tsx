@@ -5,6 +5,7 @@ import { useTranslation } from '@/i18n';
 import { IconButton } from './button';
 import { Column } from './column';
 import { Text } from './text';
+import { useLargeText } from './text-scale';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
 import { useKeyboardCover } from './use-keyboard-cover';
@@ -93,10 +94,12 @@ export function Screen(props: ScreenProps): ReactElement {
 
 function TitleBar({ title, onBack, action }: { title: string; onBack?: () => void; action: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  // Between two buttons, a heading in large text would be broken in mid-word.
+  const besideBack = useLargeText() ? 'action' : 'heading';
   return (
     <Column style={[styles.titleBar, !onBack && styles.topLevel]}>
       {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} style={styles.back} />}
-      <Text variant={onBack ? 'heading' : 'title'} level={1} style={styles.fill}>
+      <Text variant={onBack ? besideBack : 'title'} level={1} style={styles.fill}>
         {title}
       </Text>
       {action}

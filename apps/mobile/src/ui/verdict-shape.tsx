@@ -20,17 +20,20 @@ interface VerdictShapeProps {
 
 /** Decoration only: always set the verdict's words beside it. */
 export function VerdictShape({ verdict, size = 32, onBanner = false }: VerdictShapeProps): ReactElement {
-  const { text, ground } = useTheme().verdict[verdict];
+  const theme = useTheme();
+  const { text, ground } = theme.verdict[verdict];
   const { outline, sign } = SHAPES[verdict];
   const isAlarm = verdict === 'contains' || verdict === 'caution';
   const [fill, ink] = onBanner && isAlarm ? [text, ground] : [ground, text];
+  // Amber on white and red on black are too alike in lightness to do without a rim.
+  const alarmRim = onBanner ? fill : theme.highlight[verdict === 'contains' ? 'gluten' : 'caution'].text;
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48" style={{ flexShrink: 0 }} aria-hidden>
       <Path
         d={outline}
         fill={fill}
-        stroke={isAlarm ? fill : ink}
-        strokeWidth={isAlarm ? 5 : 3.5}
+        stroke={isAlarm ? alarmRim : ink}
+        strokeWidth={isAlarm && onBanner ? 5 : 3.5}
         strokeLinejoin="round"
       />
       {sign && <Path d={sign} fill="none" stroke={ink} strokeWidth={isAlarm ? 4.5 : 3.5} strokeLinecap="round" />}

@@ -8,11 +8,16 @@ import type { Cards } from './use-cards';
 /** Arabic and Thai reach further above and below the line than Latin letters do. */
 const LINE_SPACING = 1.4;
 
-/** One line of the card in large type, with the user's own language under it. The first is the largest. */
-export function CardLine({ cards, index }: { cards: Cards; index: number }): ReactElement {
+interface CardLineProps {
+  cards: Cards;
+  index: number;
+  variant: 'title' | 'heading';
+}
+
+/** One line of the card in large type, with the user's own language under it. */
+export function CardLine({ cards, index, variant }: CardLineProps): ReactElement {
   const { staff, own } = cards;
   const mode = useSettings((settings) => settings.mode);
-  const variant = index === 0 ? 'title' : 'heading';
   const lineHeight = LINE_SPACING * typeStyle(variant).fontSize;
   return (
     <View testID="card-line" style={styles.line}>

@@ -30,7 +30,7 @@ function CardLines({ cards }: { cards: Cards }): ReactElement {
     <View>
       {cardLines(cards.staff, mode).map((line, index) => (
         <View key={line} style={[styles.line, index === 0 ? firstRule : { borderColor: theme.hairline }]}>
-          <CardLine cards={cards} index={index} />
+          <CardLine cards={cards} index={index} variant={index === 0 ? 'title' : 'heading'} />
         </View>
       ))}
     </View>

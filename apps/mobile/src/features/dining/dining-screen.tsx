@@ -25,7 +25,7 @@ export function DiningScreen(): ReactElement {
             <>
               <CardLanguageRow cards={cards} />
               <View style={[styles.preview, { backgroundColor: theme.raised }]}>
-                <CardLine cards={cards} index={0} />
+                <CardLine cards={cards} index={0} variant="heading" />
               </View>
             </>
           )}

@@ -28,7 +28,6 @@ export function PackSection({ pack }: { pack: PackRow }): ReactElement {
     pack.country?.toUpperCase(),
     pack.language && format.languageName(pack.language),
     t('packs.products', { count: pack.productCount }),
-    !partlyHere && format.fileSize(pack.bytes),
   ];
 
   function remove(): void {
@@ -49,7 +48,7 @@ export function PackSection({ pack }: { pack: PackRow }): ReactElement {
         <View>
           <Text>{facts.filter(Boolean).join(' · ')}</Text>
           <Text variant="detail" tone="quiet">
-            {t('packs.built', { date: format.date(pack.builtAt) })}
+            {format.fileSize(pack.bytes)} · {t('packs.built', { date: format.date(pack.builtAt) })}
           </Text>
         </View>
         {partlyHere && (

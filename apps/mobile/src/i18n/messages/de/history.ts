@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const history: Translation<'history'> = {
   title: 'Verlauf',
   edit: 'Ändern',
-  search: 'Im Verlauf suchen',
+  search: 'Scans suchen',
   clearSearch: 'Suche löschen',
   filter: { label: 'Nach Ergebnis filtern', starred: 'Favoriten' },
   checking: 'Deine Scans werden geprüft…',
