@@ -53,13 +53,19 @@ async function areFilesInUse(): Promise<boolean> {
   try {
     const root = await navigator.storage.getDirectory();
     const folder = await root.getDirectoryHandle(DATABASE_FOLDER);
-    for await (const entry of folder.values()) {
-      if (entry instanceof FileSystemFileHandle) {
-        // Opening for writing tests the file's lock. An aborted stream leaves the file as it was.
-        const stream = await entry.createWritable();
-        await stream.abort();
-      }
-    }
+    const files: FileSystemFileHandle[] = [];
+    for await (const entry of folder.values()) if (entry instanceof FileSystemFileHandle) files.push(entry);
+    return (await Promise.all(files.map(isInUse))).includes(true);
+  } catch {
+    // There is no database yet, or opening it will report what is wrong.
+    return false;
+  }
+}
+
+async function isInUse(file: FileSystemFileHandle): Promise<boolean> {
+  try {
+    // Opening for writing tests the file's lock. An aborted stream leaves the file as it was.
+    await (await file.createWritable()).abort();
     return false;
   } catch (error) {
     return error instanceof DOMException && error.name === 'NoModificationAllowedError';

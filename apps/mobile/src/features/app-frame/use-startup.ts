@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { SettingsService, Startup } from '@/core';
 import { setInterfaceLanguage } from '@/i18n';
 
@@ -22,7 +22,8 @@ export function useStartup(open: OpenServices): Startup | null {
   const [startup, setStartup] = useState<Startup | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
 
-  useEffect(() => {
+  // Before the first paint, since the database opens on another thread.
+  useLayoutEffect(() => {
     async function follow(opening: Promise<Startup>): Promise<void> {
       const next = await opening;
       setStartup(next);
