@@ -12,6 +12,9 @@ const REHEARSALS = [
   'Ingredients: wheat flour (40%), sugar, vegetable oil, starch, oats. May contain traces of rye. Gluten free.',
 ];
 
+/** Any code will do that lies inside a pack's range, as this one in the middle of GS1's does. */
+const REHEARSAL_CODE = '04000000000006';
+
 /** The engine's first analysis takes ten times as long as a later one, so it is made while the user aims. */
 async function rehearse(engine: Engine): Promise<void> {
   const pause = startSlices();
@@ -24,7 +27,8 @@ async function rehearse(engine: Engine): Promise<void> {
 /** A failure is met again, and reported, when the engine or a pack is needed. */
 export function warmUpSoon(loadEngine: () => Promise<Engine>, loadPacks: () => Promise<PackLibrary>): void {
   setTimeout(
-    () => void Promise.allSettled([loadEngine().then(rehearse), loadPacks().then((packs) => packs.installed())]),
+    () =>
+      void Promise.allSettled([loadEngine().then(rehearse), loadPacks().then((packs) => packs.lookup(REHEARSAL_CODE))]),
     WARM_UP_AFTER_MILLISECONDS,
   );
 }

@@ -8,6 +8,7 @@ import type { ScanKeeper } from '../history/scan-keeper';
 import { createQueue } from '../queue';
 import { MAX_PHOTOS_PER_SCAN } from '../scan';
 import type { DraftService, DraftState, ScanOutcome } from '../services';
+import { giveScreenATurn } from '../slices';
 import {
   draftOfScan,
   EMPTY_DRAFT,
@@ -156,6 +157,8 @@ export function createDraftService(context: AppContext, keeper: ScanKeeper): Dra
     const startedAs = draftNumber;
     let saving = draft;
     return queue(async () => {
+      // A photo that was waited for has only just been joined and analysed.
+      await giveScreenATurn();
       const loaded = await loadEngine();
       if (!loaded) return { status: 'unavailable' };
       if (startedAs === draftNumber) saving = draft;

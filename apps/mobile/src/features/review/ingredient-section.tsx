@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { useServices } from '@/services';
-import { Section, space } from '@/ui';
+import { Section, space, useAfterPaint } from '@/ui';
 import { Completeness } from './completeness';
 import { HighlightingEditor } from './highlighting-editor';
 import { LanguageChip } from './language-chip';
 import { useDraft } from './use-draft';
 
-export function IngredientSection(): ReactElement {
+export function IngredientSection(): ReactElement | null {
   const { t } = useTranslation();
   const comesFromPhoto = useDraft(({ photos, text }) => photos.length > 0 && text !== '');
+  // A photo's progress is drawn first. A box for typing is needed at once, or a browser would open no keyboard.
+  const isReading = useDraft(({ reading }) => reading !== null);
+  if (!useAfterPaint(true, !isReading)) return null;
   return (
     <Section title={t('review.ingredients')} aside={<LanguageChip />}>
       <View style={styles.content}>
