@@ -24,7 +24,7 @@ const PREFLIGHT_HEADERS = {
 
 /** The page states the rest of its content policy itself, so that it holds on any host. */
 const WEB_HEADERS = {
-  // Together these two let text recognition use threads.
+  // Together these two keep other sites out of the process that holds the history.
   'cross-origin-opener-policy': 'same-origin',
   'cross-origin-embedder-policy': 'require-corp',
   'content-security-policy': "frame-ancestors 'none'",

@@ -54,6 +54,20 @@ export function trackOfRow(row: readonly Placed[]): Track {
   return new Track(points, longest?.height ?? median(row.map(({ track }) => track.height)));
 }
 
+/** The detector can break a line inside a word. The pieces then overlap, and each would read the letters there. */
+export function mendBrokenLines(tracks: readonly Track[]): Track[] {
+  return groupIntoRows(tracks.map((track) => ({ track }))).flatMap((row) => {
+    const runs: Placed[][] = [];
+    for (const piece of row) {
+      const run = runs.at(-1);
+      const before = run?.at(-1)?.track;
+      if (run && before && before.locate(piece.track.start).along < before.length) run.push(piece);
+      else runs.push([piece]);
+    }
+    return runs.map(trackOfRow);
+  });
+}
+
 export function areAlike(a: Track, b: Track): boolean {
   const sizeRatio = Math.max(a.height, b.height) / Math.min(a.height, b.height);
   return sizeRatio < MAX_SIZE_RATIO && angleBetween(a.angle, b.angle) < MAX_BEND;

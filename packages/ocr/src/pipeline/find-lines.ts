@@ -1,4 +1,5 @@
 import { angleBetween, boundsOf, cornersOf, depthIn, rotate } from '../geometry';
+import { mendBrokenLines } from '../layout/rows';
 import { maxBy, quantile, sum } from '../statistics';
 import { Track } from '../track';
 import type { Box, Point } from '../types';
@@ -15,6 +16,10 @@ const MAX_ENLARGEMENT = 3;
 const MIN_TYPE_HEIGHT = 13;
 const GOOD_TYPE_HEIGHT = 18;
 const MAX_SLANT = 0.2;
+/** Round the print that was found, in heights of type. */
+const CLOSE_UP_MARGIN = 4;
+const WIDER_MARGIN = 15;
+const MOST_WIDENINGS = 2;
 /** The detector misses print that touches the edge of its view. */
 const VIEW_MARGIN = 8;
 
@@ -33,16 +38,31 @@ export async function findLines(raster: Raster, models: Models): Promise<Track[]
   const frame = { x: 0, y: 0, width: raster.width, height: raster.height };
   const overview = { box: frame, angle: 0, scale: Math.min(2, scaleToFit(frame, OVERVIEW_PIXELS)) };
   const lines = await detect(raster, overview, models);
-  const closeUp = planCloseUp(lines, overview);
   const tracks = lines.map(({ track }) => track);
-  if (!closeUp) return tracks;
+  let closeUp = planCloseUp(lines, overview, CLOSE_UP_MARGIN);
+  if (!closeUp) return mendBrokenLines(tracks);
 
-  const closer = (await detect(raster, closeUp, models)).map(({ track }) => track);
-  const missed = tracks.filter((track) => !closer.some((other) => overlaps(track, other)));
-  return [...closer, ...missed].filter((track) => depthIn(frame, track.middle) > -track.height);
+  let closer = await detect(raster, closeUp, models);
+  // The overview sees only scraps of very small print, so a close-up of those scraps can cut through the rest.
+  for (let round = 1; closeUp && round <= MOST_WIDENINGS && cutsPrint(closeUp, closer, frame); round++) {
+    closeUp = planCloseUp([...closer, ...lines], overview, round * WIDER_MARGIN);
+    if (closeUp) closer = await detect(raster, closeUp, models);
+  }
+  const found = closer.map(({ track }) => track);
+  const missed = tracks.filter((track) => !found.some((other) => overlaps(track, other)));
+  return mendBrokenLines([...found, ...missed].filter((track) => depthIn(frame, track.middle) > -track.height));
 }
 
-function planCloseUp(lines: TracedLine[], overview: View): View | null {
+/** A line comes close to an edge of the view that is no edge of the photo. */
+function cutsPrint({ box, angle }: View, lines: TracedLine[], frame: Box): boolean {
+  return lines.some(({ track }) =>
+    [track.start, track.end].some(
+      (end) => depthIn(box, rotate(end, -angle)) < track.height && depthIn(frame, end) > 2 * track.height,
+    ),
+  );
+}
+
+function planCloseUp(lines: TracedLine[], overview: View, margin: number): View | null {
   const long = lines.map(({ track }) => track).filter((track) => track.length > 3 * track.height);
   if (long.length === 0) {
     const scale = Math.min(1, scaleToFit(overview.box, CLOSE_UP_PIXELS));
@@ -60,7 +80,7 @@ function planCloseUp(lines: TracedLine[], overview: View): View | null {
 
   const print = boundsOf(lines.flatMap(({ track }) => track.quad().map((corner) => rotate(corner, -angle))));
   const frame = boundsOf(cornersOf(overview.box).map((corner) => rotate(corner, -angle)));
-  const box = grownWithin(print, 4 * smallType, frame);
+  const box = grownWithin(print, margin * smallType, frame);
   const wanted = Math.max(GOOD_TYPE_HEIGHT / smallType, tangled ? 1.4 * overview.scale : 0);
   const scale = Math.min(wanted, MAX_ENLARGEMENT, scaleToFit(box, CLOSE_UP_PIXELS));
   const gainsLittle = scale < 1.15 * overview.scale && Math.abs(angle) < MAX_SLANT;
