@@ -51,6 +51,16 @@ it('clears a whole, legible list', () => {
   expect(judge({ reading: page(print(CLEAN)) }).verdict).toBe('noGluten');
 });
 
+it('takes the wide spaces of justified lines for no columns', () => {
+  const justified = [
+    'Ingredients:   sugar,   cocoa,   honey,',
+    'lemon   juice,   rice,   sunflower   oil,',
+    'emulsifier (lecithin), vanilla, salt.',
+  ];
+  const label = composeLabel(engine, [{ reading: page(print(justified)) }]);
+  expect(label).toMatchObject({ text: justified.join('\n').replace(/ +/g, ' '), doubts: [] });
+});
+
 it('keeps a column beside the list out of it, in whatever order the lines were read', () => {
   const lines = [...print(WITH_RYE), ...print(['May contain traces', 'of peanuts and', 'of sesame.'], 620)];
   fc.assert(

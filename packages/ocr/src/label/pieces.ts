@@ -1,9 +1,13 @@
 import { centreOf, depthIn, distance, endOf, heightOf, sliceQuad, startOf } from '../geometry';
+import { clamp, quantile } from '../statistics';
 import { Track } from '../track';
 import type { Box, Line, PageReading, Quad } from '../types';
 
 /** A reader sometimes runs one line across two columns, so lines are parted at gaps this many heights wide. */
 const COLUMN_GAP = 1;
+const WIDEST_JUSTIFIED_SPACE = 2.5;
+const WIDER_THAN_USUAL = 1.6;
+const FEWEST_GAPS_TO_COMPARE = 3;
 const EASTERN_LETTER = /[\u3040-\u30ff\u4e00-\u9fff]/;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
@@ -72,17 +76,17 @@ function spreadWords({ text, quad }: Line): Line['words'] {
 }
 
 function splitRuns(words: PrintedWord[], height: number, isInside: (quad: Quad) => boolean): PrintedWord[][] {
+  const gaps = words.slice(1).map(({ quad }, index) => distance(endOf(words[index]?.quad ?? quad), startOf(quad)));
+  // Justified text widens all the spaces of a line alike.
+  const usual = gaps.length >= FEWEST_GAPS_TO_COMPARE ? quantile(gaps, 0.25) : 0;
+  const limit = clamp(WIDER_THAN_USUAL * usual, COLUMN_GAP * height, WIDEST_JUSTIFIED_SPACE * height);
   const runs: PrintedWord[][] = [];
-  let previous: PrintedWord | undefined;
-  for (const word of words) {
-    const follows =
-      previous &&
-      isInside(previous.quad) === isInside(word.quad) &&
-      distance(endOf(previous.quad), startOf(word.quad)) < COLUMN_GAP * height;
+  words.forEach((word, index) => {
+    const previous = words[index - 1];
+    const follows = previous && isInside(previous.quad) === isInside(word.quad) && (gaps[index - 1] ?? 0) < limit;
     if (follows) runs.at(-1)?.push(word);
     else runs.push([word]);
-    previous = word;
-  }
+  });
   return runs;
 }
 
