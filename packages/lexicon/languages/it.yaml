@@ -40,8 +40,8 @@ terms:
     panettone, pandoro, brioche, cantucci{|ni}, sfogliatin{a|e}, pavesini, biscottat{o|a|i|e}, biscottino,
     cialdin{a|e}, cialdon{e|i}, bignè, cannol{o|i}, babà, crostat{a|e|ina|ine}, frolla, pandispagna, croissant,
     cornett{o|i}, plumcake, brownie{|s}, crumble, cr{ê|e}pe{|s}, crespell{a|e}, krumiri, tozzetti, sbrisolona, waffel,
-    waffle, sfogliatell{a|e}, cannoncin{o|i}, bombolon{e|i}, ciambell{a|e|ine}, salatin{o|i}, colomba, maritozz{o|i},
-    zeppol{a|e}
+    waffle, sfogliatell{a|e}, cannoncin{o|i}, bombolon{e|i}, ciambell{a|e|ine}, salatin{o|i}, maritozz{o|i},
+    zeppol{a|e}, colomba pasquale, {pezzi|granella|briciole} di colomba
   beer: birra
   flour: farin{a|e}, sfarinat{o|i}
   cereal: >-

@@ -32,7 +32,7 @@ terms:
     bolacha{|s}, biscoito{|s}, wafer{|s}, waffer, bolo{|s}, pão de ló, cookie{|s}, brownie, obreia, hóstia,
     bolachinha{|s}, biscoitinho{|s}, bolinho{|s}, waffle{|s}, wafel, barquilho{|s}, crepe{|s}, panqueca{|s},
     croissant{|s}, panetone, palitos {la reine|de champanhe}, cracker{|s}, rosquinha{|s}, queque{|s}, hóstias, obreias,
-    brownies, palitos de la reine, folar, filhós, filhoses, palmiers
+    brownies, palitos de la reine, folar, filhós, filhoses
   beer: cerveja{|s}, chope, chopp
   flour: farinha{|s}
   cereal: >-
