@@ -29,6 +29,8 @@ export const CONCEPT_KINDS = {
   soySauce: 'usuallyGluten',
   /** Words such as "lievito di birra", which mean baker's yeast as often as brewer's. */
   beerYeast: 'usuallyGluten',
+  /** Pizza, wraps or croquettes with no recipe given. Its words are a language's `dishes`. */
+  dish: 'usuallyGluten',
   starch: 'derivative',
   glucoseSyrup: 'derivative',
   dextrin: 'derivative',

@@ -110,7 +110,7 @@ export interface TextProfile {
 export interface MenuDish extends Span {
   /** There is no clear outcome: a menu does not list every ingredient. */
   outcome: 'namesGluten' | 'usuallyGluten' | 'ask';
-  matches: (Span & { term: string; concept: Concept | 'dish' })[];
+  matches: (Span & { term: string; concept: Concept })[];
   /** The menu calls the dish gluten-free, which says nothing about cross-contact. */
   claimsGlutenFree: boolean;
 }

@@ -27,3 +27,5 @@
 - { text: 'Zutaten: Äpfel, Zucker, Ziehteig, Rosinen, Zimt.', verdict: contains }
 - { text: 'Guten, ersten, heizen, Wasser', verdict: unknown }
 - { text: 'Zutaten: Wasser, Zucker, Kohlensäure, Farbstoff E150d', verdict: noGluten }
+- { text: 'Zutaten: Reis, Salz. Nicht geeignet für Personen, die sich glutenfrei ernähren.', verdict: caution }
+- { text: 'Zutaten: Reis, Salz. Glutenfreiheit kann nicht garantiert werden.', verdict: caution }

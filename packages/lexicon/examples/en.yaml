@@ -122,3 +122,13 @@
 - { text: 'Ingredients: water, soy sause, sugar, garlic.', verdict: caution }
 - { text: 'Tart cherries, apple juice, sunflower oil.', verdict: noGluten }
 - { text: 'Ingredients: peanuts, sesame sticks, raisins, salt.', verdict: contains }
+- { text: 'Ingredients: tuna, mayonnaise, wrap, lettuce.', verdict: caution, marks: [wrap] }
+- { text: 'Ingredients: tart cherries, pizza sauce (tomato, salt), sugar.', verdict: noGluten }
+- { text: 'Ingredients: chicken, salt. Great in a wrap, pie or salad.', verdict: noGluten }
+- { text: 'Ingredients: rice, salt. Not suitable for guests requiring gluten-free food.', verdict: caution }
+- { text: 'Ingredients: rice, salt. Gluten-free status cannot be guaranteed.', verdict: caution }
+- { text: 'Ingredients: rice, salt, sugar. Gluten free: no', verdict: caution }
+- { text: 'Ingredients: rice, salt, gelatine. Not suitable for vegetarians, gluten free.', verdict: noGluten }
+- { text: 'Ingredients: apple juice, lemon juice. Not from concentrate gluten free.', verdict: noGluten }
+- { text: 'Ingredients: rice, salt, sugar. Contains milk, wheaand soy.', verdict: unknown, reason: garbled }
+- { text: 'Ingredients: rice, salt, sugar. Contains mllk and soy.', verdict: noGluten }

@@ -19,3 +19,5 @@
 - { text: 'Ingredientes: agua, pollo, pasta de letras, apio, sal.', verdict: contains }
 - { text: 'Ingredientes: brotes de soja, agua, sal, vinagre. Apto para celíacos.', verdict: noGluten }
 - { text: 'Ingredientes: cuajo, sal, leche de cabra pasteurizada', verdict: noGluten }
+- { text: 'Ingredientes: arroz, sal. No apto para una alimentación sin gluten.', verdict: caution }
+- { text: 'Ingredientes: calamares, aceite de oliva, sal.', verdict: noGluten }

@@ -20,3 +20,4 @@
 - { text: 'Składniki: cukier, mąka pszcnna, masło, jaja.', verdict: caution }
 - { text: 'Składniki: cukier, tłuszcz kakaowy, mleko w proszku,', verdict: unknown }
 - { text: 'Przechowywać w suchym i chłodnym miejscu.', verdict: unknown }
+- { text: 'Składniki: buraki tarte, ocet, cukier.', verdict: noGluten }

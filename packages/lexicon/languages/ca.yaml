@@ -59,7 +59,7 @@ cues:
       no {apte|apta} per, {podria|podrien} contenir
   freeFrom:
     before: sense, no conté, lliure de, ni, {exempt|exempta} de, no contenen
-  negation: no és, no podem garantir
+  negation: no és, no podem garantir, no {apte|apta} per
   serving: serviu, ideal per
   nutrition: informació nutricional, valor energètic, hidrats de carboni, dels quals
 dishes: fideuà, croquetes, bunyols, mandonguilles, escudella, entrepà, coca de recapte

@@ -60,7 +60,7 @@ cues:
       stopami, možn{ý|á} {výskyt|přítomnost|obsah}, ve {výrobně|výrobě}, na zařízení, se zpracováv*
   freeFrom:
     before: bez, neobsahuje
-  negation: není
+  negation: není, {nevhodné|není vhodné} pro, nevhodn{ý|á|é}
   serving: podávejte, návod k přípravě, vhodn{é|ý|á} {k|na}
   nutrition: výživové {údaje|hodnoty}, energetická hodnota, sacharidy, z toho, nasycené
 dishes: řízek, svíčková, guláš, palačink*, koláč*, bramborák*, smažený sýr

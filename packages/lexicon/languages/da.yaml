@@ -38,9 +38,7 @@ terms:
   glucoseSyrup: '*glu{k|c}osesirup, glu{k|c}ose-fru{k|c}tosesirup'
   dextrin: dextrin
   yeastExtract: gærekstrakt
-  notForCoeliacs: >-
-    ikke {egnet|velegnet} {til|for|ved} {|personer med }cøliaki, uegnet {til|for|ved} {|personer med }cøliaki,
-    {ikke egnet|uegnet} til {|en }glutenfri {kost|diæt}, cøliaki*
+  notForCoeliacs: '{ikke egnet|uegnet} til {|en }glutenfri {kost|diæt}, cøliaki*'
   glutenFree: '{egnet|velegnet} {til|for|ved} {|personer med }cøliaki'
 lookalikes: >-
   *boghvede*, johannesbrød*, *maltodextrin, {peber|majs|senneps}korn, fritgående,
@@ -62,7 +60,7 @@ cues:
   freeFrom:
     before: uden, fri for, indeholder ikke
     after: '*fri{|t|e}'
-  negation: ikke
+  negation: ikke, nej, uegnet
   serving: server*, velegnet til, tilberedning
   nutrition: næringsindhold, næringsdeklaration, energi, kulhydrat*, heraf {sukkerarter|mættede}
 dishes: frikadelle*, smørrebrød, tartelet*, pandekage*, æbleskiver, fiskefilet, brun sovs

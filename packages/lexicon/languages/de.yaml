@@ -56,7 +56,6 @@ terms:
   yeastExtract: '*hefeextrakt*, hefeautolysat'
   notForCoeliacs: >-
     nicht {|geeignet }{für|bei} {|menschen mit |personen mit }zöliakie*,
-    {für|bei} {|menschen mit |personen mit }zöliakie{|kranke|betroffene|patienten} {nicht geeignet|ungeeignet},
     {nicht|ungeeignet|nicht geeignet} für {|eine |die }glutenfreie {ernährung|diät},
     für {|eine |die }glutenfreie {ernährung|diät} {nicht geeignet|ungeeignet}, zöliakie*, kein{|e} glutenfreie{|s|n}
   veryLowGluten: sehr geringer glutengehalt, glutenarm*, glutenreduziert*
@@ -103,8 +102,8 @@ cues:
     after: in spuren, spuren, enthalten sein, nicht {ausgeschlossen|auszuschließen}, verarbeitet, vorhanden sein
   freeFrom:
     before: ohne, frei von, kein{|e|en|erlei}, enthält kein{|e|en}, weder
-    after: '*frei{|e|er|es|en|em}'
-  negation: nicht
+    after: '*frei{|e|er|es|en|em|heit}'
+  negation: nicht, nein, kann nicht garantiert werden, nicht geeignet {für|bei}, ungeeignet
   serving: >-
     servier*, {ideal|perfekt|lecker|passt|schmeckt|hervorragend|köstlich} {zu|zum|zur|auf|für|als|mit}, genießen, zubereitungs{hinweis|empfehlung}, verzehrempfehlung, dazu {passt|passen}, tipp
   nutrition: nährwert*, brennwert, energie, kohlenhydrate, davon {zucker|gesättigte}, referenzmenge

@@ -72,16 +72,14 @@ terms:
   yeastExtract: yeast extract{|s}, autoly{s|z}ed yeast, autoly{s|z}ed yeast extract, extract of yeast
   notForCoeliacs: >-
     {not suitable|unsuitable|not safe|not recommended} for {|people with |those with |persons with }{c|co}eliac{|s},
-    {not suitable|unsuitable|not safe|not recommended|not intended} for {|people |persons |those |anyone |individuals |consumers |customers }{with|suffering from|who have} {c|co}eliac{|s},
-    not {c|co}eliac {safe|friendly}, {c|co}eliacs should {avoid|not},
-    {not suitable|unsuitable|not recommended|not intended} for {a|those on a|people on a|anyone on a|those following a|people following a|} gluten free diet{|s},
-    not for {|people with |those with }{c|co}eliac{|s}, {c|co}eliac{|s}
+    {c|co}eliac{|s}
   veryLowGluten: very low gluten, low gluten, gluten reduced, reduced gluten, gluten removed, crafted to remove gluten
   glutenFree: >-
     glutenless, non gluten,
     suitable for {|people with |those with |persons with }{|a }gluten {intoleran*|allerg*|sensitiv*},
-    {suitable|safe|ideal|approved|formulated|good|great} for {|people with |those with |persons with |vegetarians and |vegans and |vegetarians & |vegans & }{c|co}eliac{|s},
-    {c|co}eliac {friendly|safe}
+    {c|co}eliac {friendly|safe},
+    {suitable|safe} for {|people with |those with |vegetarians and |vegans and }{c|co}eliac{|s},
+    {ideal|approved} for {c|co}eliacs
 lookalikes: >-
   *buckwheat*, wheatear, cornflour, ginger {beer|ale}, root beer, birch beer, rice cake{|s}, corn cake{|s}, rice paper,
   {cake|cookie|biscuit|brownie|waffle|cookie dough|cake batter|beer|bread} flavo{|u}r{|s|ing|ings|ed}, st john's bread,
@@ -98,7 +96,7 @@ lookalikes: >-
   burger {seasoning|sauce|relish},
   {c|co}eliac {uk|society|australia|association|foundation|support association|sprue association|disease foundation|new zealand},
   beyond celiac, {pimiento|pimento} stuffing, masa harina, sea spaghetti, self raising agent{|s},
-  {meat|sugar|cheese|ham|turkey|chicken|luncheon|olive|pickle} loaf,
+  {sugar|cheese|ham|turkey|chicken|luncheon|olive|pickle} loaf,
   cinnamon roll {flavor|flavour|flavoring|flavouring}
 staples: >-
   rice, corn, maize, *buckwheat, millet, quinoa, sorghum, teff, amaranth, tapioca, cassava, manioc, lentil{|s},
@@ -146,7 +144,9 @@ cues:
     before: >-
       no, nor, no added, without, {does|do} not {process|handle|use}, free from, free of, zero, contain{|s} no, {does|do} not contain, doesn't contain, not made with
     after: free
-  negation: not, {cannot|can't|can not} guarantee, isn't, aren't, never, cannot be considered, no longer
+  negation: >-
+    not, {cannot|can't|can not} {guarantee|be guaranteed}, isn't, aren't, never, cannot be considered, no longer, not suitable for,
+    unsuitable for
   serving: >-
     serve, served, serving suggestion{|s}, {ideal|perfect|great|delicious|good|excellent|tasty|lovely} {with|on|for|in|over|as},
     enjoy, try, spread on, pour over, stir {into|through}, toss with, add to, goes well, pair{|s} with, use {in|on|as|for},
@@ -165,7 +165,7 @@ dishes: >-
   bolognese, caesar, bruschetta, tabbouleh, falafel, cheesecake, tiramisu, trifle, cobbler, sticky toffee, crepe{|s}, churros,
   eggs benedict, souffle, profiterole{|s}, cupcake{|s}, soup of the day
 foods: >-
-  sugar{|s}, salt, water, oil{|s}, acid{|s}, acidity, acidifier, acidulant, regulator{|s}, acetate, acetic, acesulfame,
+  sugar{|s}, salt, water, oil{|s}, calamari, scampi, acid{|s}, acidity, acidifier, acidulant, regulator{|s}, acetate, acetic, acesulfame,
   acacia, acai, acerola, active, agar, agave, aged, agent{|s}, albumen, albumin, alfalfa, algae, alginate, alkali,
   alkalized, allspice, allura, aloe, alpha, aluminium, aluminum, amino, ammonia, ammonium, anchov{y|ies}, angus,
   anhydrous, animal, anise, aniseed, annatto, anthocyanin{|s}, anti, anticaking, antifoaming, antioxidant{|s}, apples,

@@ -48,10 +48,7 @@ terms:
   dextrin: dextrina{|s}
   yeastExtract: extracto{|s} de levadura{|s}, levadura autolizada, hidrolizado de levadura
   notForCoeliacs: >-
-    no {|es }{apto|apta|recomendado|adecuado} para {|personas }cel{í|i}ac{os|as},
-    no {|es |son }{aptos|aptas|apto|apta|indicado|recomendable} para {|personas |enfermos |los }{celíaco|celíacos|celíacas|con celiaquía|con enfermedad celíaca},
-    no {|es }{apto|apta|adecuado|recomendado} para {|una }dieta{|s} {sin|libre de|libres de} gluten, celíac{o|a|os|as},
-    celiaquía
+    no {|es }{apto|apta|recomendado|adecuado} para {|personas }cel{í|i}ac{os|as}, celíac{o|a|os|as}, celiaquía
   veryLowGluten: muy bajo en gluten
   glutenFree: >-
     sin tacc, sin t.a.c.c, libre de tacc, apto para {|personas }intolerantes al gluten,
@@ -98,8 +95,7 @@ cues:
     after: en trazas
   freeFrom:
     before: sin, ni, libre{|s} de, exent{o|a} de, no {contiene|contienen|lleva}, ausencia de, cero
-  negation: >-
-    no es, no podemos garantizar, no garantizado, no
+  negation: no es, no podemos garantizar, no garantizado, no, no {|es }{apto|apta} para
   serving: >-
     servir, sirva, sírvase, {ideal|ideales|perfecto|perfecta|delicioso|deliciosa} {para|con|en|sobre}, acompañar, acompañe, disfrut*, untar {en|sobre}, sugerencia de presentación, modo de {empleo|preparación|uso}
   nutrition: '{información|valor|valores|declaración} nutri*, valor energético, energía, hidratos de carbono, carbohidratos, de l{a|o}s cuales, saturadas'
@@ -114,7 +110,7 @@ foods: >-
   anís, anti, antiaglomerante{|s}, antioxidante{|s}, antocian*, arábiga, arándano{|s}, aroma{|s}, aromat*,
   artificial{|es}, asad*, ascorb*, aspartam*, atún, aguacate, azafrán, azul, bacalao, bacterias, balsámico, bebida,
   benzoato, berenjena{|s}, beta, betacaroteno{|s}, bicarbonato{|s}, biotina, blanc{o|a|os|as}, bonito, brandy, brócoli,
-  caballa, cabra, cacao, café, cafeína, calabacín, calamar, calci*, caldo, canela, canola, caramel*,
+  caballa, cabra, cacao, café, cafeína, calabacín, calamar{|es}, calci*, caldo, canela, canola, caramel*,
   carb{onato|ónico}*, carboximetil*, cardamomo, carmín*, carnauba, carne{|s}, carot*, carragen*, casein*, cáscara,
   cayena, cebolla{|s}, cebollino, celulosa, cera, cerdo, champiñ*, chile{|s}, chocolate{|s}, chorizo, cilantro,
   ciruela{|s}, citr*, clara{|s}, clavo{|s}, clor*, coagulante, cobertura, cochinilla, cocid*, col, colágeno, coliflor,
@@ -173,9 +169,9 @@ foods: >-
   shiitake, descascarillad{o|a|os|as}, etílico, enriquecid{o|a}, germinados, germen, mungo, azuki, semidescremada,
   gelana, férrico, cártamo, gluconato, mononitrato, kombu, basmati, lisozima, carbono, pantoténico, ketchup, aislada,
   nisina, tahini, cheddar, habanero, condensada, liofilizad{o|a|os|as}, kale, kiwis, chalota{|s}, rabanito{|s},
-  cogollo{|s}, alcaparr{ón|ones}, alholva, ventresca, bellota, sebo, planta{|s}, ensalada, de ave, aves
+  cogollo{|s}, alcaparr{ón|ones}, alholva, ventresca, bellota, sebo, planta{|s}, ensalada, de ave, aves, jmaf
 fillers: >-
-  a, al, en, con, para, como, por, mínimo, mín, proporción, proporciones, variable{|s}, contenido, parcialmente,
+  carozo{|s}, a, al, en, con, para, como, por, mínimo, mín, proporción, proporciones, variable{|s}, contenido, parcialmente,
   totalmente, alto, alta, agricultura, cultivo ecológico, españa, ue, idéntic*, añadid*, partir, base, tipo, calidad,
   primera, presión, frío, mecánicamente, separada, incluid*, total, derivados, productos, categoría, clase, calibre,
   equivalente{|s}, comestible{|s}, seleccionad*, certificad*, superior, bajo, medio, fin{o|a|os|as}, pur{o|a}, rico,

@@ -30,7 +30,7 @@ terms:
   glucoseSyrup: glükoosisiirup, glükoosi-fruktoosisiirup
   dextrin: dekstriin
   yeastExtract: pärmiekstrakt
-  notForCoeliacs: ei sobi tsöliaakia*, tsöliaak*
+  notForCoeliacs: tsöliaak*
 lookalikes: maltodekstriin, jaanileiva*, piparkoogimaitseaine*, jaanikauna*
 staples: riis*, mais*, tatra*, tatar, hirs*, kinoa*, tapiok*, läät*, kikerher*
 sources: kartul*, herne*, soja*, mandl*, kookos*, jaanileiva*, guar*, lina*, seesam*, sinepi*
@@ -48,7 +48,7 @@ cues:
     before: ei sisalda, ilma
     after: '*vaba'
   nutrition: toitumisalane teave, toiteväärtus, energiasisaldus, süsivesikud, millest
-  negation: ei ole, pole
+  negation: ei ole, pole, ei sobi
 dishes: pirukas, pannkoo*, pelmeenid, kotlet*
 foods: >-
   suhkur, sool, vesi, õli, *suhkur, *sool, *vesi, *õli, *hape, *aine*, *pulber, *rasv*, *mahl*, *siirup, *valk, *liha,

@@ -55,7 +55,7 @@ cues:
     after: jäämiä
   freeFrom:
     before: ei sisällä, ilman
-  negation: ei ole, ei
+  negation: ei ole, ei, ei {sovi|sovellu}
   serving: tarjoile*, valmistusohje*
   nutrition: ravintosisältö, ravintoarvo*, energia{|a}, hiilihydraat*, josta {sokereita|tyydyttyn*}
 dishes: '*piirakka, lihapull*, pannukak*, lettu, kalakukko, pulla, korvapuusti, mämmi'

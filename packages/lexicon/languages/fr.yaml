@@ -52,10 +52,8 @@ terms:
   dextrin: dextrine{|s}
   yeastExtract: extrait{|s} {de|naturel de} levure{|s}, {autolysat|hydrolysat} de levure{|s}, levure autolysée
   notForCoeliacs: >-
-    {ne convient pas aux|déconseillé aux} {|personnes |malades }c{oe|é}liaques,
-    {non adapté|non adaptée|pas adapté|ne convient pas|déconseillé|déconseillée|interdit} {aux|pour les|en cas de} {|personnes |personnes atteintes de |personnes souffrant de }{|la }{|maladie }c{oe|é}liaque{|s},
-    {ne convient pas|non adapté|pas adapté|déconseillé} {à un|au|aux|pour un|pour les|dans un} régime{|s} sans gluten,
-    c{oe|é}liaque{|s}, absence de gluten {n'est pas|non|ne peut être|ne peut pas être} garantie
+    {ne convient pas aux|déconseillé aux} {|personnes |malades }c{oe|é}liaques, c{oe|é}liaque{|s},
+    absence de gluten {n'est pas|non|ne peut être|ne peut pas être} garantie
   veryLowGluten: très faible teneur en gluten, déglutenisé*
   glutenFree: >-
     convient aux {|personnes }intolérant{s|es} au gluten, adapté aux {|personnes }intolérant{s|es} au gluten,
@@ -108,7 +106,8 @@ cues:
   freeFrom:
     before: sans, ni, {exempt|exempte|exempts|dépourvu} {de|d}, ne contient {pas de|pas d|ni|aucun}, absence {de|d}, pas de, zéro
   negation: >-
-    n'est pas, non garanti{|e}, pas garanti, ne pouvons {|pas }garantir, non, pas
+    n'est pas, non garanti{|e}, pas garanti, ne pouvons {|pas }garantir, non, pas, ne convient pas aux,
+    déconseillé{|e}, déconseillé aux
   serving: >-
     servir, servez, {idéal|idéale|parfait|parfaite|délicieux|délicieuse|excellent|excellente} {avec|sur|pour|en|dans}, déguster, dégustez, accompagner, accompagnera,
     accompagnez, en accompagnement, suggestion de présentation, conseil{|s} {de|d} {préparation|utilisation|dégustation}, tartinez, versez, mode d'emploi
@@ -200,7 +199,7 @@ foods: >-
   nigari, lompe, polenta, açaï, plantain, limonade, moringa, miso, pomelo, jalapeno, azote, hydroxyde, bêtacarotène,
   bruyère, châtaignier, homogénéisé, désactivée, allégé{|e}
 fillers: >-
-  à, au, aux, avec, dont, dans, pour, base, minimum, min, max, proportion{|s}, variable{|s}, contenant, teneur,
+  possible{|s}, à, au, aux, avec, dont, née{|s}, dans, pour, base, minimum, min, max, proportion{|s}, variable{|s}, contenant, teneur,
   partiellement, totalement, qualité, supérieur{|e}, première, froid, double, triple, france, ue, européenne,
   français{|e|es}, agriculture, élevé{|e|s|es}, plein air, équitable, commerce, issus, total, fini, mis, oeuvre,
   mécaniquement, séparée, traité{|e}, ajouté{|s}, ogm, type, riche, maroc, pérou, suisse, espagne, italie, madagascar,
@@ -220,7 +219,7 @@ fillers: >-
   classe, cage, label, originaire{|s}, directement, uniquement, procédés, mécaniques, ferme, allongée{|s}, thaï,
   camargue, périgord, agen, branche, renforcée, production, royaume uni, fumée liquide
 prose: >-
-  abri, adresse, ainsi, alimentation, ans, après, assez, atmosphère, attention, avant, avec soin, bien, boîte,
+  végétarien{|s}, abri, adresse, ainsi, alimentation, ans, après, assez, atmosphère, attention, avant, avec soin, bien, boîte,
   bouteille, ce, ces, cet, cette, chaleur, chaque, chauffer, chez, comme, conditionné*, conseil*,
   conserv{er|ez|ation|e}, consomm*, convient, couvercle, cuire, cuisson, date, décongel*, découvrez, dessous, dessus,
   doit, donc, élaboré*, elle, emballage, emballé, endroit, enfant{|s}, entre, environ, équilibrée, est, été, être,

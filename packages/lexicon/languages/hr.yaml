@@ -31,9 +31,7 @@ terms:
   glucoseSyrup: glukozni sirup, glukozno-fruktozni sirup, glukozno-fruktoznog sirupa
   dextrin: dekstrin
   yeastExtract: ekstrakt kvasca, kvaščev ekstrakt
-  notForCoeliacs: >-
-    nije {prikladno|pogodno|prikladan|pogodan} za {|osobe s |osobe oboljele od |oboljele od }celijakij*,
-    nije {prikladno|pogodno} za bezglutensku {dijetu|prehranu|ishranu}, celijakij*
+  notForCoeliacs: nije {prikladno|pogodno} za bezglutensku {dijetu|prehranu|ishranu}, celijakij*
   glutenFree: bezglutensk*, {prikladno|pogodno} za {osobe s celijakijom|oboljele od celijakije}
 lookalikes: sladil*, sladol*, sladko, glutam*, pire
 staples: riž*, kukuruz*, heljd*, pros{o|a|eno}, kvinoj*, sirak, tapiok*, leć{a|e}, slanut*, kukuruzno
@@ -57,7 +55,7 @@ cues:
     after: u tragovima
   freeFrom:
     before: bez, ne sadrži, ne sadržava
-  negation: nije
+  negation: nije, nije {prikladno|pogodno} za
   serving: poslužite, način pripreme, priprema
   nutrition: hranjiv{a|e} vrijednost{|i}, nutritivn{a|e} vrijednost{|i}, energija, ugljikohidrati, od {kojih|čega}, zasićene
 dishes: burek, štrukli, palačink*, pohan*, fritule, pašticada, ćevap*

@@ -36,10 +36,8 @@ terms:
   dextrin: dextrin
   yeastExtract: élesztőkivonat*
   notForCoeliacs: >-
-    lisztérzékenyek nem fogyaszthatják,
-    {lisztérzékenyek|cöliákiások|gluténérzékenyek} {számára nem|nem fogyaszthatják|részére nem},
-    gluténmentes {diétába|étrendbe|diétához|étrendhez} nem, gluténmentes {diétában|étrendben} nem, lisztérzékeny*,
-    cöliáki*
+    lisztérzékenyek nem fogyaszthatják, gluténmentes {diétába|étrendbe|diétához|étrendhez} nem,
+    gluténmentes {diétában|étrendben} nem, lisztérzékeny*, cöliáki*
   glutenFree: lisztérzékenyek is fogyaszthatják
 lookalikes: >-
   rózsa*, *sárgarépa, szentjánoskenyér*, glutam*, {só|sajt}dara, {kakaó|kakaóbab}dara, sárgarépá*,

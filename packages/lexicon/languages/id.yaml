@@ -30,9 +30,7 @@ terms:
   glucoseSyrup: sirup glukosa, sirop glukosa
   dextrin: dekstrin
   yeastExtract: ekstrak {ragi|khamir|yis}
-  notForCoeliacs: >-
-    tidak {cocok|sesuai|dianjurkan|disarankan} {untuk|bagi} {|penderita |pesakit |penyakit |penderita penyakit }{celiac|seliak},
-    seliak, tidak {cocok|sesuai} untuk diet {bebas|tanpa} gluten
+  notForCoeliacs: seliak, tidak {cocok|sesuai} untuk diet {bebas|tanpa} gluten
   glutenFree: '{cocok|aman|sesuai} {untuk|bagi} penderita {celiac|seliak}'
 lookalikes: >-
   gandum kuda, glutamat, kecap ikan, pasta {tomat|cabai|kakao|cokelat|kacang|pandan|vanila|udang|wijen|kurma|bawang}
@@ -53,7 +51,7 @@ cues:
       {boleh|berpotensi|kemungkinan} mengandung{|i}, kesan, tidak {cocok|sesuai}
   freeFrom:
     before: bebas, tanpa, tidak mengandung{|i}
-  negation: tidak, bukan
+  negation: tidak, bukan, tidak {cocok|sesuai}
   serving: sajikan, saran penyajian, cara {penyajian|memasak}
   nutrition: informasi nilai gizi, energi total, karbohidrat, takaran saji, lemak jenuh, akg
 dishes: martabak, gorengan, bakwan, bakso, pempek, siomay, batagor, lumpia, nasi goreng, sate

@@ -52,11 +52,7 @@ terms:
   glucoseSyrup: sciropp{o|i} {|di }glucosio, sciroppo di glucosio{-| e }fruttosio, sciroppo di fruttosio-glucosio
   dextrin: destrin{a|e}
   yeastExtract: estratt{o|i} di lievito
-  notForCoeliacs: >-
-    non {|è }{adatto|adatta|idoneo|indicato} {ai|a|per|per i} celiaci,
-    {non adatto|non adatta|non adatti|non idoneo|sconsigliato|non indicato|controindicato} {a|ai|alle|per|per i|per le} {|soggetti |persone |persone affette da |soggetti affetti da }{celiaci|celiache|celiachia},
-    non {|è }{adatto|adatta|idoneo|indicato} {a|ad|per|alla|per la} {|una }dieta {senza|priva di} glutine,
-    celiac{o|a|i|he|hia}
+  notForCoeliacs: non {|è }{adatto|adatta|idoneo|indicato} {ai|a|per|per i} celiaci, celiac{o|a|i|he|hia}
   veryLowGluten: contenuto di glutine molto basso
   glutenFree: >-
     deglutinat{o|a|i|e}, aglutinat{o|a}, {adatto|formulato} {alle|per|per le} persone intolleranti al glutine,
@@ -95,7 +91,7 @@ cues:
   freeFrom:
     before: senza, né, priv{o|a|i|e} di, non {contiene|contengono}, esente da, assenza di, zero
   negation: >-
-    non è, non garantito, non {possiamo|si può} garantire, non
+    non è, non garantito, non {possiamo|si può} garantire, non, non {|è }{adatto|adatta} {a|ai|per}, sconsigliato
   serving: >-
     servire, servite, {ideale|ideali|ottimo|ottima|ottimi|perfetto|perfetta} {per|con|su|sul|sulla|come}, gustare, accompagnare, condire, spalmare {su|sul}, suggerimento di presentazione, {modalità|consigli} {d'uso|di preparazione}
   nutrition: '{valori|dichiarazione|informazioni} nutrizional*, valore energetico, energia, carboidrati, di cui {zuccheri|acidi grassi saturi|saturi}'

@@ -28,8 +28,7 @@ terms:
   glucoseSyrup: gliukozės sirupas, gliukozės{-| ir }fruktozės sirupas
   dextrin: dekstrinas
   yeastExtract: mielių ekstraktas
-  notForCoeliacs: >-
-    netinka {sergantiems|sergantiesiems|žmonėms sergantiems} celiakija, celiakij*, nėra be {glitimo|gliuteno}
+  notForCoeliacs: celiakij*, nėra be {glitimo|gliuteno}
   glutenFree: tinka {sergantiems|sergantiesiems} celiakija
 lookalikes: glutam*
 staples: ryži*, kukurūz*, griki*, sor{os|ų}, bolivin*, tapijok*, lęši*, avinžirn*
@@ -49,6 +48,7 @@ cues:
   freeFrom:
     before: be, nėra, sudėtyje nėra, neturi
   nutrition: maistinė vertė, energinė vertė, angliavandeniai, iš kurių
+  negation: netinka
 dishes: koldūnai, blynai, kibinai, šakotis
 foods: >-
   cukrus, druska, vanduo, aliejus, cukr*, drusk*, aliej*, rūgšt*, antioksidant*, apelsin*, apyni*, act*, augalin*,

@@ -25,7 +25,7 @@ terms:
   glucoseSyrup: glikozes sīrups, glikozes-fruktozes sīrups
   dextrin: dekstrīns
   yeastExtract: rauga ekstrakts
-  notForCoeliacs: nav piemērots {celiakijas slimniekiem|cilvēkiem ar celiakiju}, celiakij*
+  notForCoeliacs: celiakij*
   glutenFree: bezglutēn*, piemērots {celiakijas slimniekiem|cilvēkiem ar celiakiju}
 lookalikes: glutam*, {griķu|prosas|kukurūzas|rīsu} putraim*, piparkūku garšviel*, jāņmaiz*
 staples: rīs{i|u}, kukurūz*, griķ*, pros{a|as}, kvinoj*, tapiok*, lēc{as|u}, aunazirņ*
@@ -44,7 +44,7 @@ cues:
   freeFrom:
     before: bez, nesatur
   nutrition: uzturvērtība, enerģētiskā vērtība, ogļhidrāti, tostarp
-  negation: nav
+  negation: nav, nav piemērots
 dishes: pīrāg*, pankūk*, pelmeņi, karbonāde
 foods: >-
   cukurs, sāls, ūdens, eļļa, cukur*, eļļ*, *skābe, skāb*, ābol*, antioksidant*, apelsīn*, apiņ*, aromatizētāj*,

@@ -37,9 +37,7 @@ terms:
   glucoseSyrup: '*glukosesirup, glukose{-|- og | - og }fruktosesirup'
   dextrin: dekstrin
   yeastExtract: gjærekstrakt
-  notForCoeliacs: >-
-    ikke egnet {for|ved|til} {|personer med }cøliaki{|kere}, uegnet {for|ved} {|personer med }cøliaki,
-    {ikke egnet|uegnet} {for|til|i} {|et |en }glutenfri{|tt} {kost|kosthold|diett}, cøliak*
+  notForCoeliacs: cøliak*
   glutenFree: egnet {for|ved} {cøliaki|personer med cøliaki|cøliakere}
 # "malt" is also "ground".
 lookalikes: >-
@@ -61,7 +59,7 @@ cues:
   freeFrom:
     before: uten, fri for, inneholder ikke
     after: '*fri{|tt|e}'
-  negation: ikke
+  negation: nei, ikke, uegnet
   serving: server*, passer til, tilberedning
   nutrition: næringsinnhold, energi, karbohydrat*, hvorav {sukkerarter|mettede}
 dishes: kjøttkaker, lefse*, lompe*, raspeball*, pannekake*, fiskegrateng, brun saus

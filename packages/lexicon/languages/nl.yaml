@@ -43,10 +43,7 @@ terms:
   glucoseSyrup: '*glucose{stroop|siroop}, *glucose-fructose{stroop|siroop}, fructose-glucose{stroop|siroop}'
   dextrin: dextrine
   yeastExtract: '*gistextract*'
-  notForCoeliacs: >-
-    niet geschikt {voor|bij} {|mensen met |personen met }coeliakie*,
-    {ongeschikt|niet aanbevolen|niet veilig} {voor|bij} {|mensen met |personen met }coeliakie*,
-    {niet geschikt|ongeschikt} {voor|bij|in} {|een }glutenvrij{|e} {dieet|voeding}, coeliakie*, geen glutenvrij{|e}
+  notForCoeliacs: niet geschikt {voor|bij} {|mensen met |personen met }coeliakie*, coeliakie*, geen glutenvrij{|e}
   veryLowGluten: zeer laag glutengehalte, glutenarm*
   glutenFree: geschikt {voor|bij} {|mensen met |personen met }coeliakie{|patiënten}
 lookalikes: >-
@@ -79,7 +76,7 @@ cues:
   freeFrom:
     before: zonder, vrij van, geen, bevat geen, noch
     after: '*vrij{|e}'
-  negation: niet
+  negation: niet, nee, niet geschikt voor, ongeschikt
   serving: serveer*, serveren, {lekker|heerlijk|ideaal|perfect} {bij|op|met|voor|in|als}, bereidingswijze, tip, gebruiksaanwijzing
   nutrition: voedingswaarde*, energie, koolhydraten, waarvan {suikers|verzadigd*}, referentie-inname
   menu: menukaart, voorgerechten, hoofdgerechten, nagerechten, bijgerechten, dagschotel

@@ -41,10 +41,8 @@ terms:
   yeastExtract: ekstrakt{|y|u} drożdż{owy|owe|y|owego}, {ekstrakt|wyciąg} z drożdży
   notForCoeliacs: >-
     nieodpowiedni dla osób z celiakią,
-    {nieodpowiedni|nieodpowiednie|nieodpowiednia|niewskazany|nie nadaje się|nie jest odpowiedni|nie jest przeznaczony} dla {|osób }{z celiakią|chorych na celiakię|celiaków},
-    nie dla osób z celiakią,
     {nieodpowiedni|nieodpowiednie|nie nadaje się|nie jest odpowiedni} {dla osób na diecie|do diety|w diecie} bezglutenowej,
-    celiaki*
+    celiak*
   veryLowGluten: bardzo niska zawartość glutenu, niskoglutenow*
   glutenFree: >-
     bez glutenow*, bezglutenow*,
@@ -72,7 +70,7 @@ cues:
     after: mogą być obecne
   freeFrom:
     before: bez, nie zawiera{|ją}, woln{y|a|e} od, ani, brak
-  negation: nie jest, nie
+  negation: nie jest, nie, nieodpowiedni*, niewskazan*
   serving: podawać, podawaj, {idealn|doskonał|świetn}{y|a|e} {do|na|jako}, sposób {przygotowania|użycia|przyrządzenia}, propozycja podania, polecamy
   nutrition: wartość {odżywcza|energetyczna}, wartości odżywcze, węglowodany, w tym {cukry|kwasy tłuszczowe nasycone}, referencyjn*
   menu: przystawki, zupy, dania główne, desery, jadłospis
@@ -119,9 +117,9 @@ foods: >-
   sterylizowan*, topion*, kostk*, kawałk*, plastr*, połówk*, pędy, emulgator{|y}, stabilizator{|y}, konserwująca,
   zagęszczająca, spulchniająca, wzbogacająca, przeciwzbrylająca, kmin, chilli, cayenne, jalapeno, goji, curry,
   shiitake, acai, demerara, puree, tahini, miso, pulpa, mung, basmati, parboiled, laktaza, chipsy, pestek,
-  homogenizowan{a|e|y}, przetart{e|y}, ukwaszon*, wielokwiatow*
+  homogenizowan{a|e|y}, przetart{e|y}, ukwaszon*, wielokwiatow*, czarnuszk*
 fillers: >-
-  w, tym, o, do, na, od, minimum, min, zmiennych, proporcjach, zawierając*, zawartoś*, obniżon*, częściowo, całkowicie,
+  ości, w, tym, o, do, na, od, minimum, min, zmiennych, proporcjach, zawierając*, zawartoś*, obniżon*, częściowo, całkowicie,
   pochodzeni*, rolnictw*, upraw*, mechanicznie, oddzielon*, dodat*, łącznie, niskiej, wytworzenia, sporządzono,
   wyprodukowano, produkty, przetwory, pochodzące, pochodzący, jakości, pierwszego, najwyższej, wysokiej, kontrolowan*,
   certyfikowan*, bezpośrednio, wyłącznie, zależności, termicznie, atlantyck*, hiszpańsk*, fao, ich, mniej, niż, ekstra,

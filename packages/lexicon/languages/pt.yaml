@@ -43,11 +43,7 @@ terms:
   glucoseSyrup: xarope{|s} {|de }gl{i|u}cose, xarope de gl{i|u}cose{-| e }frutose, xarope de frutose-glucose
   dextrin: dextrina{|s}
   yeastExtract: extra{c|}to{|s} de levedura{|s}
-  notForCoeliacs: >-
-    não {|é }{adequado|indicado|recomendado} {para|a} celíacos,
-    {não adequado|não é adequado|não apto|impróprio|não recomendado|não indicado|contraindicado} {para|a} {|pessoas |doentes |pessoas com doença |portadores de doença }{celíacos|celíacas|celíaca},
-    {não adequado|não é adequado|não indicado|impróprio|não recomendado} {para|a} {|uma }dieta{|s} {sem|isenta de} glúten,
-    celíac{o|a|os|as}
+  notForCoeliacs: não {|é }{adequado|indicado|recomendado} {para|a} celíacos, celíac{o|a|os|as}
   veryLowGluten: teor muito baixo de glúten
   glutenFree: '{apto|adequado|indicado|próprio|formulado} {para|a} {|doentes }celíacos'
 lookalikes: >-
@@ -81,8 +77,7 @@ cues:
       {que|onde se|também} {processa|processam|utiliza|utilizam|manipula}, contaminação cruzada, não podemos garantir
   freeFrom:
     before: sem, nem, isent{o|a|os|as} de, livre{|s} de, não {contém|contêm|possui}, zero, ausência de
-  negation: >-
-    não é, não podemos garantir, não
+  negation: não é, não podemos garantir, não, impróprio
   serving: sirva, servir, {ideal|ideais|ótimo|perfeito|delicioso} {para|com|em}, acompanhar, sugestão de {apresentação|consumo}, modo de {preparo|preparação|usar|utilização}
   nutrition: '{informação|declaração|valor|valores|tabela} nutriciona*, valor energético, energia, hidratos de carbono, carboidratos, lípidos, dos quais, gorduras {totais|saturadas|trans}, valores diários'
   menu: ementa, cardápio, entradas, pratos, sobremesas, petiscos, prato do dia
@@ -140,7 +135,7 @@ foods: >-
   pantotênico, isolada, demerara, acesulfame, manitol, acetato, oleína, lisozima, etílico, melado, colorau, champignon,
   homogeneizado, albumina, gérmen, nisina, tostado, cranberry, de ave, aves
 fillers: >-
-  em, com, para, ao, no, na, por, mínimo, proporç*, variáve*, contendo, teor, parcialmente, agricultura, portugal,
+  espinhas, seus, em, com, para, ao, no, na, por, mínimo, proporç*, variáve*, contendo, teor, parcialmente, agricultura, portugal,
   brasil, ue, idêntico, enriquecid*, adicionad*, tipo, base, total, derivados, mecanicamente, separada, reino, partir,
   agrobacterium, bacillus, thuringiensis, tumefaciens, viridochromogenes, streptomyces, zea mays, geneticamente,
   transgênic*, reduzido, mist{o|a}, composto, obtid*, categoria, superior, baixo, fin{o|a|os|as}, rico, comestível,

@@ -33,7 +33,6 @@ terms:
   dextrin: dextrină
   yeastExtract: extract {de|din} drojdie
   notForCoeliacs: >-
-    {nu este recomandat|nerecomandat|nu este potrivit|contraindicat|nu se recomandă} {persoanelor cu|pentru persoanele cu|în} {boală celiacă|boala celiacă|celiachie},
     {nu este potrivit|nu este recomandat|nerecomandat} {pentru|în} {|o }diet{ă|e} fără gluten, celiac{ă|i|e},
     celiachie
   glutenFree: '{potrivit|recomandat} {persoanelor cu|pentru persoanele cu} {boală celiacă|celiachie}'
@@ -52,7 +51,7 @@ cues:
     before: '{poate|pot} conține, urme, {fabrică|unitate|linie|secție} {care|în care|unde|ce}, posibil'
   freeFrom:
     before: fără, nu conține, liber de, nici
-  negation: nu este
+  negation: nu este, nerecomandat
   serving: serv{iți|ește|ire}, mod de preparare, ideal {pentru|cu}
   nutrition: '{valori|informații|declarație} nutrițional*, valoare energetică, glucide, din care {zaharuri|acizi grași saturați}'
 dishes: plăcint*, papanași, clătite, șnițel, chiftel*, cozonac, gogoși, pane

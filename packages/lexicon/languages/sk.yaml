@@ -33,9 +33,7 @@ terms:
   glucoseSyrup: glukózový sirup, glukózo{|vo}-fruktózový sirup
   dextrin: dextrín
   yeastExtract: kvasn{ičný|icový} extrakt, {extrakt|výťažok} z {kvasníc|droždia}
-  notForCoeliacs: >-
-    {nevhodné|nevhodný|nie je vhodné|nie je vhodný} pre {celiatikov|celiakov|osoby s celiakiou},
-    {nevhodné|nie je vhodné} pre {bezlepkovú|bezgluténovú} diétu, celiak*, celiatik*
+  notForCoeliacs: '{nevhodné|nie je vhodné} pre {bezlepkovú|bezgluténovú} diétu, celiak*, celiatik*'
   glutenFree: bezlepkov*, bezgluténov*, {vhodné|vhodný|vhodná} pre {celiatikov|celiakov|osoby s celiakiou}
 lookalikes: sladid*, sladk*, glutam*
 staples: ryž*, kukuri*, pohánk*, pšen{o|a|ová}, pros{o|a}, quino*, cirok*, tapiok*, šošovic*, cícer*
@@ -54,7 +52,7 @@ cues:
       sa spracúva*, sa spracováva*
   freeFrom:
     before: bez, neobsahuje
-  negation: nie je
+  negation: nie je, {nevhodné|nie je vhodné} pre, nevhodn{ý|á|é}
   serving: podávajte, návod na prípravu
   nutrition: výživové {údaje|hodnoty}, energetická hodnota, sacharidy, z toho, nasýtené
 dishes: rezeň, pirohy, palacink*, koláč*, vyprážaný syr

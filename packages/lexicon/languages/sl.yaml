@@ -35,9 +35,7 @@ terms:
   glucoseSyrup: glukozni sirup, glukozno-fruktozni sirup
   dextrin: dekstrin
   yeastExtract: kvasni {ekstrakt|izvleček}, {ekstrakt|izvleček} kvasa
-  notForCoeliacs: >-
-    ni primer{en|no|na} za {|osebe s |bolnike s }celiakijo, ni primer{en|no|na} za brezglutensko {dieto|prehrano},
-    celiakij*
+  notForCoeliacs: ni primer{en|no|na} za brezglutensko {dieto|prehrano}, celiakij*
   glutenFree: brezglutensk*, primer{en|no|na} za {osebe|bolnike} s celiakijo
 lookalikes: >-
   {sadni|krompirjev|jabolčni|paradižnikov} pire, zemlj{a|e|o}, sladk*, sladil*, glutam*
@@ -60,7 +58,7 @@ cues:
     before: brez, ne vsebuje
   serving: postrezite, navodilo za pripravo
   nutrition: hranilna vrednost, energijska vrednost, ogljikovi hidrati, od tega, nasičene
-  negation: ni
+  negation: ni, ni primer{en|no|na} za
 dishes: štruklji, potica, žlikrofi, palačink*, burek, zrezek
 foods: >-
   sladkor, sol, voda, olje, olj*, kislin*, kislost*, antioksidant*, arom*, askorb*, barvil*, bel{a|i|o}, beljakovin*,

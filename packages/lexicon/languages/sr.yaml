@@ -35,10 +35,7 @@ terms:
   glucoseSyrup: 'glukozni sirup, glukozno-fruktozni sirup, глукозни сируп, глукозно-фруктозни сируп'
   dextrin: 'dekstrin, декстрин'
   yeastExtract: 'ekstrakt kvasca, екстракт квасца'
-  notForCoeliacs: >-
-    nije {pogodno|pogodan} za {|osobe sa |obolele od }celijakij*,
-    није {погодно|погодан} за {|особе са |оболеле од }целијакиј*, није погодно за безглутенску {дијету|исхрану},
-    целијакиј*
+  notForCoeliacs: није погодно за безглутенску {дијету|исхрану}, целијакиј*
   glutenFree: bezglutensk*, безглутенск*, погодно за {особе са целијакијом|оболеле од целијакије}
 lookalikes: 'sladol*, glutam*, сладол*, глутам*'
 staples: >-

@@ -42,7 +42,6 @@ terms:
   dextrin: '*dextrin'
   yeastExtract: jästextrakt
   notForCoeliacs: >-
-    {inte|ej} lämplig{|t} {för|vid} {|personer med }celiaki, olämplig{|t} {för|vid} {|personer med }celiaki,
     {inte lämplig|ej lämplig|olämplig|inte lämpligt|passar inte} {för|vid|i} {|en }glutenfri {kost|diet}, celiaki*
   veryLowGluten: mycket låg glutenhalt
   glutenFree: '{lämplig|lämpligt|passar} {för|vid} {|personer med }celiaki'
@@ -69,7 +68,7 @@ cues:
   freeFrom:
     before: utan, fri{|tt|a} från, innehåller {inte|ej|inget|inga}, inget, varken
     after: '*fri{|tt|a}'
-  negation: inte, ej
+  negation: inte, nej, ej, olämplig{|t}
   serving: servera*, {gott|god|perfekt|passar|utmärkt} {till|på|med|som}, tillagning, serveringsförslag
   nutrition: näringsvärde*, näringsdeklaration, näringsinnehåll, energi, kolhydrat*, varav {sockerarter|mättat}
   menu: meny, förrätter, varmrätter, huvudrätter, efterrätter, dagens rätt

@@ -31,9 +31,7 @@ terms:
   glucoseSyrup: gl{i|u}koz şurubu, gl{i|u}koz-fruktoz şurubu
   dextrin: dekstrin
   yeastExtract: maya {ekstraktı|özütü|ekstresi}
-  notForCoeliacs: >-
-    çölyak {hastaları|hastalarına|hastalığı olanlar} {için |}{uygun değildir|tüketmemelidir|önerilmez},
-    gl{u|ü}tensiz {diyet|beslenme}{|e|ye} {için |}uygun değildir, çölyak*
+  notForCoeliacs: gl{u|ü}tensiz {diyet|beslenme}{|e|ye} {için |}uygun değildir, çölyak*
   glutenFree: gl{u|ü}tensiz*, çölyak hastaları için uygundur
 lookalikes: kara buğday*, karabuğday*, glutam*, arpacık, çörek otu, çörekotu
 staples: pirin{ç|ci}, mısır*, karabuğday*, darı, kinoa, tapyoka, mercime*, nohut*

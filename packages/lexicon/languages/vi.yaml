@@ -51,7 +51,7 @@ cues:
     before: không {chứa|có}, không
   serving: hướng dẫn sử dụng, cách dùng
   nutrition: giá trị dinh dưỡng, thông tin dinh dưỡng, năng lượng, carbohydrat*
-  negation: không phải
+  negation: không phải, không {phù hợp|thích hợp}
 dishes: bánh bao, chả giò, há cảo, quẩy, mì xào
 foods: >-
   đường, muối, nước, dầu, axit, acid, bơ, béo, bột, bảo quản, ca cao, cà chua, cà phê, cà rốt, cam, canxi, chanh, chất,

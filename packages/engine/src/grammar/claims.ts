@@ -2,6 +2,7 @@ import { FREE_FROM, MAY_CONTAIN, PUNCTUATION, Role } from '../lexicon/roles';
 import { Gap } from '../text/fold';
 import { forEachKeyword, type Label } from '../words/read-words';
 import { isGrain, rolesAt, widen, type Mention, type Token } from '../words/token';
+import { isNegated } from './negation';
 import {
   endsItem,
   isPlainFood,
@@ -13,8 +14,6 @@ import {
   wordStart,
 } from './positions';
 
-/** "not certified as suitable for a gluten-free diet" */
-const NEGATION_REACH = 7;
 /** A nutrition table's line: "gluten 0 g", "gluten < 20 ppm". */
 const MEASURED = /^[\s:(]{0,4}(?:0(?:[.,]0+)?\s?m?g\b|[<≤]?\s?(\d{1,3})(?:[.,]\d+)?\s?(?:ppm|mg\s?\/\s?kg))/i;
 const GLUTEN_FREE_PPM = 20;
@@ -115,16 +114,6 @@ function deniedBefore({ text, tokens }: Label, cue: number): Denied {
     opensStatement(tokens, index) && !(rolesAt(tokens, index - 1) & (Role.Contains | Role.Colon | MAY_CONTAIN));
   const endsCleanly = (rolesAt(tokens, cue + 1) & (Role.Stop | Role.Close | Role.Heading | Role.Prose)) !== 0;
   return isJoined && startsCleanly && endsCleanly ? run : certain;
-}
-
-function isNegated(tokens: Token[], first: number, last: number): boolean {
-  for (let at = first - 1; at >= first - NEGATION_REACH; at--) {
-    const token = tokens[at];
-    if (!token || token.roles & (PUNCTUATION | Role.Term | Role.Allergen | FREE_FROM) || isPlainFood(token)) break;
-    if (token.roles & Role.Negation) return true;
-  }
-  // Languages that put the verb last negate after the claim: "glutensiz değildir".
-  return (rolesAt(tokens, last + 1) & Role.Negation) !== 0 && (rolesAt(tokens, last + 2) & Role.Stop) !== 0;
 }
 
 function applyMeasurement({ text }: Label, token: Token): void {

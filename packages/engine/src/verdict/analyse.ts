@@ -1,3 +1,4 @@
+import { flagDishes } from '../grammar/dishes';
 import { parseLabel } from '../grammar/parse-label';
 import { excuseProse } from '../grammar/prose';
 import type { Dictionary } from '../lexicon/dictionary';
@@ -30,6 +31,7 @@ export function analyse<Doubt extends string>(
   const label = parseLabel(dictionary, evidence.text);
   const textDoubt = findTextDoubt(label);
   excuseProse(label.sentences);
+  if (textDoubt !== 'menu') flagDishes(label);
   const matches = matchesOf(label, mode);
   const warnings = findWarnings(dictionary, evidence, matches, mode);
   const doubt = evidence.doubts?.[0] ?? (textDoubt === 'cutOff' && evidence.confirmedComplete ? null : textDoubt);

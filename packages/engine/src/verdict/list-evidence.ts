@@ -8,6 +8,7 @@ import type { Token } from '../words/token';
 import { startsLate, stopsShort } from './cut-off';
 import { isStrangeWord, knownShare, splitItems } from './legibility';
 import { looksLikeMenu, looksLikeNutritionTable, namesUnknownDishes } from './other-texts';
+import { hasUnreadAllergen } from './unread-allergens';
 
 const SHORTEST_TEXT = 15;
 /** The mean of two shares that a list must reach: its letters in known words, and its items that name a known food. */
@@ -125,5 +126,6 @@ export function findTextDoubt(label: ParsedLabel): TextDoubt | null {
   const isShort = source.trim().normalize('NFC').length < SHORTEST_TEXT;
   // A few Chinese characters make a whole list.
   if (isShort && !(isWhole && codes.length >= 6 && codes.some(isUnspaced))) return 'tooShort';
-  return isWhole ? null : ((candidates.find(isDamaged) ?? candidates.find(({ doubt }) => doubt))?.doubt ?? 'notAList');
+  if (isWhole) return hasUnreadAllergen(label) ? 'garbled' : null;
+  return (candidates.find(isDamaged) ?? candidates.find(({ doubt }) => doubt))?.doubt ?? 'notAList';
 }

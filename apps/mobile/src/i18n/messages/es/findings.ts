@@ -21,6 +21,7 @@ export const concepts: Translation<'concepts'> = {
   cereal: 'Cereal',
   soySauce: 'Salsa de soja',
   beerYeast: 'Levadura de cerveza o de panadería',
+  dish: 'Plato preparado',
   starch: 'Almidón',
   glucoseSyrup: 'Jarabe de glucosa',
   dextrin: 'Dextrina',
@@ -52,6 +53,7 @@ export const conceptNotes: Translation<'conceptNotes'> = {
   soySauce: 'La salsa de soja suele elaborarse con trigo. Algunos tamaris no.',
   beerYeast:
     'Estas palabras pueden ser simple levadura de panadería o levadura de cervecería, que lleva restos de cebada.',
+  dish: 'Este plato suele llevar harina, masa o pan rallado.',
   starch: 'El almidón suele ser de maíz o patata, y a veces de trigo.',
   glucoseSyrup: 'El jarabe de glucosa puede ser de trigo, pero se refina hasta que apenas queda gluten.',
   dextrin: 'La dextrina suele ser de maíz o patata, y a veces de trigo.',

@@ -21,6 +21,7 @@ export const concepts: Translation<'concepts'> = {
   cereal: 'Céréale',
   soySauce: 'Sauce soja',
   beerYeast: 'Levure de bière ou de boulanger',
+  dish: 'Plat préparé',
   starch: 'Amidon',
   glucoseSyrup: 'Sirop de glucose',
   dextrin: 'Dextrine',
@@ -53,6 +54,7 @@ export const conceptNotes: Translation<'conceptNotes'> = {
   soySauce: 'La sauce soja est en général faite avec du blé. Certains tamaris ne le sont pas.',
   beerYeast:
     'Ces mots peuvent désigner une simple levure de boulanger, ou une levure de brasserie, qui contient des restes d’orge.',
+  dish: 'Ce plat contient en général de la farine, de la pâte ou de la chapelure.',
   starch: 'L’amidon vient le plus souvent du maïs ou de la pomme de terre, parfois du blé.',
   glucoseSyrup: 'Le sirop de glucose peut venir du blé, mais il est si raffiné qu’il ne reste presque pas de gluten.',
   dextrin: 'La dextrine vient le plus souvent du maïs ou de la pomme de terre, parfois du blé.',

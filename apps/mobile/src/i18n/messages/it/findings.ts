@@ -21,6 +21,7 @@ export const concepts: Translation<'concepts'> = {
   cereal: 'Cereale',
   soySauce: 'Salsa di soia',
   beerYeast: 'Lievito di birra',
+  dish: 'Piatto pronto',
   starch: 'Amido',
   glucoseSyrup: 'Sciroppo di glucosio',
   dextrin: 'Destrina',
@@ -52,6 +53,7 @@ export const conceptNotes: Translation<'conceptNotes'> = {
   soySauce: 'La salsa di soia è di solito prodotta con frumento. Alcuni tamari no.',
   beerYeast:
     'Queste parole possono indicare il comune lievito per pane, o quello della birrificazione, con residui d’orzo.',
+  dish: 'Questo piatto di solito contiene farina, pasta o pangrattato.',
   starch: 'L’amido viene per lo più da mais o patate, a volte dal frumento.',
   glucoseSyrup: 'Lo sciroppo di glucosio può venire dal frumento, ma è così raffinato che non resta quasi glutine.',
   dextrin: 'La destrina viene per lo più da mais o patate, a volte dal frumento.',

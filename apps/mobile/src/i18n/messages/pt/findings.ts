@@ -21,6 +21,7 @@ export const concepts: Translation<'concepts'> = {
   cereal: 'Cereal',
   soySauce: 'Molho de soja',
   beerYeast: 'Levedura de cerveja ou de padeiro',
+  dish: 'Prato preparado',
   starch: 'Amido',
   glucoseSyrup: 'Xarope de glicose',
   dextrin: 'Dextrina',
@@ -52,6 +53,7 @@ export const conceptNotes: Translation<'conceptNotes'> = {
   soySauce: 'O molho de soja é normalmente feito com trigo. Alguns tamaris não.',
   beerYeast:
     'Estas palavras podem indicar simples fermento de padeiro ou levedura de cerveja, que traz restos de cevada.',
+  dish: 'Este prato leva normalmente farinha, massa ou pão ralado.',
   starch: 'O amido é quase sempre de milho ou batata, e por vezes de trigo.',
   glucoseSyrup: 'O xarope de glicose pode ser de trigo, mas é refinado até quase não restar glúten.',
   dextrin: 'A dextrina é quase sempre de milho ou batata, e por vezes de trigo.',
