@@ -132,3 +132,5 @@
 - { text: 'Ingredients: apple juice, lemon juice. Not from concentrate gluten free.', verdict: noGluten }
 - { text: 'Ingredients: rice, salt, sugar. Contains milk, wheaand soy.', verdict: unknown, reason: garbled }
 - { text: 'Ingredients: rice, salt, sugar. Contains mllk and soy.', verdict: noGluten }
+- text: Our golden rounds are baked slowly with butter and honey by a family that has loved good food for years, and they keep their crunch right down to the last bite of sugar and salt.
+  verdict: unknown

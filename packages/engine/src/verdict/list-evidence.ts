@@ -7,7 +7,7 @@ import { countVotes, leadingLanguage } from '../words/language-votes';
 import type { Token } from '../words/token';
 import { startsLate, stopsShort } from './cut-off';
 import { isStrangeWord, knownShare, splitItems } from './legibility';
-import { looksLikeMenu, looksLikeNutritionTable, namesUnknownDishes } from './other-texts';
+import { looksLikeMenu, looksLikeNutritionTable, namesUnknownDishes, readsAsProse } from './other-texts';
 import { hasUnreadAllergen } from './unread-allergens';
 
 const SHORTEST_TEXT = 15;
@@ -93,6 +93,7 @@ function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], vo
     if (section[0] !== first || hasProse || (readsAsList ? legibility : share) < FULLY_LEGIBLE) return 'notAList';
   }
   if (legibility < (items[0]?.namesFood ? LEGIBLE : FULLY_LEGIBLE)) return 'garbled';
+  if (!hasHeading && readsAsProse(listTokens, items, foods)) return 'notAList';
   if (!hasHeading && namesUnknownDishes(section, items)) return 'menu';
   const last = section.findLast(({ tokens: words }) => words.some(({ roles }) => !(roles & Role.Stop))) ?? first;
   return startsLate(label, first) || stopsShort(label, last) ? 'cutOff' : null;

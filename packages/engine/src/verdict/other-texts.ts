@@ -1,10 +1,12 @@
 // Texts that are full of food words, and are no ingredient list.
 import type { ParsedLabel } from '../grammar/parse-label';
 import type { Sentence } from '../grammar/sentences';
-import { EDIBLE, Role } from '../lexicon/roles';
+import { EDIBLE, PUNCTUATION, Role } from '../lexicon/roles';
 import type { Token } from '../words/token';
-import type { Item } from './legibility';
+import { isStrangeWord, type Item } from './legibility';
 
+/** An item of a real list is seldom longer. */
+const WORDS_IN_AN_ITEM = 6;
 const MASS_UNIT = /^(?:m|mc|μ)?g$|^м?г$/;
 const PRICE = /[€$£¥₺₽]\s?\d|\d(?:\s?(?:[€$£¥₺₽円元]|(?:kr|zł|kč|eur|chf|lei|ft)(?![a-z]))|[.,](?:\d\d|-)[ \t]*$)/gim;
 
@@ -31,6 +33,15 @@ export function namesUnknownDishes(section: Sentence[], items: Item[]): boolean 
   if (section.length > 1 || countRole(section, Role.Open | Role.Number | Role.Colon) > 0) return false;
   const dishes = items.filter(({ namesFood, hasStrangeWord }) => namesFood && hasStrangeWord).length;
   return dishes >= 3 && dishes >= 0.75 * items.length;
+}
+
+/** Advertising copy names foods too, but in long clauses that are mostly other words. */
+export function readsAsProse(listTokens: Token[], items: Item[], foods: number): boolean {
+  const isOtherWord = (token: Token): boolean =>
+    isStrangeWord(token) || (token.roles & (Role.Prose | Role.Linker | Role.Joiner | EDIBLE)) === Role.Prose;
+  const otherWords = listTokens.filter(isOtherWord).length;
+  const words = listTokens.filter(({ roles }) => !(roles & (PUNCTUATION | Role.Number))).length;
+  return words > WORDS_IN_AN_ITEM * items.length && otherWords >= 6 && otherWords > 0.7 * foods;
 }
 
 /** "Fat 3 g, sugars 12 g, salt 0.4 g" is a nutrition table that lost its title. */

@@ -10,15 +10,15 @@ const LONGEST_NAME = 12;
 const BETWEEN_NAMES = Role.Comma | Role.Joiner | Role.Linker | Role.Qualifier | Role.Colon;
 const STATEMENT_WORD = Role.Allergen | Role.Contains | Role.MayContainAfter;
 
-/** "Mitch" is milk with a letter wrong, and near no gluten word. */
-function isUnreadName({ dictionary, text }: Label, { roles, start, end, isAttached }: Token): boolean {
+function isUnreadName({ text }: Label, { roles, start, end, isAttached }: Token): boolean {
   if (roles !== Role.Unknown || isAttached || isUnspaced(text.codes[start] as number)) return false;
-  if (end - start < SHORTEST_NAME || end - start > LONGEST_NAME) return false;
-  const near = nearMisses(dictionary.words, text.letters.slice(start, end)).reduce(
-    (all, { closed }) => all | (closed?.roles ?? 0),
-    0,
-  );
-  return (near & Role.Term) !== 0 || !(near & STATEMENT_WORD);
+  return end - start >= SHORTEST_NAME && end - start <= LONGEST_NAME;
+}
+
+/** The roles of the words that are one letter away. */
+function rolesNear({ dictionary, text }: Label, { start, end }: Token): number {
+  const near = nearMisses(dictionary.words, text.letters.slice(start, end));
+  return near.reduce((roles, { closed }) => roles | (closed?.roles ?? 0), 0);
 }
 
 /** "Contains milk, vvhcal and soy": a name that cannot be read among the allergens may be the grain. */
@@ -29,7 +29,12 @@ export function hasUnreadAllergen(label: Label): boolean {
     const index = skip(tokens, cue + 1, 1, BETWEEN_NAMES | Role.Allergen);
     const word = tokens[index];
     if (!word || !isUnreadName(label, word)) return false;
-    const namesGoOn = rolesAt(tokens, skip(tokens, index + 1, 1, BETWEEN_NAMES)) & Role.Allergen;
-    return Boolean(namesGoOn || rolesAt(tokens, index + 1) & Role.Stop);
+    const namesGoOn = (rolesAt(tokens, skip(tokens, index + 1, 1, BETWEEN_NAMES)) & Role.Allergen) !== 0;
+    if (!namesGoOn && !(rolesAt(tokens, index + 1) & Role.Stop)) return false;
+    const near = rolesNear(label, word);
+    if (near & Role.Term) return true;
+    // "Mitch" is milk with a letter wrong, and "may contain bones" names no allergen at all.
+    const isAmongNames = namesGoOn || tokens.slice(cue + 1, index).some(({ roles }) => roles & Role.Allergen);
+    return isAmongNames && !(near & STATEMENT_WORD);
   });
 }
