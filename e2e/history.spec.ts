@@ -223,3 +223,18 @@ test('every photo of a scan comes out of the database as it went in', async ({ a
   const photos = photosIn(await download(app, 'Make a backup'));
   expect(photos?.map((photo, index) => photo === photosIn(original)?.[index])).toEqual([true, true, true]);
 });
+
+test('going back to before a reload does not mistake this page for another tab', async ({ app, page }) => {
+  await app.onboard();
+  await app.checkText(riceList(1));
+  await page.reload();
+  await expect(app.verdict).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('radio', { name: 'Barcode' })).toBeVisible();
+
+  await page.evaluate(() => {
+    history.pushState(null, '', '/history');
+    dispatchEvent(new PopStateEvent('popstate'));
+  });
+  await expect(rows(app)).toHaveCount(1);
+});
