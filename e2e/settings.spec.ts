@@ -100,3 +100,19 @@ test.describe('on a device in a language that the app does not speak', () => {
     await expect(page.locator('html')).toHaveAttribute('lang', 'en');
   });
 });
+
+test('the screen follows the system into dark mode, also when a sheet opens in the same frame', async ({
+  app,
+  page,
+}) => {
+  await app.onboard();
+  await app.checkText('Ingredients: rice, sugar, salt.');
+  const opener = await app.button('Name and notes').elementHandle();
+  for (const colorScheme of ['dark', 'light', 'dark', 'light'] as const) {
+    await Promise.all([page.emulateMedia({ colorScheme }), opener!.evaluate((button: HTMLElement) => button.click())]);
+    await app.button('Close').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    const quietInk = colorScheme === 'dark' ? 'rgb(167, 176, 183)' : 'rgb(83, 92, 100)';
+    await expect(app.text('Unnamed product')).toHaveCSS('color', quietInk);
+  }
+});

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-end',
   },
   message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.md },

@@ -1,12 +1,12 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { darkPalette, lightPalette, type Palette } from './palettes';
+import { useDarkMode } from './use-dark-mode';
 
 const PaletteContext = createContext(lightPalette);
 
 /** Follows the system's light or dark setting. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
+  const palette = useDarkMode() ? darkPalette : lightPalette;
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }
 

@@ -30,6 +30,9 @@ export function Corrections({ scan, report }: CorrectionsProps): ReactElement {
           onPress={() => photographLabel(scan)}
         />
       )}
+      {!hasText && scan.analysis.reason === 'notFood' && (
+        <Row icon="camera" title={t('result.photograph')} onPress={() => photographLabel(scan)} />
+      )}
       <Row icon="keyboard" title={t(hasText ? 'result.editText' : 'result.typeText')} onPress={() => editText(scan)} />
       {scan.analysis.warnings.length > 0 && (
         <Row icon="minus" title={t('result.removeWarnings.action')} onPress={() => setAsking(true)} />

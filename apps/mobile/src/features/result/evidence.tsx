@@ -7,6 +7,7 @@ import { printedArea } from './printed-area';
 import { useMarkedPhotos } from './use-marked-photos';
 
 const PHOTO_HEIGHT = 200;
+const WRAPPED_LINE = /([^.\n])\n(?!\n)/g;
 
 /** The text that the verdict rests on, and the photos that it was read from. */
 export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
@@ -17,6 +18,8 @@ export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
   if (!scan.ingredientText && scan.photoCount === 0) return null;
 
   const { text, spans } = asPrinted(scan.ingredientText, matches);
+  // The pack's own line ends would leave every other line of a narrow screen half empty.
+  const flowing = scan.photoCount > 0 ? text.replace(WRAPPED_LINE, '$1 ') : text;
   const languageName = language && (
     <Text variant="detail" tone="quiet">
       {format.languageName(language)}
@@ -26,7 +29,7 @@ export function Evidence({ scan }: { scan: Scan }): ReactElement | null {
   return (
     <Section title={t('result.ingredients')} aside={languageName}>
       <View style={styles.evidence}>
-        <HighlightedText text={text} highlights={spans} language={language} testID="ingredients" />
+        <HighlightedText text={flowing} highlights={spans} language={language} testID="ingredients" />
         {/* Room is kept for the photos, so that nothing moves under a thumb when they arrive. */}
         {photos.length === 0 &&
           Array.from({ length: scan.photoCount }, (_, index) => <View key={index} style={{ height: PHOTO_HEIGHT }} />)}
