@@ -62,3 +62,7 @@ it('sorts a menu into dishes that name gluten, usually hold it, or need a questi
     ['ask', true],
   ]);
 });
+
+it('gives the grain as the reason, and not the bread that is named before it', () => {
+  expect(analyse({ text: 'rice, toast, salt, wheat flour' }).decisive).toMatchObject({ concept: 'wheat' });
+});

@@ -1,3 +1,4 @@
+import { CONCEPT_KINDS } from '../concepts';
 import { flagDishes } from '../grammar/dishes';
 import { parseLabel } from '../grammar/parse-label';
 import { excuseProse } from '../grammar/prose';
@@ -20,6 +21,13 @@ const REFUSED: Analysis = {
   doubt: 'tooLong',
 };
 
+/** Between equals, "wheat flour" tells more than the bread or pasta named before it. */
+function explainsBetter(match: Match, other: Match): boolean {
+  const isFood = ({ concept }: Match): boolean => CONCEPT_KINDS[concept] === 'food';
+  const namesGrain = CONCEPT_KINDS[match.concept] === 'grain' && match.concept !== 'gluten';
+  return isMoreSerious(match, other) || (match.rule === other.rule && namesGrain && isFood(other));
+}
+
 export function analyse<Doubt extends string>(
   dictionary: Dictionary,
   evidence: Evidence<Doubt>,
@@ -38,7 +46,7 @@ export function analyse<Doubt extends string>(
 
   let decisive: Match | Warning | null = null;
   for (const match of matches.concat(warnings)) {
-    if (match.rule !== 'claim' && (!decisive || isMoreSerious(match, decisive))) decisive = match;
+    if (match.rule !== 'claim' && (!decisive || explainsBetter(match, decisive))) decisive = match;
   }
   const findings = {
     decisive,

@@ -116,3 +116,8 @@ it('finds a word on the photo after the text before it was edited', () => {
   const [[{ quad }]] = locateSpans([reading], text, [{ start, end: start + 3 }]);
   expect(quad[0]).toEqual([100 + 17 * LETTER, 100 + PITCH]);
 });
+
+it('takes Greek that was read as Latin for a script that must be typed', () => {
+  const misread = ['Σuotαtikα: αleupl oitou, vepo,', 'αlαtl, zαxαpn, μαyiα, λαδi.'];
+  expect(judge({ reading: page(print(misread)) }).reason).toBe('unsupportedScript');
+});
