@@ -134,3 +134,4 @@
 - { text: 'Ingredients: rice, salt, sugar. Contains mllk and soy.', verdict: noGluten }
 - text: Our golden rounds are baked slowly with butter and honey by a family that has loved good food for years, and they keep their crunch right down to the last bite of sugar and salt.
   verdict: unknown
+- { text: 'Ingredients: xqzt, water, sugar, sunflower oil, yeast, salt.', verdict: unknown, reason: garbled }

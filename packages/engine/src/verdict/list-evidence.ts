@@ -13,7 +13,7 @@ import { hasUnreadAllergen } from './unread-allergens';
 const SHORTEST_TEXT = 15;
 /** The mean of two shares that a list must reach: its letters in known words, and its items that name a known food. */
 const LEGIBLE = 0.66;
-/** More is asked where the words may be a product's name, or where the main ingredient is the unknown one. */
+/** More is asked where the words may be a product's name. */
 const FULLY_LEGIBLE = 0.74;
 /** Below this, the text is in another language and not merely damaged. */
 const RECOGNISABLE = 0.35;
@@ -92,7 +92,8 @@ function doubtAbout(label: ParsedLabel, section: Sentence[], tokens: Token[], vo
     const readsAsList = items.length > 1 || label.text.source.includes('%');
     if (section[0] !== first || hasProse || (readsAsList ? legibility : share) < FULLY_LEGIBLE) return 'notAList';
   }
-  if (legibility < (items[0]?.namesFood ? LEGIBLE : FULLY_LEGIBLE)) return 'garbled';
+  // The main ingredient comes first, and is the likeliest to be a grain.
+  if (legibility < LEGIBLE || !items[0]?.namesFood) return 'garbled';
   if (!hasHeading && readsAsProse(listTokens, items, foods)) return 'notAList';
   if (!hasHeading && namesUnknownDishes(section, items)) return 'menu';
   const last = section.findLast(({ tokens: words }) => words.some(({ roles }) => !(roles & Role.Stop))) ?? first;
