@@ -28,7 +28,7 @@ export function hasUnreadAllergen(label: Label): boolean {
     if (!(rolesAt(tokens, cue) & (Role.Contains | Role.MayContainBefore))) return false;
     const index = skip(tokens, cue + 1, 1, BETWEEN_NAMES | Role.Allergen);
     const word = tokens[index];
-    if (!word || !isUnreadName(label, word)) return false;
+    if (!word || !isUnreadName(label, word) || rolesAt(tokens, index + 1) & Role.Colon) return false;
     const namesGoOn = (rolesAt(tokens, skip(tokens, index + 1, 1, BETWEEN_NAMES)) & Role.Allergen) !== 0;
     if (!namesGoOn && !(rolesAt(tokens, index + 1) & Role.Stop)) return false;
     const near = rolesNear(label, word);
