@@ -29,3 +29,4 @@
 - { text: 'Zutaten: Wasser, Zucker, Kohlensäure, Farbstoff E150d', verdict: noGluten }
 - { text: 'Zutaten: Reis, Salz. Nicht geeignet für Personen, die sich glutenfrei ernähren.', verdict: caution }
 - { text: 'Zutaten: Reis, Salz. Glutenfreiheit kann nicht garantiert werden.', verdict: caution }
+- { text: 'Zutaten: Reis, Salz, Zucker. Kann Erdnisse und Sesam enthalten.', verdict: noGluten }

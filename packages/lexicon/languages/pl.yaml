@@ -62,7 +62,7 @@ linkers: z, ze, na bazie
 qualifiers: >-
   modyfikowan*, natywn*, pełnoziarnist*, razow*, ekologiczn*, bio, inn{e|ych|ymi}, nasion{|a}, ziar{en|na|no}, pełnego, prażon*, odtłuszczon*, biał{a|ej}, pochodn*, również, także, m in, np, ilości, niepalon*, typ
 cues:
-  heading: składniki, skład, skladniki
+  heading: składniki, skład, skladniki, sktadniki
   contains: zawiera, zawierają, alergeny
   mayContain:
     before: >-

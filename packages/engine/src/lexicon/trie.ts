@@ -109,11 +109,13 @@ export function descend(root: TrieNode, letters: string): TrieNode | null {
 
 const COMMON_LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
 
-/** The nodes that `letters` lead to with one of them changed or left out. */
+/** The nodes that `letters` lead to with one of them changed, left out or put in. */
 export function nearMisses(root: TrieNode, letters: string): TrieNode[] {
   return letters.split('').flatMap((_, at) => {
     const head = descend(root, letters.slice(0, at));
     if (!head) return [];
-    return ['', ...COMMON_LETTERS].flatMap((letter) => descend(head, letter + letters.slice(at + 1)) ?? []);
+    const changed = ['', ...COMMON_LETTERS].map((letter) => letter + letters.slice(at + 1));
+    const putIn = COMMON_LETTERS.map((letter) => letter + letters.slice(at));
+    return [...changed, ...putIn].flatMap((rest) => descend(head, rest) ?? []);
   });
 }

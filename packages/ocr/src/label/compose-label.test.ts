@@ -121,3 +121,9 @@ it('takes Greek that was read as Latin for a script that must be typed', () => {
   const misread = ['Σuotαtikα: αleupl oitou, vepo,', 'αlαtl, zαxαpn, μαyiα, λαδi.'];
   expect(judge({ reading: page(print(misread)) }).reason).toBe('unsupportedScript');
 });
+
+it('does not clear a list with unread print in the middle of a line', () => {
+  const lines = print(CLEAN);
+  const unread = { ...print(['xxxx'], 300, 100 + PITCH)[0], text: '', words: [], confidence: 0 };
+  expect(judge({ reading: page([...lines, unread]) }).reason).toBe('blurred');
+});

@@ -43,8 +43,10 @@ export function findEarlyAlarm(engine: Engine, partial: PageReading, mode: Mode)
 function viewOf({ reading, crop }: LabelPage): { blocks: Row[][]; croppedOut: string[] } {
   const { inside, outside } = piecesOf(reading, crop);
   const frame = frameOf(reading, crop);
-  const measure = (pieces: Piece[]): Row[][] =>
-    groupIntoBlocks(pieces).map((block) => measureRows(block, frame, reading.glare));
+  function measure(pieces: Piece[]): Row[][] {
+    const unread = pieces.filter(({ words }) => words.length === 0).map(({ track }) => track);
+    return groupIntoBlocks(pieces).map((block) => measureRows(block, frame, reading.glare, unread));
+  }
   return { blocks: measure(inside), croppedOut: measure(outside).map(textOfRows) };
 }
 

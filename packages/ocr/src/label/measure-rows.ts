@@ -14,11 +14,12 @@ const HOLE = 1.1;
 const LONE_HOLE = 3;
 const NOTCH = 2;
 const INDENT = 1.5;
+const SHORTEST_UNREAD = 1.5;
 const NEIGHBOUR_ROWS = 4;
 const END_LETTERS = 6;
 
 /** Reduces a block to rows that carry their own evidence, so that rows from several photos can be joined. */
-export function measureRows(block: Piece[][], frame: Frame, glare: readonly Box[]): Row[] {
+export function measureRows(block: Piece[][], frame: Frame, glare: readonly Box[], unread: readonly Track[]): Row[] {
   const tracks = block.map(trackOfRow);
   const words = block.map((pieces) => pieces.flatMap((piece) => piece.words));
   const drops = tracks.map((track, index) => {
@@ -54,7 +55,7 @@ export function measureRows(block: Piece[][], frame: Frame, glare: readonly Box[
       isFull: spare < NOTCH,
       isSetApart: (drops[index] ?? 0) > 1.35 * pitch,
       hasGlare: glare.some((patch) => liesOnRow(patch, track, neighbours)),
-      hasUnreadPrint: pieces.some((piece) => piece.words.length === 0 && piece.track.length > 1.5 * height),
+      hasUnreadPrint: unread.some((print) => print.length > SHORTEST_UNREAD * height && isPartOfRow(print, track)),
       typeHeight: height,
     };
   });
@@ -121,6 +122,11 @@ function squeezeAt(words: PrintedWord[]): number | null {
 function naturalWidth({ text }: PrintedWord): number {
   const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
   return text.length - 0.45 * count(/[iljftrI.,:;()']/g) + 0.5 * count(/[mwMW%]/g) + 0.25 * count(/[A-HJ-Z]/g);
+}
+
+function isPartOfRow(print: Track, row: Track): boolean {
+  const { along, across } = row.locate(print.middle);
+  return Math.abs(across) < row.height / 2 && along > -print.length && along < row.length + print.length;
 }
 
 /** The row counts as reaching the block's margins, since glare may be what stops it. */

@@ -52,17 +52,11 @@ export async function readPhoto(photo: DecodedPhoto, models: Models, report?: Pr
   const readings = await limit.map(tracks.slice(0, MAX_LINES), readAndReport).finally(limit.clearQueue);
 
   const lines = readings.map(({ line }) => line);
-  const unread =
-    tracks.length > MAX_LINES ? tracks.slice(MAX_LINES) : findUnreadPrint(raster, readings.map(partThatWasRead));
+  const unread = tracks.length > MAX_LINES ? tracks.slice(MAX_LINES) : findUnreadPrint(raster, readings);
   lines.push(...unread.map((track) => ({ text: '', quad: track.quad(), confidence: 0, words: [] })));
 
   const print = readings.filter(({ line }) => line.text.length >= 3).map(({ track }) => track);
   return toPage(photo, { lines, glare: findGlare(raster, print), edgeInk: findEdgeInk(raster, print) });
-}
-
-function partThatWasRead({ track, line }: LineReading): Track {
-  const [first, last] = [line.words[0], line.words.at(-1)];
-  return first && last ? track.slice(track.locate(first.quad[0]).along, track.locate(last.quad[1]).along) : track;
 }
 
 /** Ingredient lists are the wordiest blocks, so a gluten word comes early. */

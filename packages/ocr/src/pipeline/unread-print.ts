@@ -1,56 +1,80 @@
+import { endOf, startOf } from '../geometry';
 import { mean } from '../statistics';
 import type { Track } from '../track';
+import type { Line } from '../types';
 import { shadesOf } from './inspect-pixels';
 import type { Raster } from './raster';
+import type { Stretch } from './read-line';
 
-/** In heights of type: where a further word would stand, past the end of a line. */
-const WORD_START = 0.6;
-const WORD_END = 2.6;
+/** Distances are in heights of type. */
 const SHORTEST_LINE = 5;
-const SAMPLES = 24;
+/** "rye" is as short as a gluten word gets. */
+const SHORTEST_WORD = 1;
+/** A word's box is a little off, so ink this close to it may be its own. */
+const SLACK = 0.2;
+/** A further word would start within this much of the end of a line. */
+const PAST_THE_END = 0.9;
+const STEP = 0.1;
+/** Makes the shortest unread word longer than the detector's specks. */
+const REPORTED_MARGIN = 0.3;
+const LEGIBLE = 0.7;
+const MIDDLE = [-0.12, 0, 0.12];
+const ABOVE_AND_BELOW = [-0.6, 0.6];
 
-/** The rows above or below reach past this stretch, so it lies inside the column of print. */
-function isInsideColumn(stretch: Track, tracks: readonly Track[]): boolean {
-  return tracks.some((other) => {
-    const { along, across } = other.locate(stretch.at(stretch.length - stretch.height / 2));
-    const rows = Math.abs(across) / stretch.height;
-    return along > 0 && along < other.length && rows > 0.7 && rows < 2.2;
-  });
+interface ReadLine {
+  track: Track;
+  line: Line;
 }
 
-function isFound(stretch: Track, tracks: readonly Track[]): boolean {
-  return tracks.some((other) => {
-    const { along, across } = other.locate(stretch.middle);
-    return along > -stretch.height && along < other.length + stretch.height && Math.abs(across) < 0.7 * other.height;
-  });
-}
-
-/** As dark as print along its middle and lighter above and below, unlike a shadow or a picture. */
-function isInked(raster: Raster, line: Track, stretch: Track): boolean {
-  const { paper, ink } = shadesOf(raster, line);
-  const darkness = (track: Track, offsets: number[]): number =>
-    mean(
-      offsets.flatMap((offset) =>
-        Array.from({ length: SAMPLES }, (_, index) => {
-          const point = track.at((track.length * (index + 0.5)) / SAMPLES, offset * track.height);
-          return (raster.brightness(point) - paper) / (ink - paper);
-        }),
-      ),
-    );
-  const middle = darkness(stretch, [-0.1, 0, 0.1]);
+/** Another line has read the print there. */
+function isReadBy({ track, line }: ReadLine, place: Track): boolean {
+  const { along, across } = track.locate(place.middle);
+  if ((line.confidence ?? 0) < LEGIBLE || Math.abs(across) > 0.7 * track.height) return false;
   return (
-    middle > 0.55 * darkness(line, [-0.1, 0, 0.1]) && middle > 0.12 && darkness(stretch, [-0.6, 0.6]) < 0.55 * middle
+    !gapsIn({ track, line }).some(({ from, to }) => along > from && along < to) && along > 0 && along < track.length
   );
 }
 
-/** The detector passes over a smeared word at the end of a line, and the rest of the list then looks whole. */
-export function findUnreadPrint(raster: Raster, tracks: readonly Track[]): Track[] {
-  const lines = tracks.filter(({ length, height }) => length > SHORTEST_LINE * height);
-  return lines.flatMap((line) =>
-    [line, line.reversed()].flatMap((outwards) => {
-      const stretch = outwards.slice(line.length + WORD_START * line.height, line.length + WORD_END * line.height);
-      const isUnread = isInsideColumn(stretch, lines) && !isFound(stretch, tracks) && isInked(raster, line, stretch);
-      return isUnread ? [outwards === line ? stretch : stretch.reversed()] : [];
-    }),
-  );
+/** The stretches of a track, and just past its ends, that no word accounts for. */
+function gapsIn({ track, line }: ReadLine): Stretch[] {
+  const reach = (PAST_THE_END + SHORTEST_WORD) * track.height;
+  const slack = SLACK * track.height;
+  const starts = line.words.map(({ quad }) => track.locate(startOf(quad)).along - slack);
+  const ends = line.words.map(({ quad }) => track.locate(endOf(quad)).along + slack);
+  const first = Math.min(0, (starts[0] ?? 0) - reach);
+  const last = Math.max(track.length, (ends.at(-1) ?? 0) + reach);
+  return [first, ...ends].map((from, index) => ({ from, to: starts[index] ?? last }));
+}
+
+/** The part of a gap that is as dark as print along its middle, and lighter above and below. */
+function findInk(raster: Raster, track: Track, { from, to }: Stretch): Track | null {
+  const word = SHORTEST_WORD * track.height;
+  if (to - from < word) return null;
+  const { paper, ink } = shadesOf(raster, track);
+  const darkness = (start: number, length: number, offsets: number[]): number =>
+    mean(
+      Array.from({ length: Math.ceil(length / track.height / STEP) }, (_, index) => {
+        const along = start + index * STEP * track.height;
+        const brightness = mean(offsets.map((offset) => raster.brightness(track.at(along, offset * track.height))));
+        return (brightness - paper) / (ink - paper);
+      }),
+    );
+  const faintest = Math.max(0.12, 0.58 * darkness(0, track.length, MIDDLE));
+
+  const inked: number[] = [];
+  for (let start = from; start + word <= to; start += 2 * STEP * track.height) {
+    // Both halves, or one dark stroke would pass for a word.
+    const middle = Math.min(darkness(start, word / 2, MIDDLE), darkness(start + word / 2, word / 2, MIDDLE));
+    if (middle > faintest && darkness(start, word, ABOVE_AND_BELOW) < 0.55 * middle) inked.push(start);
+  }
+  const margin = REPORTED_MARGIN * track.height;
+  return inked.length > 0 ? track.slice(Math.min(...inked) - margin, Math.max(...inked) + word + margin) : null;
+}
+
+/** The networks pass over a smeared word in silence, and the rest of the list then looks whole. */
+export function findUnreadPrint(raster: Raster, readings: readonly ReadLine[]): Track[] {
+  return readings
+    .filter(({ track, line }) => line.words.length > 0 && track.length > SHORTEST_LINE * track.height)
+    .flatMap((reading) => gapsIn(reading).flatMap((gap) => findInk(raster, reading.track, gap) ?? []))
+    .filter((place) => !readings.some((reading) => isReadBy(reading, place)));
 }
