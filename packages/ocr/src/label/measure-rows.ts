@@ -2,7 +2,7 @@ import { depthIn, distance, endOf, startOf, widthOf } from '../geometry';
 import { dropBetween } from '../layout/blocks';
 import { trackOfRow } from '../layout/rows';
 import { mean, median, sum } from '../statistics';
-import type { Track } from '../track';
+import { Track } from '../track';
 import type { Box, Point } from '../types';
 import { measureClearances, type Frame } from './clearance';
 import type { Piece, PrintedWord } from './pieces';
@@ -12,7 +12,9 @@ import { endsSentence, type Letter, type Row } from './row';
 const USUAL_PITCH = 1.25;
 const HOLE = 1.1;
 const LONE_HOLE = 3;
+const BEFORE_STRANDED_MARK = 0.8;
 const NOTCH = 2;
+const ROOM_TO_SPARE = 0.7;
 const INDENT = 1.5;
 const SHORTEST_UNREAD = 1.5;
 const NEIGHBOUR_ROWS = 4;
@@ -37,9 +39,14 @@ export function measureRows(block: Piece[][], frame: Frame, glare: readonly Box[
       ...tracks.slice(Math.max(0, index - NEIGHBOUR_ROWS), index),
       ...tracks.slice(index + 1, index + 1 + NEIGHBOUR_ROWS),
     ];
+    const wholeRow = toMargins(track, neighbours);
     const nextWord = words[index + 1]?.[0];
     const room = Math.max(track.length, ...neighbours.map(({ length }) => length)) - track.length;
     const spare = (room - (nextWord ? widthOf(nextWord.quad) : 0)) / height;
+    const lastWord = own.at(-1)?.text ?? '';
+    const stopsMidItem = !/[.,:;。、，-]$/.test(lastWord);
+    // A list with no full stop may go on in a row that the glare hides whole.
+    const watched = nextWord || endsSentence(lastWord) ? [wholeRow] : [wholeRow, rowBelow(wholeRow, pitch)];
     const { start, end, above, below } = clearances(index);
     return {
       letters: lettersOf(own, height),
@@ -47,15 +54,21 @@ export function measureRows(block: Piece[][], frame: Frame, glare: readonly Box[
       start: { clearance: start, isHidden: startsLate(track, neighbours), squeeze: squeezeAt(own) },
       end: {
         clearance: end,
-        isHidden: nextWord !== undefined && spare > NOTCH && stopsEarly(track, neighbours),
+        isHidden:
+          nextWord !== undefined &&
+          (stopsMidItem
+            ? spare > ROOM_TO_SPARE && fallsShort(track, neighbours)
+            : spare > NOTCH && stopsEarly(track, neighbours)),
         squeeze: squeezeAt([...own].reverse()),
       },
       above,
       below,
       isFull: spare < NOTCH,
       isSetApart: (drops[index] ?? 0) > 1.35 * pitch,
-      hasGlare: glare.some((patch) => liesOnRow(patch, track, neighbours)),
-      hasUnreadPrint: unread.some((print) => print.length > SHORTEST_UNREAD * height && isPartOfRow(print, track)),
+      hasGlare: glare.some((patch) => watched.some((row) => liesOnRow(patch, row))),
+      hasUnreadPrint: unread.some(
+        (print) => print.length > SHORTEST_UNREAD * height && passesThrough(wholeRow, print.middle, print.length),
+      ),
       typeHeight: height,
     };
   });
@@ -74,7 +87,10 @@ function lettersOf(words: PrintedWord[], height: number): Letter[] {
     // Justified text has wide spaces too, but all of one width.
     const others = gaps.filter((_, other) => other > 0 && other !== index);
     const limit = others.length > 0 ? median(others) + HOLE : LONE_HOLE;
-    const isHole = (gaps[index] ?? 0) > limit && !endsSentence(previous.text);
+    const gap = gaps[index] ?? 0;
+    // A comma or a stop follows its word closely, so one that stands alone has lost that word.
+    const isStrandedMark = /^[,.]/.test(word.text) && gap > BEFORE_STRANDED_MARK;
+    const isHole = isStrandedMark || (gap > limit && !endsSentence(previous.text));
     return word.spaced || isHole ? [{ text: ' ', confidence: 1, isHole }, ...letters] : letters;
   });
 }
@@ -108,6 +124,11 @@ function stopsEarly(track: Track, neighbours: Track[]): boolean {
   return hasMarginPast(offCentreOverhangs(track, neighbours, 'after'), NOTCH, 3);
 }
 
+/** One longer row is enough to show that there was room. */
+function fallsShort(track: Track, neighbours: Track[]): boolean {
+  return offCentreOverhangs(track, neighbours, 'after').some((overhang) => overhang > NOTCH);
+}
+
 /** Letters narrow where a label curves away. `words` run from the end in question. */
 function squeezeAt(words: PrintedWord[]): number | null {
   const count = words.findIndex((_, index) => sum(words.slice(0, index).map(naturalWidth)) >= END_LETTERS);
@@ -124,18 +145,25 @@ function naturalWidth({ text }: PrintedWord): number {
   return text.length - 0.45 * count(/[iljftrI.,:;()']/g) + 0.5 * count(/[mwMW%]/g) + 0.25 * count(/[A-HJ-Z]/g);
 }
 
-function isPartOfRow(print: Track, row: Track): boolean {
-  const { along, across } = row.locate(print.middle);
-  return Math.abs(across) < row.height / 2 && along > -print.length && along < row.length + print.length;
+/** A row counts as reaching the block's margins, since glare or a smear may be what stops it. */
+function toMargins(track: Track, neighbours: Track[]): Track {
+  const reach = overhangs(track, neighbours);
+  const before = Math.max(0.5, ...reach.map((overhang) => overhang.before));
+  const after = Math.max(0.5, ...reach.map((overhang) => overhang.after));
+  return track.slice(-before * track.height, track.length + after * track.height);
 }
 
-/** The row counts as reaching the block's margins, since glare may be what stops it. */
-function liesOnRow(patch: Box, track: Track, neighbours: Track[]): boolean {
-  const reach = overhangs(track, neighbours);
-  const from = -Math.max(0.5, ...reach.map(({ before }) => before)) * track.height;
-  const to = track.length + Math.max(0.5, ...reach.map(({ after }) => after)) * track.height;
-  const samples = Array.from({ length: 41 }, (_, index): Point => track.at(from + ((to - from) * index) / 40));
-  const centre = track.locate([patch.x + patch.width / 2, patch.y + patch.height / 2]);
-  const isOnTrack = Math.abs(centre.across) < track.height / 2 && centre.along > from && centre.along < to;
-  return isOnTrack || samples.some((point) => depthIn(patch, point) > 0);
+function rowBelow(row: Track, pitch: number): Track {
+  return new Track([row.at(0, pitch), row.at(row.length, pitch)], row.height);
+}
+
+function passesThrough(row: Track, point: Point, pastEnds = 0): boolean {
+  const { along, across } = row.locate(point);
+  return Math.abs(across) < row.height / 2 && along > -pastEnds && along < row.length + pastEnds;
+}
+
+function liesOnRow(patch: Box, row: Track): boolean {
+  const samples = Array.from({ length: 41 }, (_, index): Point => row.at((row.length * index) / 40));
+  const centre: Point = [patch.x + patch.width / 2, patch.y + patch.height / 2];
+  return passesThrough(row, centre) || samples.some((point) => depthIn(patch, point) > 0);
 }

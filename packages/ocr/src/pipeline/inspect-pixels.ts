@@ -13,6 +13,13 @@ const WASHED_OUT = 240;
 /** A reflection cannot be told from paper that is this white. */
 const WHITE_PAPER = 228;
 const MAX_GRID_SIDE = 400;
+/** Where to look for the rim of a patch, in cells from each of its own. */
+const RIM: Point[] = [
+  [2, 0],
+  [-2, 0],
+  [0, 2],
+  [0, -2],
+];
 
 /** The places where the photo's edge cuts through strokes of print, which a tight but whole crop does not have. */
 export function findEdgeInk(raster: Raster, tracks: readonly Track[]): Point[] {
@@ -71,18 +78,15 @@ export function findGlare(raster: Raster, tracks: readonly Track[]): Box[] {
     );
   });
 
-  const fades = (patch: Box): boolean => {
-    const ring = new Track([...cornersOf(grown(patch, 1.5)), [patch.x - 1.5, patch.y - 1.5]], 0);
-    const around = Array.from({ length: 40 }, (_, index) => brightnessAt(...ring.at((ring.length * index) / 40)));
-    return quantile(around, 0.7) > paper + 0.25 * (255 - paper) && median(around) < WASHED_OUT;
+  const fades = (region: Point[]): boolean => {
+    const rim = region
+      .flatMap(([x, y]) => RIM.map(([right, down]) => brightnessAt(x + right, y + down)))
+      .filter((brightness) => brightness < WASHED_OUT);
+    return quantile(rim, 0.75) > paper + 0.25 * (255 - paper);
   };
   return findRegions(shades, grid, WASHED_OUT)
     .filter((region) => region.length * cell * cell >= typeHeight * typeHeight && region.length < shades.length / 4)
-    .map(boundsOf)
     .filter(fades)
+    .map(boundsOf)
     .map(({ x, y, width, height }) => ({ x: x * cell, y: y * cell, width: width * cell, height: height * cell }));
-}
-
-function grown({ x, y, width, height }: Box, margin: number): Box {
-  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }

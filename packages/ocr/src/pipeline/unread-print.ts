@@ -8,15 +8,15 @@ import type { Stretch } from './read-line';
 
 /** Distances are in heights of type. */
 const SHORTEST_LINE = 5;
-/** "rye" is as short as a gluten word gets. */
-const SHORTEST_WORD = 1;
+/** "råg" is as short as a gluten word gets. */
+const SHORTEST_WORD = 0.8;
 /** A word's box is a little off, so ink this close to it may be its own. */
 const SLACK = 0.2;
 /** A further word would start within this much of the end of a line. */
 const PAST_THE_END = 0.9;
 const STEP = 0.1;
 /** Makes the shortest unread word longer than the detector's specks. */
-const REPORTED_MARGIN = 0.3;
+const REPORTED_MARGIN = 0.4;
 const LEGIBLE = 0.7;
 const MIDDLE = [-0.12, 0, 0.12];
 const ABOVE_AND_BELOW = [-0.6, 0.6];
