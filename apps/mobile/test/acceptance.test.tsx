@@ -174,6 +174,13 @@ test('a clean label is cleared, and no full-size photo is left behind', async ()
   await waitFor(() => expect([...device.files.keys()]).toEqual([]));
 });
 
+test('a list with a reflection on it is not cleared, though ML Kit reports none', async () => {
+  await onboard();
+  device.glare = { x: 1750, y: 1640 };
+  await photograph(['Ingredients: potatoes, sunflower', 'oil, sea salt, black pepper.']);
+  expect(await analyse()).toHaveTextContent(/hidden by glare/);
+});
+
 test('a failure of ML Kit is explained, and going back asks before typed text is lost', async () => {
   await onboard();
   await photograph(new Error('Text recognition failed'));

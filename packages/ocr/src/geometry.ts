@@ -93,3 +93,7 @@ export function turnsToUpright(quads: readonly Quad[]): QuarterTurns {
   }
   return lengths.indexOf(Math.max(...lengths)) as QuarterTurns;
 }
+
+export function scaleBox({ x, y, width, height }: Box, scale: number): Box {
+  return { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
+}

@@ -5,4 +5,5 @@ export { locateSpans } from './label/locate-spans';
 export { pageText } from './label/page-text';
 export * from './photo-error';
 export { checkPhotoFile, checkPhotoLength } from './photo-file';
+export { inspectionSize, withHiddenPrint } from './pipeline/inspect-copy';
 export * from './types';

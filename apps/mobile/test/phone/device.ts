@@ -2,6 +2,7 @@
 import type { TextRecognitionResult } from '@react-native-ml-kit/text-recognition';
 import type { CameraViewProps } from 'expo-camera';
 import type Database from 'libsql';
+import { encode } from 'jpeg-js';
 
 export const PHOTO_SIZE = { width: 3024, height: 4032 };
 export const CACHE = 'file:///cache/';
@@ -17,6 +18,8 @@ function newDevice() {
     camera: null as CameraViewProps | null,
     /** The lines of print in front of the camera, or the error with which ML Kit fails on them. */
     print: [] as string[] | Error,
+    /** The centre of a reflection in the photo. */
+    glare: null as { x: number; y: number } | null,
     files: new Map<string, Uint8Array>(),
     database: null as Database.Database | null,
   };
@@ -33,13 +36,28 @@ export function networkState() {
   return { type: isOnline ? 'WIFI' : 'NONE', isConnected: isOnline, isInternetReachable: isOnline };
 }
 
-/** The headers and the end of a JPEG, which is all that the app itself looks at. */
-export function writePhoto(): string {
-  const uri = `${CACHE}${Math.random().toString(36).slice(2)}.jpg`;
-  const size = [PHOTO_SIZE.height, PHOTO_SIZE.width].flatMap((side) => [side >> 8, side & 0xff]);
+/** The headers and the end of a JPEG, which is all that the app looks at in a large one. */
+function outlineOfJpeg({ width, height }: typeof PHOTO_SIZE): Uint8Array {
+  const size = [height, width].flatMap((side) => [side >> 8, side & 0xff]);
   const jfif = [0xff, 0xe0, 0, 16, ...Buffer.from('JFIF\0'), 1, 1, 0, 0, 1, 0, 1, 0, 0];
   const frame = [0xff, 0xc0, 0, 11, 8, ...size, 1, 1, 0x11, 0];
-  device.files.set(uri, Uint8Array.from([0xff, 0xd8, ...jfif, ...frame, 0xff, 0xda, 0, 2, 0xff, 0xd9]));
+  return Uint8Array.from([0xff, 0xd8, ...jfif, ...frame, 0xff, 0xda, 0, 2, 0xff, 0xd9]);
+}
+
+/** Grey paper, with the reflection if there is one. */
+function paperJpeg({ width, height }: typeof PHOTO_SIZE): Uint8Array {
+  const scale = PHOTO_SIZE.width / width;
+  const data = new Uint8Array(4 * width * height).fill(180);
+  for (let at = 0; device.glare && at < width * height; at++) {
+    const away = Math.hypot((at % width) * scale - device.glare.x, (at / width) * scale - device.glare.y);
+    data.fill(Math.min(255, Math.max(180, 300 - 0.4 * away)), 4 * at, 4 * at + 4);
+  }
+  return Uint8Array.from(encode({ width, height, data }).data);
+}
+
+export function writePhoto(size = PHOTO_SIZE): string {
+  const uri = `${CACHE}${Math.random().toString(36).slice(2)}.jpg`;
+  device.files.set(uri, size.width < 1000 ? paperJpeg(size) : outlineOfJpeg(size));
   return uri;
 }
 

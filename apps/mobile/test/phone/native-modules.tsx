@@ -100,9 +100,20 @@ jest.mock('expo-file-system', () => ({
 }));
 
 jest.mock('expo-image-manipulator', () => {
-  const saveAsync = async () => ({ uri: mockPhone.writePhoto(), ...mockPhone.PHOTO_SIZE });
-  const context = { resize: () => context, renderAsync: async () => ({ saveAsync, release() {} }), release() {} };
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
+  function manipulate() {
+    let size = mockPhone.PHOTO_SIZE;
+    const saveAsync = async () => ({ uri: mockPhone.writePhoto(size), ...size });
+    const context = {
+      resize(to: typeof size) {
+        size = to;
+        return context;
+      },
+      renderAsync: async () => ({ saveAsync, release() {} }),
+      release() {},
+    };
+    return context;
+  }
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
 });
 
 jest.mock('expo-network', () => ({

@@ -1,4 +1,4 @@
-import { boundsOf, cornersOf, depthIn } from '../geometry';
+import { boundsOf, cornersOf, depthIn, scaleBox } from '../geometry';
 import { mean, median, quantile } from '../statistics';
 import { Track } from '../track';
 import type { Box, Point } from '../types';
@@ -11,7 +11,9 @@ const EDGE_REACH = 1.6;
 const MIN_CONTRAST = 25;
 const WASHED_OUT = 240;
 /** A reflection cannot be told from paper that is this white. */
-const WHITE_PAPER = 228;
+const WHITE_PAPER = 241;
+/** A reflection is at least this much lighter than the paper. */
+const SHINE = 12;
 const MAX_GRID_SIDE = 400;
 /** Where to look for the rim of a patch, in cells from each of its own. */
 const RIM: Point[] = [
@@ -63,6 +65,7 @@ export function findGlare(raster: Raster, tracks: readonly Track[]): Box[] {
   const paper = median(tracks.map((track) => shadesOf(raster, track).paper));
   if (tracks.length === 0 || paper > WHITE_PAPER) return [];
 
+  const washedOut = Math.max(WASHED_OUT, paper + SHINE);
   const typeHeight = median(tracks.map(({ height }) => height));
   const cell = Math.max(typeHeight / 3, raster.width / MAX_GRID_SIDE, raster.height / MAX_GRID_SIDE);
   const grid = { width: Math.ceil(raster.width / cell), height: Math.ceil(raster.height / cell) };
@@ -81,12 +84,12 @@ export function findGlare(raster: Raster, tracks: readonly Track[]): Box[] {
   const fades = (region: Point[]): boolean => {
     const rim = region
       .flatMap(([x, y]) => RIM.map(([right, down]) => brightnessAt(x + right, y + down)))
-      .filter((brightness) => brightness < WASHED_OUT);
+      .filter((brightness) => brightness < washedOut);
     return quantile(rim, 0.75) > paper + 0.25 * (255 - paper);
   };
-  return findRegions(shades, grid, WASHED_OUT)
+  return findRegions(shades, grid, washedOut)
     .filter((region) => region.length * cell * cell >= typeHeight * typeHeight && region.length < shades.length / 4)
     .filter(fades)
     .map(boundsOf)
-    .map(({ x, y, width, height }) => ({ x: x * cell, y: y * cell, width: width * cell, height: height * cell }));
+    .map((box) => scaleBox(box, cell));
 }

@@ -29,7 +29,7 @@ interface ReadLine {
 /** Another line has read the print there. */
 function isReadBy({ track, line }: ReadLine, place: Track): boolean {
   const { along, across } = track.locate(place.middle);
-  if ((line.confidence ?? 0) < LEGIBLE || Math.abs(across) > 0.7 * track.height) return false;
+  if ((line.confidence ?? 1) < LEGIBLE || Math.abs(across) > 0.7 * track.height) return false;
   return (
     !gapsIn({ track, line }).some(({ from, to }) => along > from && along < to) && along > 0 && along < track.length
   );

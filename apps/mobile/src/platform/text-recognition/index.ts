@@ -1,9 +1,11 @@
 import {
   checkPhotoFile,
   checkPhotoLength,
+  inspectionSize,
   PhotoError,
   refuseAs,
   unlessAborted,
+  withHiddenPrint,
   type PageReading,
   type RecogniseOptions,
   type TextRecogniser,
@@ -11,6 +13,8 @@ import {
 import TextRecognition, { TextRecognitionScript } from '@react-native-ml-kit/text-recognition';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
+import { decode, type RawImageData } from 'jpeg-js';
+import { reducePhoto } from '../reduce-photo';
 import { toPageReading } from './ml-kit-page';
 import { readScripts, type Script } from './read-scripts';
 
@@ -43,7 +47,12 @@ async function read(photoUri: string, { languageHint, signal, onProgress }: Reco
   }
 
   try {
-    return await readScripts(readScript, languageHint);
+    // ML Kit says nothing of glare or of print that it passed over, so a small copy is decoded while it works.
+    const [page, copy] = await Promise.all([
+      readScripts(readScript, languageHint),
+      smallCopy(upright).catch(refuseAs('readerFailed')),
+    ]);
+    return withHiddenPrint(page, copy);
   } finally {
     new File(upright.uri).delete();
   }
@@ -53,6 +62,10 @@ async function check(photoUri: string): Promise<void> {
   const file = new File(photoUri);
   checkPhotoLength(file.size);
   checkPhotoFile(await file.bytes().catch(refuseAs('notAnImage')));
+}
+
+async function smallCopy(photo: ImageResult): Promise<RawImageData<Uint8Array>> {
+  return decode(await reducePhoto(photo.uri, inspectionSize(photo)), { useTArray: true });
 }
 
 /** On iOS, ML Kit gives positions in the file's own pixels, so the EXIF orientation is applied first. */
