@@ -30,3 +30,4 @@
 - { text: 'Zutaten: Reis, Salz. Nicht geeignet für Personen, die sich glutenfrei ernähren.', verdict: caution }
 - { text: 'Zutaten: Reis, Salz. Glutenfreiheit kann nicht garantiert werden.', verdict: caution }
 - { text: 'Zutaten: Reis, Salz, Zucker. Kann Erdnisse und Sesam enthalten.', verdict: noGluten }
+- { text: 'Zutaten: Reis, Salz. Wir können keine Glutenfreiheit garantieren.', verdict: caution }

@@ -21,3 +21,4 @@
 - { text: 'Składniki: cukier, tłuszcz kakaowy, mleko w proszku,', verdict: unknown }
 - { text: 'Przechowywać w suchym i chłodnym miejscu.', verdict: unknown }
 - { text: 'Składniki: buraki tarte, ocet, cukier.', verdict: noGluten }
+- { text: 'Składniki: ryż, sól, cukier. Nieodpowiednie dla osób z celiakią.', verdict: caution }

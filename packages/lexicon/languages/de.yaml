@@ -57,7 +57,7 @@ terms:
   notForCoeliacs: >-
     nicht {|geeignet }{für|bei} {|menschen mit |personen mit }zöliakie*,
     {nicht|ungeeignet|nicht geeignet} für {|eine |die }glutenfreie {ernährung|diät},
-    für {|eine |die }glutenfreie {ernährung|diät} {nicht geeignet|ungeeignet}, zöliakie*, kein{|e} glutenfreie{|s|n}
+    für {|eine |die }glutenfreie {ernährung|diät} {nicht geeignet|ungeeignet}, zöliakie*, glutenfreiheit, kein{|e} glutenfreie{|s|n}
   veryLowGluten: sehr geringer glutengehalt, glutenarm*, glutenreduziert*
   glutenFree: >-
     geeignet {bei|für menschen mit} glutenunverträglichkeit, bei glutenunverträglichkeit geeignet,
@@ -102,8 +102,8 @@ cues:
     after: in spuren, spuren, enthalten sein, nicht {ausgeschlossen|auszuschließen}, verarbeitet, vorhanden sein
   freeFrom:
     before: ohne, frei von, kein{|e|en|erlei}, enthält kein{|e|en}, weder
-    after: '*frei{|e|er|es|en|em|heit}'
-  negation: nicht, nein, kann nicht garantiert werden, nicht geeignet {für|bei}, ungeeignet
+    after: '*frei{|e|er|es|en|em}'
+  negation: nicht, nein, nicht geeignet {für|bei}, ungeeignet
   serving: >-
     servier*, {ideal|perfekt|lecker|passt|schmeckt|hervorragend|köstlich} {zu|zum|zur|auf|für|als|mit}, genießen, zubereitungs{hinweis|empfehlung}, verzehrempfehlung, dazu {passt|passen}, tipp
   nutrition: nährwert*, brennwert, energie, kohlenhydrate, davon {zucker|gesättigte}, referenzmenge

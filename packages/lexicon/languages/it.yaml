@@ -97,7 +97,7 @@ cues:
   nutrition: '{valori|dichiarazione|informazioni} nutrizional*, valore energetico, energia, carboidrati, di cui {zuccheri|acidi grassi saturi|saturi}'
   menu: menù, antipasti, primi, secondi, contorni, dolci del giorno, coperto
 dishes: >-
-  pizz{a|e}, calzone, bruschett{a|e}, arancin{o|i|a|e}, supplì, cotoletta, milanese, scaloppin{a|e}, polpett{a|e}, fritto misto, frittura, carbonara, amatriciana, cacio e pepe, parmigiana, ossobuco, saltimbocca, besciamella, tiramisù,
+  colomba, pizz{a|e}, calzone, bruschett{a|e}, arancin{o|i|a|e}, supplì, cotoletta, milanese, scaloppin{a|e}, polpett{a|e}, fritto misto, frittura, carbonara, amatriciana, cacio e pepe, parmigiana, ossobuco, saltimbocca, besciamella, tiramisù,
   cannol{o|i}, crostata, torta, panin{o|i}, tramezzin{o|i}, panzanella, ribollita, canederli, pizzoccheri, cannelloni, linguine, bucatini, pappardelle
 foods: >-
   zucchero, sale, acqua, olio, zuccheri, sali, oli, acciug*, acesulfame, acet*, acid*, addensant*, affumicat*, agar,

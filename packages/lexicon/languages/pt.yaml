@@ -82,7 +82,7 @@ cues:
   nutrition: '{informação|declaração|valor|valores|tabela} nutriciona*, valor energético, energia, hidratos de carbono, carboidratos, lípidos, dos quais, gorduras {totais|saturadas|trans}, valores diários'
   menu: ementa, cardápio, entradas, pratos, sobremesas, petiscos, prato do dia
 dishes: >-
-  pastel, pastéis, coxinha{|s}, rissol, rissóis, croquete{|s}, empada{|s}, francesinha, bifana, prego, açorda, migas, alheira, farinheira, patanisca{|s}, à milanesa, quibe, esfiha, pizza, hambúrguer, sanduíche, sandes, torta, rabanada{|s}
+  palmiers, pastel, pastéis, coxinha{|s}, rissol, rissóis, croquete{|s}, empada{|s}, francesinha, bifana, prego, açorda, migas, alheira, farinheira, patanisca{|s}, à milanesa, quibe, esfiha, pizza, hambúrguer, sanduíche, sandes, torta, rabanada{|s}
 foods: >-
   açúcar, sal, água, óleo{|s}, açúcares, sais, abacaxi, açafrão, açaí, acerola, acessulfame, acet*, acidez, acidific*,
   ácido{|s}, acidulante{|s}, aditivo{|s}, ágar, agente{|s}, alecrim, alga{|s}, alginato, alho{|s}, amarel*, amarg*,

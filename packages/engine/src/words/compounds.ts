@@ -52,6 +52,11 @@ function asStem({ start, end, meaning }: Hit, word: Span): Meaning | null {
   return counts ? withoutRoles(meaning, NOT_BY_ITSELF) : null;
 }
 
+/** A claim never starts inside a word, where a prefix may negate it: "nie|odpowiednie dla osób z celiakią". */
+function isAlarm({ meaning }: Hit): boolean {
+  return meaning.senses.some(({ concept }) => concept !== null && CONCEPT_KINDS[concept] !== 'claim');
+}
+
 /**
  * Takes apart a word that the lexicon lacks: an inflection, a compound ("Sonnenblumenkerne") or words that lost their
  * spaces ("farinedeble"). Returns whether known words of one language make up all of it.
@@ -66,8 +71,7 @@ export function collectWordParts(words: TrieNode, text: FoldedText, word: Span, 
     const piece = candidates[index] as Hit;
     if (piece.end > word.end) {
       // "saltsoy sauce": a term of two words may start in this one.
-      if (piece.meaning.roles & Role.Term && piece.start > word.start && !piece.split && text.gaps[piece.end])
-        runningOn.push(piece);
+      if (isAlarm(piece) && piece.start > word.start && !piece.split && text.gaps[piece.end]) runningOn.push(piece);
       continue;
     }
     if (piece.end - piece.start < SHORTEST_PART && !(piece.meaning.roles & Role.Linker)) continue;
