@@ -3,7 +3,7 @@ import { collectHits, type Hit } from '../words/hits';
 import { countVotes } from '../words/language-votes';
 import { createTerm, rolesAt, type Token } from '../words/token';
 import type { ParsedLabel } from './parse-label';
-import { skip } from './positions';
+import { skip, skipShare } from './positions';
 import type { Sentence } from './sentences';
 
 /** "calamari" is a fried dish on a menu, and plain squid in a list. */
@@ -11,9 +11,7 @@ const ALSO_AN_INGREDIENT = Role.Food | Role.Allergen | PLAIN_SOURCE;
 
 /** "tart cherries" and "pizza sauce" are no dishes, and "wrap (maize, water)" is judged by its own list. */
 function isWholeItem(tokens: Token[], index: number): boolean {
-  let next = skip(tokens, index + 1, 1, Role.Qualifier | Role.Number);
-  const isShare = rolesAt(tokens, next) & Role.Open && rolesAt(tokens, next + 1) & Role.Number;
-  if (isShare && rolesAt(tokens, next + 2) & Role.Close) next += 3;
+  const next = skipShare(tokens, skip(tokens, index + 1, 1, Role.Qualifier | Role.Number));
   const endsHere = rolesAt(tokens, next) & (Role.Comma | Role.Stop | Role.Close | Role.Joiner);
   return Boolean(endsHere) && !(rolesAt(tokens, index - 1) & (Role.Staple | Role.Linker | FREE_FROM));
 }

@@ -55,3 +55,12 @@ export function wordStart(tokens: Token[], index: number): number {
   while (tokens[first]?.isAttached && index - first < LONGEST_STATEMENT) first--;
   return first;
 }
+
+/** The index after a bracketed share such as "(12%)", or the same index where none starts. */
+export function skipShare(tokens: Token[], index: number): number {
+  const isShare =
+    rolesAt(tokens, index) & Role.Open &&
+    rolesAt(tokens, index + 1) & Role.Number &&
+    rolesAt(tokens, index + 2) & Role.Close;
+  return isShare ? index + 3 : index;
+}

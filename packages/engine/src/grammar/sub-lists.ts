@@ -1,7 +1,7 @@
 import { MAY_CONTAIN, PLAIN_SOURCE, Role } from '../lexicon/roles';
 import { forEachKeyword, type Label } from '../words/read-words';
 import { isAsserted, isGrain, rolesAt, type Mention, type Token } from '../words/token';
-import { LONGEST_STATEMENT } from './positions';
+import { LONGEST_STATEMENT, skipShare } from './positions';
 
 /** "biscuit pieces with cocoa 12% (" */
 const LONGEST_NAME_TAIL = 8;
@@ -17,8 +17,8 @@ function subListOf(tokens: Token[], name: number): Token[] {
     if (++start > name + LONGEST_NAME_TAIL) return [];
   }
   // "biscuits (12%) (rice flour, …)"
-  const isShare = rolesAt(tokens, start + 1) & Role.Number && rolesAt(tokens, start + 2) & Role.Close;
-  if (isShare && rolesAt(tokens, start + 3) & (Role.Open | Role.Colon)) start += 3;
+  const afterShare = skipShare(tokens, start);
+  if (rolesAt(tokens, afterShare) & (Role.Open | Role.Colon)) start = afterShare;
 
   let depth = 0;
   let end = start + 1;

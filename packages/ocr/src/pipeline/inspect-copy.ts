@@ -1,17 +1,16 @@
 import { endOf, heightOf, mapQuad, scaleBox, startOf } from '../geometry';
 import { Track } from '../track';
-import type { Line, PageReading, Quad, Size } from '../types';
+import type { PageReading, Quad, Size } from '../types';
 import { findGlare } from './inspect-pixels';
-import { Raster } from './raster';
+import { Raster, workingSize } from './raster';
 import type { Pixels } from './resample';
-import { findUnreadPrint } from './unread-print';
+import { findUnreadPrint, tracksOfPrint, unreadLine } from './unread-print';
 
 /** A phone decodes the copy in JavaScript, so it is as small as will still show a word. */
 const COPY_PIXELS = 300_000;
 
-export function inspectionSize({ width, height }: Size): Size {
-  const scale = Math.min(1, Math.sqrt(COPY_PIXELS / (width * height)));
-  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+export function inspectionSize(photo: Size): Size {
+  return workingSize(photo, COPY_PIXELS);
 }
 
 function scaleQuad(quad: Quad, scale: number): Quad {
@@ -28,13 +27,7 @@ export function withHiddenPrint(page: PageReading, copy: Pixels): PageReading {
     return { track: new Track([startOf(quad), endOf(quad)], heightOf(quad)), line: { ...line, quad, words } };
   });
 
-  const print = readings.filter(({ line }) => line.text.length >= 3).map(({ track }) => track);
-  const unread = findUnreadPrint(raster, readings).map((track): Line => ({
-    text: '',
-    quad: scaleQuad(track.quad(), 1 / scale),
-    confidence: 0,
-    words: [],
-  }));
-  const glare = findGlare(raster, print).map((box) => scaleBox(box, 1 / scale));
+  const unread = findUnreadPrint(raster, readings).map((track) => unreadLine(scaleQuad(track.quad(), 1 / scale)));
+  const glare = findGlare(raster, tracksOfPrint(readings)).map((box) => scaleBox(box, 1 / scale));
   return { ...page, lines: [...page.lines, ...unread], glare };
 }

@@ -6,8 +6,8 @@ import { halve, sampleBilinear, type Column, type Pixels, type Samples } from '.
 const MAX_WORKING_PIXELS = 6_000_000;
 
 /** The size to decode a photo at. */
-export function workingSize({ width, height }: Size): Size {
-  const scale = Math.min(1, Math.sqrt(MAX_WORKING_PIXELS / (width * height)));
+export function workingSize({ width, height }: Size, maxPixels = MAX_WORKING_PIXELS): Size {
+  const scale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 

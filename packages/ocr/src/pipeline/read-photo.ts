@@ -12,7 +12,7 @@ import { Raster } from './raster';
 import { letterReader, type LineReading } from './read-line';
 import { heightsAlong, readQuickly, readWithCare } from './read-with-care';
 import type { Pixels } from './resample';
-import { findUnreadPrint } from './unread-print';
+import { findUnreadPrint, tracksOfPrint, unreadLine } from './unread-print';
 
 const USUAL_LETTER_PITCH = 0.42;
 /** Enough to keep every worker busy, and few enough that the list is finished first. */
@@ -53,9 +53,9 @@ export async function readPhoto(photo: DecodedPhoto, models: Models, report?: Pr
 
   const lines = readings.map(({ line }) => line);
   const unread = tracks.length > MAX_LINES ? tracks.slice(MAX_LINES) : findUnreadPrint(raster, readings);
-  lines.push(...unread.map((track) => ({ text: '', quad: track.quad(), confidence: 0, words: [] })));
+  lines.push(...unread.map((track) => unreadLine(track.quad())));
 
-  const print = readings.filter(({ line }) => line.text.length >= 3).map(({ track }) => track);
+  const print = tracksOfPrint(readings);
   return toPage(photo, { lines, glare: findGlare(raster, print), edgeInk: findEdgeInk(raster, print) });
 }
 

@@ -1,10 +1,10 @@
 import { endOf, startOf } from '../geometry';
 import { mean } from '../statistics';
 import type { Track } from '../track';
-import type { Line } from '../types';
+import type { Line, Quad } from '../types';
 import { shadesOf } from './inspect-pixels';
 import type { Raster } from './raster';
-import type { Stretch } from './read-line';
+import type { LineReading, Stretch } from './read-line';
 
 /** Distances are in heights of type. */
 const SHORTEST_LINE = 5;
@@ -21,9 +21,15 @@ const LEGIBLE = 0.7;
 const MIDDLE = [-0.12, 0, 0.12];
 const ABOVE_AND_BELOW = [-0.6, 0.6];
 
-interface ReadLine {
-  track: Track;
-  line: Line;
+type ReadLine = Pick<LineReading, 'track' | 'line'>;
+
+/** The lines that surely are print, and no speck that was read as a letter or two. */
+export function tracksOfPrint(readings: readonly ReadLine[]): Track[] {
+  return readings.filter(({ line }) => line.text.length >= 3).map(({ track }) => track);
+}
+
+export function unreadLine(quad: Quad): Line {
+  return { text: '', quad, confidence: 0, words: [] };
 }
 
 /** Another line has read the print there. */
@@ -46,10 +52,10 @@ function gapsIn({ track, line }: ReadLine): Stretch[] {
   return [first, ...ends].map((from, index) => ({ from, to: starts[index] ?? last }));
 }
 
-/** The part of a gap that is as dark as print along its middle, and lighter above and below. */
-function findInk(raster: Raster, track: Track, { from, to }: Stretch): Track | null {
+/** The part of each gap that is as dark as print along its middle, and lighter above and below. */
+function findInk(raster: Raster, track: Track, gaps: Stretch[]): Track[] {
   const word = SHORTEST_WORD * track.height;
-  if (to - from < word) return null;
+  const margin = REPORTED_MARGIN * track.height;
   const { paper, ink } = shadesOf(raster, track);
   const darkness = (start: number, length: number, offsets: number[]): number =>
     mean(
@@ -61,20 +67,21 @@ function findInk(raster: Raster, track: Track, { from, to }: Stretch): Track | n
     );
   const faintest = Math.max(0.12, 0.58 * darkness(0, track.length, MIDDLE));
 
-  const inked: number[] = [];
-  for (let start = from; start + word <= to; start += 2 * STEP * track.height) {
-    // Both halves, or one dark stroke would pass for a word.
-    const middle = Math.min(darkness(start, word / 2, MIDDLE), darkness(start + word / 2, word / 2, MIDDLE));
-    if (middle > faintest && darkness(start, word, ABOVE_AND_BELOW) < 0.55 * middle) inked.push(start);
-  }
-  const margin = REPORTED_MARGIN * track.height;
-  return inked.length > 0 ? track.slice(Math.min(...inked) - margin, Math.max(...inked) + word + margin) : null;
+  return gaps.flatMap(({ from, to }) => {
+    const inked: number[] = [];
+    for (let start = from; start + word <= to; start += 2 * STEP * track.height) {
+      // Both halves, or one dark stroke would pass for a word.
+      const middle = Math.min(darkness(start, word / 2, MIDDLE), darkness(start + word / 2, word / 2, MIDDLE));
+      if (middle > faintest && darkness(start, word, ABOVE_AND_BELOW) < 0.55 * middle) inked.push(start);
+    }
+    return inked.length > 0 ? track.slice(Math.min(...inked) - margin, Math.max(...inked) + word + margin) : [];
+  });
 }
 
 /** The networks pass over a smeared word in silence, and the rest of the list then looks whole. */
 export function findUnreadPrint(raster: Raster, readings: readonly ReadLine[]): Track[] {
   return readings
     .filter(({ track, line }) => line.words.length > 0 && track.length > SHORTEST_LINE * track.height)
-    .flatMap((reading) => gapsIn(reading).flatMap((gap) => findInk(raster, reading.track, gap) ?? []))
+    .flatMap((reading) => findInk(raster, reading.track, gapsIn(reading)))
     .filter((place) => !readings.some((reading) => isReadBy(reading, place)));
 }
