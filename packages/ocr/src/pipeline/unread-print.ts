@@ -13,7 +13,7 @@ const SHORTEST_WORD = 0.8;
 /** A word's box is a little off, so ink this close to it may be its own. */
 const SLACK = 0.2;
 /** A further word would start within this much of the end of a line. */
-const PAST_THE_END = 0.9;
+const PAST_THE_END = 1.8;
 const STEP = 0.1;
 /** Makes the shortest unread word longer than the detector's specks. */
 const REPORTED_MARGIN = 0.4;
